@@ -88,7 +88,7 @@
       noteEn: The sound replaces the keyboard's indicator lights.
       noteJa: キーボードのランプの代わりに、音で状態を伝えます。
     - en: Keep Shift or Ctrl active after it has been released
-      ja: Shift や Ctrl を、指を離した後も押したままの状態にする
+      ja: Shift や Ctrl などを、指を離した後も押したままの状態にする
       noteEn: That is sticky keys.
       noteJa: これはスティッキーキーの機能です。
     - en: Flash the screen when an alert sounds
