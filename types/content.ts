@@ -79,3 +79,8 @@ export interface ContentIndex {
   subtopics: Subtopic[];
   questions: [id: string, subtopicId: string, kind: QuestionKind, command?: string][];
 }
+
+export interface ContentBundle {
+  index: ContentIndex;
+  loadBanks(): Promise<ExamBank[]>;
+}

@@ -1,6 +1,7 @@
 import { MAX_ANSWER_LENGTH } from "@/constants/limits";
 
-export type TypedVerdict = "correct" | "incorrect" | "empty" | "needs-latin" | "too-long";
+export type TypedRefusal = "empty" | "needs-latin" | "too-long";
+export type TypedVerdict = "correct" | "incorrect" | TypedRefusal;
 
 // NFKC would turn these into a space and a combining mark, so they are folded first.
 const FOLDS_BEFORE_NFKC: [RegExp, string][] = [
@@ -51,14 +52,22 @@ export function normalizeTypedInput(input: string): string {
   return normalizeCommand(foldKeyboardInput(input));
 }
 
+/** Why the input cannot be graded. A refused input records no attempt. */
+export function findRefusal(input: string): TypedRefusal | null {
+  if (input.length > MAX_ANSWER_LENGTH) return "too-long";
+  const command = normalizeTypedInput(input);
+  if (command === "") return "empty";
+  return KANA_OR_KANJI_PATTERN.test(command) ? "needs-latin" : null;
+}
+
 export function gradeTypedAnswer(
   input: string,
   acceptedAnswers: readonly string[],
 ): TypedVerdict {
-  if (input.length > MAX_ANSWER_LENGTH) return "too-long";
+  const refusal = findRefusal(input);
+  if (refusal) return refusal;
   const command = normalizeTypedInput(input);
-  if (command === "") return "empty";
-  if (acceptedAnswers.some((answer) => normalizeCommand(answer) === command))
-    return "correct";
-  return KANA_OR_KANJI_PATTERN.test(command) ? "needs-latin" : "incorrect";
+  return acceptedAnswers.some((answer) => normalizeCommand(answer) === command)
+    ? "correct"
+    : "incorrect";
 }

@@ -1,0 +1,63 @@
+import { groupBy } from "@/lib/group-by";
+import { foldKeyboardInput } from "./command-match";
+import { listUnlockedQuestions } from "./context";
+import type { StudyContext } from "./context";
+import { getRecallLevel, RECALL_LEVELS } from "./recall-speed";
+import type { RecallLevel } from "./recall-speed";
+
+export interface CommandStanding {
+  command: string;
+  /** The level of its weakest drill. */
+  level: RecallLevel;
+  levelCounts: Record<RecallLevel, number>;
+  questionIds: string[];
+}
+
+function getStanding(
+  { states }: StudyContext,
+  command: string,
+  questionIds: string[],
+): CommandStanding {
+  const levelCounts = { learning: 0, new: 0, recalled: 0, instant: 0 };
+  for (const id of questionIds) levelCounts[getRecallLevel(states.get(id))] += 1;
+  const level = RECALL_LEVELS.find((candidate) => levelCounts[candidate] > 0) ?? "new";
+  return { command, level, levelCounts, questionIds };
+}
+
+/** Weakest first; within a level, the command with more drills at that level first. */
+export function buildCommandBoard(context: StudyContext): CommandStanding[] {
+  return [...groupBy(listUnlockedQuestions(context), ({ command }) => command)]
+    .flatMap(([command, drills]) =>
+      command
+        ? getStanding(
+            context,
+            command,
+            drills.map(({ id }) => id),
+          )
+        : [],
+    )
+    .sort(
+      (a, b) =>
+        RECALL_LEVELS.indexOf(a.level) - RECALL_LEVELS.indexOf(b.level) ||
+        b.levelCounts[b.level] - a.levelCounts[a.level],
+    );
+}
+
+/** An exact name comes first, so that `ls` is not buried under `lsblk` and `lsof`. */
+export function searchCommandBoard(
+  board: CommandStanding[],
+  query: string,
+): CommandStanding[] {
+  const name = foldKeyboardInput(query).trim().toLowerCase();
+  const matches = board.filter(({ command }) => command.toLowerCase().includes(name));
+  return matches.sort((a, b) => Number(b.command === name) - Number(a.command === name));
+}
+
+export function listSpeedRoundIds(context: StudyContext): string[] {
+  return listUnlockedQuestions(context)
+    .filter(
+      ({ id, kind }) =>
+        kind === "command" && getRecallLevel(context.states.get(id)) === "recalled",
+    )
+    .map(({ id }) => id);
+}

@@ -1,0 +1,5 @@
+export interface LicenseNotice {
+  name: string;
+  license: string;
+  text: string;
+}
