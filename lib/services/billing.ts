@@ -1,0 +1,16 @@
+export type PurchaseOutcome =
+  "purchased" | "already-owned" | "pending" | "cancelled" | "unavailable";
+export type RestoreOutcome =
+  "restored" | "nothing-to-restore" | "pending" | "cancelled" | "unavailable";
+
+/** The one-time Premium unlock. No method rejects. */
+export interface Billing {
+  /** The store's own formatted price, or null when the store is unreachable. */
+  getPrice(): Promise<string | null>;
+  buy(): Promise<PurchaseOutcome>;
+  restore(): Promise<RestoreOutcome>;
+  /** False only on a definite answer from a reachable store; null when unknown. */
+  isEntitled(): Promise<boolean | null>;
+  /** Reports late approvals, refunds and purchases made elsewhere. Returns the unsubscriber. */
+  addChangeListener(listener: () => void): () => void;
+}
