@@ -1,0 +1,78 @@
+# Rebuilds Debian's default configuration with the suffix dc=example,dc=com.
+slapcat -n 0 | sed 's/dc=nodomain/dc=example,dc=com/; s/^olcRootPW:.*/olcRootPW: secret/' > /fixtures/config.ldif
+rm -r /etc/ldap/slapd.d/* /var/lib/ldap/*
+slapadd -n 0 -F /etc/ldap/slapd.d -l /fixtures/config.ldif
+
+cat > /fixtures/data.ldif <<'LDIF'
+dn: dc=example,dc=com
+objectClass: domain
+
+dn: ou=people,dc=example,dc=com
+objectClass: organizationalUnit
+
+dn: uid=aya,ou=people,dc=example,dc=com
+objectClass: inetOrgPerson
+cn: Aya Sato
+sn: Sato
+mail: aya@example.com
+mail: sato@example.com
+userPassword: secret
+
+dn: uid=ken,ou=people,dc=example,dc=com
+objectClass: inetOrgPerson
+cn: Ken Mori
+sn: Mori
+userPassword: secret
+LDIF
+slapadd -l /fixtures/data.ldif
+cp -r /etc/ldap/slapd.d /var/lib/ldap/data.mdb /fixtures/
+
+cat > /fixtures/slapd.conf <<'CONFIG'
+include /etc/ldap/schema/core.schema
+include /etc/ldap/schema/cosine.schema
+include /etc/ldap/schema/inetorgperson.schema
+modulepath /usr/lib/ldap
+moduleload back_mdb
+database mdb
+suffix dc=example,dc=com
+directory /var/lib/ldap
+CONFIG
+
+# slapd.conf defines no index, so only the entry added through cn=config is indexed.
+rm /var/lib/ldap/*
+slapadd -f /fixtures/slapd.conf -l /fixtures/data.ldif
+slapadd <<'LDIF'
+dn: uid=rin,ou=people,dc=example,dc=com
+objectClass: inetOrgPerson
+cn: Rin Abe
+sn: Abe
+LDIF
+cp /var/lib/ldap/data.mdb /fixtures/stale-index.mdb
+
+# Installs the configuration and database, and defines the functions that the checks share.
+cat > /fixtures/install-directory.sh <<'SCRIPT'
+echo 'hosts: files' > /etc/nsswitch.conf
+mkdir -p /run/slapd
+cp -r /fixtures/slapd.d /etc/ldap/
+cp /fixtures/data.mdb /var/lib/ldap/
+export LDAPURI=ldapi:/// LDAPBASE=dc=example,dc=com
+
+wait_for_slapd() {
+  timeout 5 sh -c 'until ldapwhoami -x -H ldapi:///; do sleep 0.01; done' &> /dev/null
+}
+
+start_slapd() {
+  slapd -h ldapi:///
+  wait_for_slapd
+}
+
+modify_as_admin() {
+  ldapmodify -x -D cn=admin,dc=example,dc=com -w secret "$@"
+}
+
+# Replaces the olcAccess values of the database with the LDIF lines on standard input.
+replace_access_rules() {
+  printf 'dn: olcDatabase={1}mdb,cn=config\nchangetype: modify\nreplace: olcAccess\n%s\n' "$(cat)" |
+    ldapmodify -Q -Y EXTERNAL
+}
+SCRIPT
