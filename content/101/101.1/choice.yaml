@@ -29,10 +29,12 @@
   ja: ノート PC で Wi-Fi が使えません。この出力から、無線アダプターについて何が分かりますか。
   listing: |
     $ lspci -k
-    00:1f.6 Ethernet controller: Intel Corporation Ethernet Connection I219-V
+    00:1f.6 Ethernet controller: Intel Corporation Ethernet Connection I219-V (rev 21)
+            Subsystem: Lenovo Ethernet Connection I219-V
             Kernel driver in use: e1000e
             Kernel modules: e1000e
-    02:00.0 Network controller: Intel Corporation Wireless 8260
+    02:00.0 Network controller: Intel Corporation Wireless 8260 (rev 3a)
+            Subsystem: Intel Corporation Wireless 8260
             Kernel modules: iwlwifi
   options:
     - en: No driver is bound to it

@@ -7,6 +7,9 @@
     - lspci -k
   also:
     - lspci «-nnk¦-knn¦-nn -k¦-k -nn»
+    - lspci «opts:-k¦«-n¦-D»»
+    - lspci «-k¦-nnk» | «less¦more»
+    - «/sbin/¦/usr/sbin/¦/usr/bin/»lspci -k
   sudo: true
   explanationEn: "`lspci` lists the devices on the PCI bus. `-k` (kernel) adds the driver in use and the modules that could handle each device."
   explanationJa: "`lspci` は PCI バス上のデバイスを一覧表示します。`-k`（kernel）を付けると、使用中のドライバーと対応可能なモジュールも表示されます。"
@@ -21,6 +24,12 @@
   also:
     - lspci «any:«-vv¦-vvv»¦-s« ¦»03:00.0»
     - lspci «-vvs¦-vvvs» 03:00.0
+    - lspci «any:«-v¦-vv¦-vvv»¦-s «0000:03:00.0¦3:00.0»»
+    - lspci «-vs¦-vvs¦-vvvs» «0000:03:00.0¦3:00.0»
+    - lspci «any:-«v¦vv¦vvv»«nn¦k¦ -nn¦ -k»¦-s 03:00.0»
+    - lspci «any:-«nn¦k»«v¦vv¦vvv»¦-s 03:00.0»
+    - lspci -«v¦vv¦vvv»nn -s 0000:03:00.0
+    - «/sbin/¦/usr/sbin/¦/usr/bin/»lspci «-vs¦-v -s» 03:00.0
   sudo: true
   explanationEn: "`-s` (slot) selects a device by bus:device.function, the address at the start of each `lspci` line. `-v` (verbose) adds its resources and driver, and `-vv` shows still more."
   explanationJa: "`-s`（slot）には、`lspci` の行頭に表示される「バス:デバイス.ファンクション」のアドレスを指定します。`-v`（verbose）でリソースとドライバーが表示され、`-vv` ではさらに詳しくなります。"
@@ -33,7 +42,10 @@
   answers:
     - lsusb «-t¦--tree»
   also:
-    - lsusb «opts:-t¦-v»
+    - lsusb «opts:-t,--tree¦-v,--verbose»
+    - lsusb «-tvv¦-vvt¦-t -vv»
+    - lsusb -t | «less¦more»
+    - /usr/bin/lsusb -t
   sudo: true
   explanationEn: "`lsusb` lists USB devices. `-t` (tree) shows the physical hierarchy, with the class, driver and speed of each interface."
   explanationJa: "`lsusb` は USB デバイスを一覧表示します。`-t`（tree）を付けると、物理的な接続の階層が、インターフェースごとのクラス、ドライバー、速度とともに表示されます。"
@@ -47,6 +59,9 @@
     - lsmod
   also:
     - kmod list
+    - lsmod | «less¦more»
+    - lsmod | column -t
+    - «/sbin/¦/usr/sbin/¦/usr/bin/»lsmod
   sudo: true
   explanationEn: "`lsmod` (list modules) takes no arguments. It formats `/proc/modules` into the columns `Module`, `Size` and `Used by`."
   explanationJa: "`lsmod`（list modules）は引数を取りません。`/proc/modules` の内容を `Module`、`Size`、`Used by` の列に整形して表示します。"
@@ -59,8 +74,9 @@
   answers:
     - modprobe ftdi_sio
   also:
-    - modprobe «-v¦--verbose¦-a¦--all» ftdi_sio
-    - modprobe ftdi-sio
+    - «¦/sbin/¦/usr/sbin/»modprobe «¦-v¦--verbose¦-a¦--all» ftdi«_¦-»sio
+    - modprobe «opts:-a¦-v» ftdi_sio
+    - modprobe ftdi_sio «-v¦--verbose»
   sudo: true
   explanationEn: "`modprobe` takes a module name, with no path and no `.ko`, and loads its dependencies first. `insmod` needs a file name and loads only that file."
   explanationJa: "`modprobe` にはパスや `.ko` を付けずにモジュール名を指定します。依存するモジュールは先にロードされます。`insmod` はファイル名の指定が必要で、そのファイルしかロードしません。"
@@ -74,6 +90,7 @@
     - modprobe «opts:-r,--remove¦uvcvideo»
   also:
     - modprobe «opts:-r,--remove¦-v,--verbose» uvcvideo
+    - «/sbin/¦/usr/sbin/»modprobe «-r¦--remove¦-rv» uvcvideo
   sudo: true
   explanationEn: "`modprobe -r` (remove) unloads a module and then the dependencies that nothing else uses. `rmmod` unloads only the modules that you name. Both refuse a module that is in use."
   explanationJa: "`modprobe -r`（remove）はモジュールをアンロードし、ほかで使われていない依存モジュールも取り除きます。`rmmod` がアンロードするのは指定したモジュールだけです。どちらも使用中のモジュールはアンロードしません。"
@@ -87,6 +104,8 @@
     - cat /proc/cpuinfo
   also:
     - cat < /proc/cpuinfo
+    - cat /proc/cpuinfo | «less¦more»
+    - «/bin/¦/usr/bin/»cat /proc/cpuinfo
   sudo: true
   explanationEn: "`/proc/cpuinfo` has one block for each logical CPU. `lscpu` prints a summary of the same information, and `/proc/meminfo` is the counterpart for memory."
   explanationJa: "`/proc/cpuinfo` には、論理 CPU ごとの情報が並びます。`lscpu` は同じ情報を要約して表示します。メモリの情報は `/proc/meminfo` にあります。"
@@ -102,6 +121,8 @@
     - cat /proc/interrupts
   also:
     - cat < /proc/interrupts
+    - cat /proc/interrupts | «less¦more»
+    - «/bin/¦/usr/bin/»cat /proc/interrupts
   sudo: true
   explanationEn: "`/proc/interrupts` has a row for each IRQ (interrupt request) in use, with a count for every CPU. Several device names on one row mean that they share the IRQ."
   explanationJa: "`/proc/interrupts` には、使用中の IRQ（割り込み要求）ごとに、各 CPU が処理した回数が表示されます。1行に複数のデバイス名があれば、それらは IRQ を共有しています。"
@@ -117,6 +138,9 @@
     - udevadm monitor
   also:
     - udevadm monitor «¦«opts:-k,--kernel¦-u,--udev»» «¦-p¦--property»
+    - udevadm monitor «opts:-k¦-u¦-p»
+    - udevadm monitor --property «any:--kernel¦--udev»
+    - «/sbin/¦/usr/sbin/¦/usr/bin/»udevadm monitor
   sudo: true
   explanationEn: "`udevadm monitor` prints a `KERNEL` line for each event that the kernel sends and a `UDEV` line once the rules have processed it. Run it while plugging in a device to learn its sysfs path."
   explanationJa: "`udevadm monitor` は、カーネルが送ったイベントを `KERNEL` の行で、ルールによる処理が終わったイベントを `UDEV` の行で表示します。実行したままデバイスを接続すると、sysfs 上のパスが分かります。"

@@ -471,7 +471,7 @@
 - id: 101.2-select-boot-by-offset
   area: reading boot messages
   en: This server crashed on the night of 8 May. Which command shows the journal of the boot that ended then?
-  ja: このサーバーは5月8日の夜にクラッシュしました。そのときに終了した起動のジャーナルを表示するコマンドはどれですか。
+  ja: このサーバーは5月8日の夜にクラッシュしました。そのクラッシュで終わった回の起動について、ジャーナルを表示するコマンドはどれですか。
   listing: |
     # journalctl --list-boots
     IDX BOOT ID                          FIRST ENTRY                 LAST ENTRY

@@ -5,6 +5,8 @@
   ja: util-linux の専用ツールで、カーネルのリングバッファー全体を表示してください。オプションやパイプは使いません。
   answers:
     - dmesg
+  also:
+    - «/bin/¦/usr/bin/»dmesg
   sudo: true
   explanationEn: "`dmesg` (diagnostic messages) prints the kernel ring buffer, which begins with hardware detection at boot. Many distributions let only root read it."
   explanationJa: "`dmesg`（diagnostic messages）は、起動時のハードウェア検出から始まるカーネルのリングバッファーを表示します。多くのディストリビューションでは、root だけが読み取れます。"
@@ -18,6 +20,9 @@
     - dmesg «-T¦--ctime»
   also:
     - dmesg «opts:--time-format=ctime»
+    - dmesg «opts:-T¦«-x¦-k¦-w»»
+    - dmesg «-T¦--ctime» | «less¦more»
+    - «/bin/¦/usr/bin/»dmesg -T
   sudo: true
   explanationEn: "`-T` (`--ctime`) converts the seconds since boot into calendar time. Lowercase `-t` (`--notime`) removes the timestamps instead."
   explanationJa: "`-T`（`--ctime`）は、起動からの経過秒数を日時に変換します。小文字の `-t`（`--notime`）は、逆にタイムスタンプを表示しないオプションです。"
@@ -32,6 +37,12 @@
   also:
     - journalctl «opts:-b,--boot=0»
     - journalctl -b -0
+    - journalctl «any:«-b¦-b 0¦-b0¦--boot¦--boot=0»¦--no-pager»
+    - journalctl «-b¦-b 0¦--boot» | «less¦more»
+    - journalctl «any:-b¦«-x¦-a¦-r»»
+    - journalctl «-xb¦-ab¦-rb» «¦0»
+    - journalctl --this-boot
+    - «/bin/¦/usr/bin/»journalctl -b
   sudo: true
   explanationEn: "`-b` (boot) limits the output to one boot, and with no value that is the current one. Without it, `journalctl` starts at the oldest stored entry."
   explanationJa: "`-b`（boot）は出力を1回の起動分に絞り、値を省略すると現在の起動が対象になります。`-b` がなければ、`journalctl` は保存されている最も古いエントリから表示します。"
@@ -49,6 +60,11 @@
   ja: サーバーが予期せず再起動しました。現在の1つ前の起動のジャーナルをすべて表示してください。
   answers:
     - journalctl «opts:-b,--boot=-1»
+  also:
+    - journalctl «opts:-b,--boot=-1¦--no-pager»
+    - journalctl «opts:-b,--boot=-1» | «less¦more»
+    - journalctl «opts:-b=-1¦«-x¦-a¦-r»»
+    - «/bin/¦/usr/bin/»journalctl -b -1
   sudo: true
   explanationEn: "`-b` (boot) takes an offset, and `-1` is the previous boot. It needs a persistent journal. Without the minus sign, `1` means the oldest recorded boot."
   explanationJa: "`-b`（boot）にはオフセットを指定でき、`-1` は1つ前の起動です。ジャーナルが永続化されている必要があります。マイナスを付けない `1` は、記録されている最も古い起動を意味します。"
@@ -67,9 +83,13 @@
   answers:
     - journalctl «-k¦--dmesg»
   also:
-    - journalctl «-kb¦«any:«-k¦--dmesg»¦«-b¦--boot»»»
-    - journalctl «opts:-k¦-b=0»
-    - journalctl «any:-b¦_TRANSPORT=kernel»
+    - journalctl «any:«-k¦--dmesg»¦«-b¦-b 0¦-b0¦-b -0¦--boot¦--boot=0¦--boot 0»»
+    - journalctl «-kb¦-kb 0¦-kb0»
+    - journalctl «any:«-b¦-b 0¦--boot»¦_TRANSPORT=kernel»
+    - journalctl «any:-b¦-t kernel»
+    - journalctl «any:«-k¦--dmesg¦-kb¦-k -b¦-b -k»¦--no-pager»
+    - journalctl -k | «less¦more»
+    - «/bin/¦/usr/bin/»journalctl -k
   sudo: true
   explanationEn: "`-k` (kernel, also `--dmesg`) shows the journal's copy of the kernel messages. It implies `-b`, so it covers the current boot unless you name another."
   explanationJa: "`-k`（kernel、`--dmesg` も同じ）は、ジャーナルに記録されたカーネルメッセージを表示します。`-b` の意味を含むため、ほかの起動を指定しない限り現在の起動が対象です。"
@@ -86,6 +106,10 @@
   ja: ジャーナルに記録されている起動を、オフセット、ID、期間とともに一覧表示してください。
   answers:
     - journalctl --list-boots
+  also:
+    - journalctl «any:--list-boots¦--no-pager»
+    - journalctl --list-boots | «less¦more»
+    - «/bin/¦/usr/bin/»journalctl --list-boots
   sudo: true
   explanationEn: "`--list-boots` prints one line for each boot, with the times of its first and last entries. Either the offset or the ID can then be given to `-b`."
   explanationJa: "`--list-boots` は、起動ごとに最初と最後のエントリの日時を1行で表示します。表示されたオフセットまたは ID を `-b` に指定できます。"
@@ -103,9 +127,17 @@
   answers:
     - journalctl «any:-b¦-p «err¦3»»
   also:
-    - journalctl «any:-b¦«-perr¦-p3¦-p 0..3¦-p emerg..err¦--priority=err¦--priority=3»»
-    - journalctl «any:«-b 0¦-b0»¦-p «err¦3»»
-    - journalctl «any:--boot¦«--priority«=¦ »«err¦3»¦-p err»»
+    - journalctl «any:«-b¦--boot»¦«-p ¦--priority=»«err¦3¦0..3¦emerg..err»»
+    - journalctl «any:«-b¦--boot»¦--priority «err¦3»»
+    - journalctl «any:«-b¦-b0»¦«-perr¦-p3»»
+    - journalctl «any:-b¦-p «err..emerg¦3..0»»
+    - journalctl «any:«-b 0¦-b0¦-xb»¦-p «err¦3»»
+    - journalctl «any:-b 0¦-p «0..3¦emerg..err»»
+    - journalctl «any:«-b 0¦--boot=0»¦--priority=«err¦3»»
+    - journalctl «any:-b¦-p «err¦3»» «--no-pager¦-x»
+    - journalctl --no-pager -b -p «err¦3»
+    - journalctl -b -p err | less
+    - «/bin/¦/usr/bin/»journalctl -b -p err
   sudo: true
   explanationEn: "`-b` (boot) selects the current boot. `-p` (priority) with one level shows that level and all more severe ones, so `err`, or `3`, includes `crit`, `alert` and `emerg`."
   explanationJa: "`-b`（boot）で現在の起動を選びます。`-p`（priority）にレベルを1つ指定すると、そのレベル以上が表示されるため、`err`（`3`）には `crit`、`alert`、`emerg` も含まれます。"
@@ -125,6 +157,7 @@
     - cat /proc/cmdline
   also:
     - cat < /proc/cmdline
+    - «/bin/¦/usr/bin/»cat /proc/cmdline
   sudo: true
   explanationEn: "`/proc/cmdline` (command line) shows what this boot really used, including edits made in the boot menu. The bootloader's configuration may say something else."
   explanationJa: "`/proc/cmdline`（command line）には、ブートメニューでの編集も含め、今回の起動で実際に使われた内容が表示されます。ブートローダーの設定ファイルとは異なる場合があります。"
@@ -138,6 +171,10 @@
   ja: systemd のホストの起動に時間がかかります。ユニットを、起動にかかった時間の長い順に一覧表示してください。
   answers:
     - systemd-analyze blame
+  also:
+    - systemd-analyze «any:blame¦«--no-pager¦--system»»
+    - systemd-analyze blame | «less¦more»
+    - /usr/bin/systemd-analyze blame
   sudo: true
   explanationEn: "`systemd-analyze` alone prints the time spent in each boot stage, and `blame` breaks it down by unit. Units start in parallel, so a slow one does not always delay the boot."
   explanationJa: "`systemd-analyze` だけなら起動の段階ごとの所要時間を、`blame` を付けるとユニットごとの所要時間を表示します。ユニットは並列に起動するため、遅いユニットが必ず起動全体を遅らせているとは限りません。"

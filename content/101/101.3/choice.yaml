@@ -163,6 +163,12 @@
       noteJa: "`systemctl mask` を実行した場合の状態です。"
   explanationEn: "`enable` reads `WantedBy=` in the unit's `[Install]` section and links the unit into that target's `.wants` directory. `enable` and `disable` decide what happens at boot, while `start` and `stop` act now. `--now` does both."
   explanationJa: "`enable` はユニットの `[Install]` セクションの `WantedBy=` を読み、そのターゲットの `.wants` ディレクトリにリンクを作成します。`enable` と `disable` は起動時の動作を、`start` と `stop` は現在の状態を変えます。`--now` を付けると両方を行います。"
+  run:
+    setup: printf '[Service]\nExecStart=/bin/true\n[Install]\nWantedBy=multi-user.target\n' > /etc/systemd/system/report.service
+    script: systemctl enable report.service
+    assert: |
+      expect_match '^Created symlink /etc/systemd/system/multi-user.target.wants/report.service ' "$ERR"
+      expect_equal "$(systemctl is-enabled report.service)" enabled
 
 - id: 101.3-read-runlevel-output
   area: switching targets, single-user mode
@@ -263,7 +269,7 @@
 - id: 101.3-rc-link-names
   area: switching targets, single-user mode
   en: These are links to scripts in `/etc/init.d/`. Only NFS is running. Which things happen when this SysVinit system changes to runlevel 3?
-  ja: これらは `/etc/init.d/` のスクリプトへのリンクで、現在は NFS だけが動作しています。この SysVinit のシステムがランレベル 3 に移行すると起こることはどれですか。
+  ja: これらは `/etc/init.d/` のスクリプトへのリンクで、現在は NFS だけが動作しています。この SysVinit のシステムがランレベル 3 に移行するときに起こることはどれですか。
   listing: |
     $ ls /etc/rc3.d
     K20nfs  S10network  S55sshd  S80postfix

@@ -5,6 +5,9 @@
   ja: systemd の管理ツールで、システムが通常起動するときのターゲットの名前を表示してください。
   answers:
     - systemctl get-default
+  also:
+    - systemctl «any:get-default¦--no-pager»
+    - «/bin/¦/usr/bin/»systemctl get-default
   sudo: true
   explanationEn: "`get-default` prints the target that the `default.target` link points to. It does not tell you which target is active now."
   explanationJa: "`get-default` は、`default.target` のリンク先のターゲットを表示します。現在どのターゲットで稼働しているかを示すものではありません。"
@@ -21,6 +24,9 @@
     - systemctl set-default multi-user«.target¦»
   also:
     - systemctl set-default runlevel3«.target¦»
+    - systemctl «opts:-f,--force¦set-default multi-user.target»
+    - systemctl set-default «-f¦--force» multi-user.target
+    - «/bin/¦/usr/bin/»systemctl set-default multi-user.target
   sudo: true
   explanationEn: "`set-default` points the link `/etc/systemd/system/default.target` at the target. `multi-user.target` is a full system without a graphical login, like runlevel 3."
   explanationJa: "`set-default` は、`/etc/systemd/system/default.target` のリンク先を指定したターゲットにします。`multi-user.target` はグラフィカルログインのない通常の稼働状態で、ランレベル 3 に相当します。"
@@ -34,6 +40,8 @@
   ja: systemd で、`cron.service` がシステムの起動時に自動起動しないようにしてください。現在の動作は止めず、手動での起動もできるままにします。
   answers:
     - systemctl disable cron«.service¦»
+  also:
+    - «/bin/¦/usr/bin/»systemctl disable cron«.service¦»
   sudo: true
   explanationEn: "`disable` removes the unit's link from the target's `.wants` directory. `--now` would stop it as well, and `mask` would forbid manual starts too."
   explanationJa: "`disable` は、ターゲットの `.wants` ディレクトリからユニットのリンクを削除します。`--now` を付けると同時に停止し、`mask` を使うと手動での起動も禁止されます。"
@@ -50,6 +58,8 @@
     - systemctl rescue
   also:
     - systemctl isolate runlevel1«.target¦»
+    - systemctl «any:rescue¦--no-wall»
+    - «/bin/¦/usr/bin/»systemctl «isolate rescue.target¦rescue»
   sudo: true
   explanationEn: "`isolate` starts a target and stops the units that it does not need. `rescue.target` is single-user mode, and `systemctl rescue` is the short form."
   explanationJa: "`isolate` はターゲットを起動し、それに必要のないユニットを停止します。`rescue.target` はシングルユーザーモードで、`systemctl rescue` と短く書くこともできます。"
@@ -63,7 +73,7 @@
     - telinit «q¦Q»
     - init «q¦Q»
   also:
-    - /sbin/«telinit¦init» «q¦Q»
+    - «/sbin/¦/usr/sbin/»«telinit¦init» «q¦Q»
   sudo: true
   explanationEn: "`telinit` (tell init) sends a request to PID 1. A digit changes the runlevel, and `q` or `Q` makes init examine `/etc/inittab` again. The systemd counterpart is `systemctl daemon-reload`."
   explanationJa: "`telinit`（tell init）は PID 1 に要求を送ります。数字ならランレベルの変更、`q` または `Q` なら `/etc/inittab` の再読み込みです。systemd では `systemctl daemon-reload` がこれに相当します。"
@@ -75,6 +85,8 @@
   ja: "`who` で、現在のランレベルとそこに移行した日時だけを表示してください。"
   answers:
     - who «-r¦--runlevel»
+  also:
+    - /usr/bin/who -r
   sudo: true
   explanationEn: "`-r` (runlevel) prints the runlevel record from the utmp file, with the previous level after `last=`. The `runlevel` command prints the same two levels without the time."
   explanationJa: "`-r`（runlevel）は utmp ファイルにあるランレベルの記録を表示し、`last=` の後に直前のランレベルを示します。`runlevel` コマンドは、同じ2つのランレベルを日時なしで表示します。"
@@ -93,6 +105,8 @@
     - shutdown «opts:-r,--reboot¦+10»
   also:
     - shutdown «opts:-r,--reboot¦10»
+    - shutdown -r «quote:+10»
+    - «/sbin/¦/usr/sbin/»shutdown «-r¦--reboot» «+10¦10»
   sudo: true
   undocumented: [--reboot]
   explanationEn: "`-r` (reboot) restarts the machine, and `+10` is a delay in minutes. Logged-in users are warned while it counts down. `-h` (halt) would shut the machine down instead."
@@ -108,7 +122,8 @@
     - shutdown «-P¦--poweroff» «now¦+0¦0»
   also:
     - shutdown «¦«opts:-h¦-P»» «now¦+0¦0»
-    - shutdown now «-h¦-P¦--poweroff»
+    - shutdown «now¦+0¦0» «-h¦-P¦--poweroff»
+    - «/sbin/¦/usr/sbin/»shutdown «¦-h¦-P¦--poweroff» «now¦+0¦0»
   sudo: true
   undocumented: [--poweroff]
   explanationEn: Under systemd, `-h` (halt) and `-P` (power off) both cut the power, which is also the default action. `now` means `+0`. Uppercase `-H` stops the system but leaves the power on.
@@ -121,6 +136,8 @@
   ja: "`shutdown -r 23:00` で予約した再起動を、同じプログラムで取り消してください。メッセージは付けません。"
   answers:
     - shutdown -c
+  also:
+    - «/sbin/¦/usr/sbin/»shutdown -c
   sudo: true
   explanationEn: "`-c` (cancel) calls off a pending shutdown or reboot and takes no time argument. A shutdown given `now` has already begun and cannot be cancelled."
   explanationJa: "`-c`（cancel）は予約中のシャットダウンや再起動を取り消します。時間の指定は不要です。`now` で実行した場合はすでに処理が始まっているため、取り消せません。"
@@ -132,6 +149,10 @@
   ja: キーボードの誤操作による再起動を防ぐため、`systemctl` で `ctrl-alt-del.target` を恒久的に起動できない状態にしてください。
   answers:
     - systemctl mask ctrl-alt-del.target
+  also:
+    - systemctl «opts:«--now¦-f,--force»¦mask ctrl-alt-del.target»
+    - systemctl mask «--now¦-f¦--force» ctrl-alt-del.target
+    - «/bin/¦/usr/bin/»systemctl mask ctrl-alt-del.target
   sudo: true
   explanationEn: "`mask` links the unit's name to `/dev/null` in `/etc/systemd/system/`, and `unmask` undoes it. The `.target` suffix is needed here, since `mask` would otherwise assume `.service`."
   explanationJa: "`mask` は、`/etc/systemd/system/` に `/dev/null` を指すユニット名のリンクを作成します。元に戻すには `unmask` を使います。`mask` は拡張子を省略すると `.service` とみなすため、ここでは `.target` が必要です。"
@@ -148,6 +169,9 @@
     - echo ««quote:Reboot at noon»¦Reboot at noon» | «wall¦sudo wall»
   also:
     - wall <<< «quote:Reboot at noon»
+    - wall «-n¦--nobanner» «quote:Reboot at noon»
+    - printf «quote:Reboot at noon\n» | «wall¦sudo wall»
+    - /usr/bin/wall «quote:Reboot at noon»
   sudo: true
   explanationEn: "`wall` (write to all) broadcasts its argument, or its standard input, under a banner that names the sender. Only root reaches users who have refused messages with `mesg n`."
   explanationJa: "`wall`（write to all）は、引数または標準入力の内容を、送信者を示す見出し付きで全員に送ります。`mesg n` で受信を拒否しているユーザーに届けられるのは root だけです。"
@@ -174,11 +198,18 @@
   answers:
     - service cron stop
     - /etc/init.d/cron stop
+  also:
+    - /etc/rc.d/init.d/cron stop
+    - «sh¦bash» /etc/init.d/cron stop
+    - «/sbin/¦/usr/sbin/»service cron stop
   sudo: true
   explanationEn: The scripts in `/etc/init.d/` take an action such as `start`, `stop`, `restart` or `status`, and `service` runs them in a clean environment. The service name comes before the action, the reverse of `systemctl`.
   explanationJa: "`/etc/init.d/` のスクリプトは `start`、`stop`、`restart`、`status` などの引数を取り、`service` はそれを余分な環境変数のない状態で実行します。`systemctl` とは逆に、サービス名を先、操作を後に書きます。"
   run:
     setup: |
+      # The Red Hat family keeps the scripts in /etc/rc.d/init.d.
+      mkdir -p /etc/rc.d
+      ln -s ../init.d /etc/rc.d/init.d
       /etc/init.d/cron start
       timeout 20 sh -c 'until pgrep -F /run/crond.pid -x cron; do sleep 0.05; done'
     assert: expect_failure pgrep -x --runstates R,S,D cron
