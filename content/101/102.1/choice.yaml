@@ -121,7 +121,7 @@
 - id: 102.1-swap-for-hibernation
   area: splitting filesystems and swap
   en: Which requirement calls for a laptop's swap space to be about as large as its RAM, or larger?
-  ja: ノート PC のスワップ領域を、RAM と同程度以上の大きさにすべき理由となる要件はどれですか。
+  ja: ノート PC で、RAM と同程度以上のスワップ領域が必要になる要件はどれですか。
   options:
     - en: Hibernation
       ja: ハイバネーション

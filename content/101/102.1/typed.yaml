@@ -5,6 +5,9 @@
   ja: "`/swapfile` を作成し、パーミッションを 600 にしました。まだ有効にはせず、スワップ領域として初期化してください。"
   answers:
     - mkswap /swapfile
+  also:
+    - mkswap «-f¦--force¦-c¦--check¦--verbose¦-L swap» /swapfile
+    - «/sbin/¦/usr/sbin/»mkswap /swapfile
   sudo: true
   explanationEn: "`mkswap` (make swap) writes a swap header to a file or partition. The kernel does not use the area until `swapon` enables it."
   explanationJa: "`mkswap`（make swap）は、ファイルやパーティションにスワップのヘッダーを書き込みます。`swapon` で有効にするまで、カーネルはその領域を使いません。"
@@ -23,6 +26,7 @@
     - swapon /dev/sda3
   also:
     - swapon «opts:-v,--verbose¦/dev/sda3»
+    - «/sbin/¦/usr/sbin/»swapon «¦-v» /dev/sda3
   sudo: true
   explanationEn: "`swapon` enables a swap area until the next boot, and `swapoff` disables it. Swap has no mount point, so `mount` is not used."
   explanationJa: "`swapon` はスワップ領域を次回の起動まで有効にし、`swapoff` は無効にします。スワップにはマウントポイントがないため、`mount` は使いません。"
@@ -35,6 +39,11 @@
   answers:
     - swapon «--show¦-s¦--summary¦»
     - «cat¦less¦more» /proc/swaps
+  also:
+    - swapon --show=NAME,«¦TYPE,»SIZE,USED,PRIO
+    - swapon --show --bytes
+    - «/sbin/¦/usr/sbin/»swapon «--show¦-s¦--summary¦»
+    - cat < /proc/swaps
   sudo: true
   explanationEn: "`swapon --show`, or the older `-s` (summary), prints one line for each area from `/proc/swaps`. `free` shows only the total."
   explanationJa: "`swapon --show` や従来の `-s`（summary）は、`/proc/swaps` の内容を領域ごとに1行で表示します。`free` で分かるのは合計だけです。"
@@ -46,6 +55,9 @@
   ja: 空のパーティション `/dev/sda5` を、ボリュームグループには追加せず、LVM で使えるように初期化してください。
   answers:
     - «pvcreate¦pvcreate -v¦lvm pvcreate» /dev/sda5
+  also:
+    - pvcreate «opts:«-v,--verbose¦-y,--yes¦-f,--force»¦/dev/sda5»
+    - «/sbin/¦/usr/sbin/»pvcreate /dev/sda5
   sudo: true
   explanationEn: "`pvcreate` (physical volume create) writes an LVM label to a disk or partition. It is the first step, before `vgcreate` and `lvcreate`."
   explanationJa: "`pvcreate`（physical volume create）は、ディスクやパーティションに LVM のラベルを書き込みます。`vgcreate`、`lvcreate` に先立つ最初の手順です。"
@@ -57,6 +69,10 @@
   ja: 物理ボリューム `/dev/sda5` から、`system` という名前の LVM ボリュームグループを新しく作成してください。
   answers:
     - «vgcreate¦vgcreate -v¦lvm vgcreate» system /dev/sda5
+  also:
+    - vgcreate «opts:«-v,--verbose¦-y,--yes»¦system¦/dev/sda5»
+    - vgcreate «quote:system» /dev/sda5
+    - «/sbin/¦/usr/sbin/»vgcreate system /dev/sda5
   sudo: true
   explanationEn: "`vgcreate` (volume group create) takes the new group's name first, then one or more physical volumes. Logical volumes are allocated from this pool."
   explanationJa: "`vgcreate`（volume group create）には、新しいグループ名に続けて1つ以上の物理ボリュームを指定します。論理ボリュームは、このグループから割り当てます。"
@@ -70,6 +86,9 @@
     - «¦lvm» lvs
     - «¦lvm» lvdisplay
     - «¦lvm» lvscan
+  also:
+    - «/sbin/¦/usr/sbin/»«lvs¦lvdisplay¦lvscan»
+    - «lvs¦lvdisplay» | «less¦more»
   sudo: true
   explanationEn: "`lvs` (logical volumes) prints one line for each volume, and `lvdisplay` prints the details. `pvs` and `vgs` do the same for the two lower layers."
   explanationJa: "`lvs`（logical volumes）はボリュームごとに1行で、`lvdisplay` は詳細を表示します。下位の2つの層には、同様に `pvs` と `vgs` があります。"

@@ -263,7 +263,7 @@
 - id: 102.2-remember-last-entry
   area: fallback boot entries, locations
   en: On a dual-boot machine, GRUB 2 should preselect whichever entry was chosen last time. Which lines are needed together in `/etc/default/grub`?
-  ja: デュアルブートのマシンで、前回選んだエントリーを GRUB 2 の既定にしたいと考えています。`/etc/default/grub` に合わせて記述する必要がある行はどれですか。
+  ja: デュアルブートのマシンで、前回選んだエントリーを GRUB 2 の既定にしたいと考えています。`/etc/default/grub` に組み合わせて記述する必要がある行はどれですか。
   options:
     - en: "`GRUB_DEFAULT=saved`"
       key: true

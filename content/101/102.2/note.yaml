@@ -36,8 +36,8 @@ table:
     en: Kernel parameters for all but recovery entries
     ja: リカバリー用以外のエントリーに付けるカーネルパラメーター
   - code: grub-reboot, grub-set-default
-    en: Choose an entry for the next boot; for every boot
-    ja: 次回だけ、または毎回起動するエントリーを選ぶ
+    en: Choose an entry for the next boot; for every boot, with `GRUB_DEFAULT=saved`
+    ja: 次回だけ、または毎回起動するエントリーを選ぶ（後者は `GRUB_DEFAULT=saved` が必要）
   - code: menu.lst, grub.conf
     en: GRUB Legacy menu, in `/boot/grub/`
     ja: "`/boot/grub/` にある GRUB Legacy のメニュー"

@@ -2,13 +2,17 @@
   area: fallback boot entries, locations
   command: grub-install
   en: On a running Debian BIOS system, write the GRUB 2 boot code to the MBR of `/dev/sda`.
-  ja: BIOS で稼働中の Debian で、GRUB 2 のブートコードを `/dev/sda` の MBR に書き込んでください。
+  ja: BIOS マシン上で稼働中の Debian で、GRUB 2 のブートコードを `/dev/sda` の MBR に書き込んでください。
   answers:
     - grub-install /dev/sda
   also:
     - grub-install «opts:--target=i386-pc¦/dev/sda»
     - grub-install «opts:--recheck¦/dev/sda»
     - grub-install «opts:--target=i386-pc¦--recheck¦/dev/sda»
+    - grub-install «opts:-v,--verbose¦/dev/sda»
+    - grub-install «opts:--boot-directory=/boot«¦/»¦/dev/sda»
+    - grub-install «any:--target=i386-pc¦--boot-directory=/boot» /dev/sda
+    - «/sbin/¦/usr/sbin/»grub-install /dev/sda
   sudo: true
   explanationEn: "`grub-install` writes the boot code to the named disk and copies GRUB's modules to `/boot/grub`. It does not create the menu. Red Hat and SUSE call it `grub2-install`."
   explanationJa: "`grub-install` は、指定したディスクにブートコードを書き込み、GRUB のモジュールを `/boot/grub` にコピーします。メニューは作成しません。Red Hat 系や SUSE では `grub2-install` という名前です。"
@@ -23,6 +27,9 @@
   also:
     - grub-install «opts:--boot-directory=/mnt«¦/»¦--target=i386-pc¦/dev/sda»
     - grub-install «opts:--boot-directory=/mnt«¦/»¦--recheck¦/dev/sda»
+    - grub-install «any:--boot-directory=/mnt«¦/»¦--target=i386-pc¦--recheck» /dev/sda
+    - grub-install --target=i386-pc /dev/sda --boot-directory=/mnt«¦/»
+    - «/sbin/¦/usr/sbin/»grub-install --boot-directory=/mnt«¦/» /dev/sda
   sudo: true
   explanationEn: "`--boot-directory` names the directory that stands in for `/boot`, so the files go to `/mnt/grub`. Without it, they would go to the live system's own `/boot`."
   explanationJa: "`--boot-directory` には `/boot` の代わりになるディレクトリを指定します。この場合、ファイルは `/mnt/grub` に置かれます。省略すると、ライブシステム自身の `/boot` が対象になります。"
@@ -39,6 +46,9 @@
     - grub-mkconfig > /boot/grub/grub.cfg
     - sudo grub-mkconfig «-o ¦--output=¦--output »/boot/grub/grub.cfg
     - sudo update-grub«¦2»
+    - sudo grub-mkconfig | sudo tee /boot/grub/grub.cfg
+    - sudo sh -c «quote:grub-mkconfig > /boot/grub/grub.cfg»
+    - «¦sudo» «/sbin/¦/usr/sbin/»«update-grub¦grub-mkconfig -o /boot/grub/grub.cfg»
   explanationEn: "`grub-mkconfig` (make configuration) builds the menu from `/etc/default/grub` and `/etc/grub.d/`, and `-o` (output) names the file to write. Debian's `update-grub` is a wrapper for exactly this command."
   explanationJa: "`grub-mkconfig`（make configuration）は `/etc/default/grub` と `/etc/grub.d/` からメニューを生成し、`-o`（output）で書き込み先を指定します。Debian の `update-grub` は、このコマンドのラッパーです。"
 
@@ -51,6 +61,9 @@
     - «¦sudo» grub2-mkconfig «-o ¦--output=¦--output »«/boot/grub2/grub.cfg¦/etc/grub2.cfg»
   also:
     - grub2-mkconfig > «/boot/grub2/grub.cfg¦/etc/grub2.cfg»
+    - sudo grub2-mkconfig | sudo tee /boot/grub2/grub.cfg
+    - sudo sh -c «quote:grub2-mkconfig > /boot/grub2/grub.cfg»
+    - «¦sudo» «/sbin/¦/usr/sbin/»grub2-mkconfig -o /boot/grub2/grub.cfg
   explanationEn: Red Hat systems name the GRUB 2 tools `grub2-*` and keep the menu in `/boot/grub2/grub.cfg`. `-o` (output) names the file to write. They have no `update-grub`.
   explanationJa: Red Hat 系では GRUB 2 のツールは `grub2-*` という名前で、メニューは `/boot/grub2/grub.cfg` にあります。`-o`（output）で書き込み先を指定します。`update-grub` はありません。
 
@@ -61,9 +74,11 @@
   ja: Debian で GRUB の専用ツールを使い、次回の起動に限って、番号 `2` のメニューエントリーが選ばれるようにしてください。再起動はまだ行いません。
   answers:
     - grub-reboot «quote?:2»
+  also:
+    - «/sbin/¦/usr/sbin/»grub-reboot 2
   sudo: true
-  explanationEn: "`grub-reboot` stores a one-time entry in `grubenv` and, despite its name, does not restart the machine. If a new kernel hangs, the following boot returns to the usual default. `grub-set-default` makes a lasting choice."
-  explanationJa: "`grub-reboot` は1回限りのエントリーを `grubenv` に保存します。名前に反して、再起動は行いません。新しいカーネルが停止しても、その次の起動では通常の既定に戻ります。恒久的に変更するのは `grub-set-default` です。"
+  explanationEn: "`grub-reboot` stores a one-time entry in `grubenv` and, despite its name, does not restart the machine. If a new kernel hangs, the following boot returns to the usual default. `grub-set-default` makes a lasting choice, but only with `GRUB_DEFAULT=saved`."
+  explanationJa: "`grub-reboot` は1回限りのエントリーを `grubenv` に保存します。名前に反して、再起動は行いません。新しいカーネルがハングアップしても、その次の起動では通常の既定に戻ります。恒久的に変更するのは `grub-set-default` ですが、`GRUB_DEFAULT=saved` の設定が必要です。"
 
 - id: 102.2-legacy-partition-name
   area: GRUB Legacy setup
@@ -93,9 +108,11 @@
   answers:
     - dd «any:if=/dev/sda¦of=mbr.bak¦bs=512¦count=1»
   also:
-    - dd «any:if=/dev/sda¦of=mbr.bak¦count=1»
-    - dd if=/dev/sda of=./mbr.bak «bs=512 count=1¦count=1 bs=512¦count=1»
-    - dd if=/dev/sda of=mbr.bak «any:bs=1¦count=512»
+    - dd «any:if=/dev/sda¦of=./mbr.bak¦bs=512¦count=1»
+    - dd «any:if=/dev/sda¦of=«¦./»mbr.bak¦count=1»
+    - dd «any:if=/dev/sda of=«¦./»mbr.bak¦bs=1¦count=512»
+    - dd if=/dev/sda of=mbr.bak bs=512 count=1 status=progress
+    - «/bin/¦/usr/bin/»dd if=/dev/sda of=mbr.bak bs=512 count=1
   sudo: true
   explanationEn: The MBR is the first 512 bytes of the disk. `if` (input file) and `of` (output file) name the source and the copy, and `bs=512` (block size) with `count=1` copies one block. 512 is also the default block size.
   explanationJa: MBR はディスクの先頭 512 バイトです。`if`（input file）と `of`（output file）でコピー元とコピー先を指定し、`bs=512`（block size）と `count=1` で1ブロックだけコピーします。512 はブロックサイズの既定値でもあります。

@@ -28,6 +28,17 @@
       noteJa: "`PATH` で検索されるのはコマンドで、ライブラリではありません。"
   explanationEn: The dynamic linker does not read `/etc/ld.so.conf`; it reads the cache that `ldconfig` builds from it. So list the directory there, or in a file under `/etc/ld.so.conf.d/`, and then run `ldconfig`.
   explanationJa: 動的リンカーが読むのは `/etc/ld.so.conf` ではなく、それを基に `ldconfig` が作成するキャッシュです。このファイルか `/etc/ld.so.conf.d/` 以下のファイルにディレクトリを記述し、その後で `ldconfig` を実行します。
+  run:
+    setup: |
+      install -D /fixtures/libreport.so.2.1.0 /opt/report/lib/libreport.so.2
+      echo /opt/report/lib >>/etc/ld.so.conf
+    script: |
+      ldd /fixtures/report >before-ldconfig.txt
+      ldconfig
+      ldd /fixtures/report
+    assert: |
+      expect_match 'libreport\.so\.2 => not found' before-ldconfig.txt
+      expect_match 'libreport\.so\.2 => /opt/report/lib/'
 
 - id: 102.3-ldd-static-binary
   area: listing library dependencies
@@ -56,6 +67,10 @@
       noteJa: "`strip` しても必要なライブラリの情報は残り、`ldd` で表示できます。"
   explanationEn: A statically linked program needs no shared libraries, so `ldd` has nothing to list. It is larger and must be rebuilt to receive a library's fixes. A dynamically linked program picks up a fixed library the next time it starts.
   explanationJa: 静的リンクされたプログラムは共有ライブラリを必要としないため、`ldd` には表示するものがありません。サイズが大きく、ライブラリの修正を取り込むには再ビルドが必要です。動的リンクなら、次回の起動時から修正済みのライブラリが使われます。
+  run:
+    setup: echo 'int main(void) { return 0; }' | gcc -static -x c -o backup -
+    script: ldd ./backup
+    assert: expect_match 'not a dynamic executable' "$ERR"
 
 - id: 102.3-search-order
   area: linker path and cache

@@ -6,7 +6,10 @@
   answers:
     - ldd «¦-v¦--verbose» /usr/bin/ssh
   also:
-    - ldd $(which ssh)
+    - ldd «$(which ssh)¦"$(which ssh)"¦`which ssh`¦$(command -v ssh)¦"$(command -v ssh)"»
+    - ldd /usr/bin/ssh | «less¦more»
+    - LD_TRACE_LOADED_OBJECTS=1 /usr/bin/ssh
+    - /usr/bin/ldd /usr/bin/ssh
   sudo: true
   explanationEn: "`ldd` (list dynamic dependencies) prints each library with its path, or `not found`. It does not search `PATH`, so give it the program's path."
   explanationJa: "`ldd`（list dynamic dependencies）は、各ライブラリをパスとともに表示し、見つからなければ `not found` と表示します。`PATH` は検索しないため、プログラムはパスで指定します。"
@@ -20,6 +23,9 @@
   ja: "`/etc/ld.so.conf.d/report.conf` に `/opt/report/lib` を記述しました。この変更を反映させてください。"
   answers:
     - «¦/sbin/¦/usr/sbin/»ldconfig «¦-v¦--verbose»
+  also:
+    - ldconfig «¦-v» /opt/report/lib«¦/»
+    - ldconfig -f /etc/ld.so.conf
   sudo: true
   explanationEn: "`ldconfig` reads `/etc/ld.so.conf` and the files that it includes, updates the library links and rebuilds `/etc/ld.so.cache`. `-v` (verbose) also prints what it finds."
   explanationJa: "`ldconfig` は、`/etc/ld.so.conf` とそこから取り込まれるファイルを読み、ライブラリのリンクを更新して `/etc/ld.so.cache` を作り直します。`-v`（verbose）を付けると、見つけたものも表示します。"
@@ -36,6 +42,8 @@
   ja: 動的リンカーのキャッシュを管理するツールで、キャッシュを作り直さずに、登録されているライブラリを一覧表示してください。
   answers:
     - «¦/sbin/¦/usr/sbin/»ldconfig «-p¦--print-cache»
+  also:
+    - «¦/sbin/»ldconfig «-p¦--print-cache» | «less¦more»
   sudo: true
   explanationEn: "`-p` (print cache) lists each library name in `/etc/ld.so.cache` with its path. It changes nothing and needs no root access."
   explanationJa: "`-p`（print cache）は、`/etc/ld.so.cache` に登録されたライブラリ名とパスを表示します。何も変更しないため、root 権限は不要です。"
@@ -51,6 +59,8 @@
   ja: シェル自身の環境は変更せず、今回の実行に限って `/opt/lib` だけをライブラリの検索先に追加して、`./report` を実行してください。
   answers:
     - «¦env» LD_LIBRARY_PATH=«quote?:/opt/lib«¦/»» ./report
+  also:
+    - «(¦( »export LD_LIBRARY_PATH=/opt/lib«;¦ &&» ./report«)¦ )»
   explanationEn: "`LD_LIBRARY_PATH` lists directories that the dynamic linker searches before its cache. An assignment in front of a command, with or without `env`, applies to that command alone."
   explanationJa: "`LD_LIBRARY_PATH` には、動的リンカーがキャッシュより先に検索するディレクトリを指定します。コマンドの前に書いた代入は、`env` の有無にかかわらず、そのコマンドだけに適用されます。"
   run:

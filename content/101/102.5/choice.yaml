@@ -48,6 +48,15 @@
       noteJa: その場合は `5` が表示されます。`M` は modified の意味ではありません。
   explanationEn: "`rpm -V` compares installed files with the RPM database and prints only those that differ. A dot is a test that passed. The separate `c` marks a configuration file, where changes are expected."
   explanationJa: "`rpm -V` は、インストール済みのファイルを RPM データベースと照合し、相違のあるものだけを表示します。ドットは、その検査に合格したことを表します。離れた位置の `c` は設定ファイルの印で、変更されていても不自然ではありません。"
+  run:
+    setup: |
+      source /fixtures/setup.sh
+      install_package webapp-1.0
+      echo debug=1 >>/etc/webapp.conf
+      touch -d 2024-05-14 /etc/webapp.conf
+      chmod 700 /usr/bin/webapp
+    script: rpm -V webapp
+    assert: expect_output "$(tail -n 2 "$LISTING")"
 
 - id: 102.5-failed-dependencies
   area: rpm, yum, zypper operations
@@ -73,6 +82,14 @@
       noteJa: "`deplist` は、依存関係とその提供元を表示するだけです。"
   explanationEn: "`rpm` checks dependencies but knows nothing about repositories. `yum`, `dnf` and `zypper` resolve them, and each accepts the path of a package file as well as a package name."
   explanationJa: "`rpm` は依存関係を検査しますが、リポジトリは扱えません。依存関係を解決するのは `yum`、`dnf`、`zypper` で、いずれもパッケージ名のほかにパッケージファイルのパスを指定できます。"
+  run:
+    setup: |
+      source /fixtures/setup.sh
+      cp /fixtures/noarch/webproxy-1.0-1.noarch.rpm webproxy.rpm
+    script: $KEY
+    assert: |
+      expect_equal "$(get_package_version webproxy)" 1.0
+      expect_equal "$(get_package_version webapp)" 2.0
 
 - id: 102.5-query-package-file
   area: RPM queries, verification, signatures
@@ -239,8 +256,8 @@
 
 - id: 102.5-combined-query
   area: package contents, file ownership
-  en: What does `rpm -qcf /usr/sbin/sshd` print?
-  ja: "`rpm -qcf /usr/sbin/sshd` は何を表示しますか。"
+  en: What does `rpm -qcf /usr/bin/webapp` print?
+  ja: "`rpm -qcf /usr/bin/webapp` は何を表示しますか。"
   options:
     - en: The configuration files of the package that owns the file
       ja: そのファイルを所有するパッケージの設定ファイルの一覧
@@ -261,6 +278,12 @@
       noteJa: それは `--conflicts` です。
   explanationEn: "An RPM query combines two kinds of option. One selects packages: a name, `-a` (all), `-f` (owner of a file) or `-p` (package file). The other selects the output, such as `-i`, `-l`, `-c`, `-d` or `-R`."
   explanationJa: RPM の照会では、2種類のオプションを組み合わせます。対象は、パッケージ名、`-a`（すべて）、`-f`（ファイルの所有者）、`-p`（パッケージファイル）で選びます。表示内容は、`-i`、`-l`、`-c`、`-d`、`-R` などで選びます。
+  run:
+    setup: |
+      source /fixtures/setup.sh
+      install_package webapp-1.0
+    script: rpm -qcf /usr/bin/webapp
+    assert: expect_output /etc/webapp.conf
 
 - id: 102.5-disabled-repository
   area: rpm, yum, zypper operations
@@ -396,6 +419,9 @@
   ja: この出力から、`webapp` について何が分かりますか。
   listing: |
     # zypper se web
+    Loading repository data...
+    Reading installed packages...
+
     S  | Name     | Summary         | Type
     ---+----------+-----------------+--------
     i  | webapp   | Intranet portal | package
@@ -421,6 +447,12 @@
       noteJa: ロックは `l` で示されます。
   explanationEn: "`zypper se` (search) lists installed and available packages together, and the `S` column gives the status. Any status that starts with `i` means installed. `zypper se -i` shows only those."
   explanationJa: "`zypper se`（search）は、インストール済みと入手可能なパッケージをまとめて表示し、`S` 列に状態を示します。`i` で始まるものはインストール済みです。`zypper se -i` でそれらだけに絞れます。"
+  run:
+    setup: |
+      source /fixtures/setup.sh
+      zypper --non-interactive install webproxy
+    script: zypper se web
+    assert: expect_output "$(sed '1d;$d' "$LISTING")"
 
 - id: 102.5-zypper-add-repository
   area: rpm, yum, zypper operations

@@ -5,6 +5,10 @@
   ja: 複製した仮想マシンで SSH ホスト鍵を削除しました。OpenSSH のコマンド1つで、既定のすべての種類のホスト鍵を新しく作成してください。
   answers:
     - ssh-keygen -A
+  also:
+    - ssh-keygen «opts:-A¦-v»
+    - ssh-keygen «any:-A¦-q»
+    - /usr/bin/ssh-keygen -A
   sudo: true
   explanationEn: "`-A` (all) creates each default type of host key that is missing from `/etc/ssh/`, with an empty passphrase. It never replaces an existing key, so delete the cloned ones first."
   explanationJa: "`-A`（all）は、既定の種類のホスト鍵のうち `/etc/ssh/` にないものを、パスフレーズなしで作成します。既存の鍵は置き換えないため、複製された鍵を先に削除しておきます。"
@@ -22,6 +26,8 @@
   ja: D-Bus 付属のユーティリティで、このシステムの現在の D-Bus マシン ID を表示してください。
   answers:
     - dbus-uuidgen --get«¦=/var/lib/dbus/machine-id¦=/etc/machine-id»
+  also:
+    - /usr/bin/dbus-uuidgen --get
   sudo: true
   explanationEn: "`dbus-uuidgen --get` prints the stored id, 32 hexadecimal digits. Without an option, it prints a new random id and saves nothing."
   explanationJa: "`dbus-uuidgen --get` は、保存されている16進数32桁の ID を表示します。オプションなしでは新しいランダムな ID を表示するだけで、保存はしません。"
@@ -42,8 +48,11 @@
     - «¦sudo» systemd-machine-id-setup «¦--print»
   also:
     - «dbus-uuidgen¦systemd-id128 new» > /etc/machine-id
-    - dbus-uuidgen | sudo tee /etc/machine-id
+    - «¦sudo» «dbus-uuidgen¦systemd-id128 new» | sudo tee /etc/machine-id
+    - dbus-uuidgen | tee /etc/machine-id
+    - sudo «sh¦bash» -c «quote:dbus-uuidgen > /etc/machine-id»
     - «¦sudo» systemd-firstboot --setup-machine-id
+    - «¦sudo» /usr/bin/«systemd-machine-id-setup¦dbus-uuidgen --ensure=/etc/machine-id»
   explanationEn: "`--ensure=FILE` writes a new id only if the file does not exist; without a file name it uses `/var/lib/dbus/machine-id`. `systemd-machine-id-setup` initializes `/etc/machine-id` when that is missing or empty."
   explanationJa: "`--ensure=FILE` は、ファイルが存在しない場合にだけ新しい ID を書き込みます。ファイル名を省略すると `/var/lib/dbus/machine-id` が対象です。`systemd-machine-id-setup` は、`/etc/machine-id` がないか空の場合に初期化します。"
   run:
@@ -57,6 +66,8 @@
   ja: systemd の専用ツールで、このシステムが動作しているハイパーバイザーまたはコンテナ技術の名前だけを表示してください。
   answers:
     - systemd-detect-virt
+  also:
+    - /usr/bin/systemd-detect-virt
   sudo: true
   explanationEn: "`systemd-detect-virt` (detect virtualization) prints a name such as `kvm`, `vmware`, `lxc` or `docker`, or `none` on physical hardware. It tells you which guest tools to install."
   explanationJa: "`systemd-detect-virt`（detect virtualization）は、`kvm`、`vmware`、`lxc`、`docker` などの名前を表示し、物理マシンでは `none` と表示します。導入すべきゲストツールの判断に役立ちます。"
