@@ -45,6 +45,9 @@
       noteJa: ダブルクォート内のシングルクォートは通常の文字で、展開を防ぎません。
   explanationEn: A backslash quotes the one character after it, and single quotes quote everything between them. When quotes are nested, the outer pair decides what expands.
   explanationJa: バックスラッシュは直後の1文字を、シングルクォートは囲んだ範囲全体を通常の文字にします。クォートを入れ子にした場合、展開されるかどうかは外側のクォートで決まります。
+  run:
+    script: echo \$HOME; echo '$HOME'
+    assert: expect_output $'$HOME\n$HOME'
 
 - id: 103.1-unquoted-word-splitting
   area: commands and one-liners
@@ -96,6 +99,10 @@
       noteJa: "`cd` が失敗した場合、カレントディレクトリは変わりません。"
   explanationEn: Commands separated by `;` run one after another whatever their results. Use `&&` when the second must run only after the first succeeds, which matters most before a destructive command such as `rm`.
   explanationJa: "`;` で区切ったコマンドは、結果にかかわらず順に実行されます。前のコマンドが成功したときだけ次を実行するには `&&` を使います。`rm` のような破壊的なコマンドの前では特に重要です。"
+  run:
+    setup: touch marker
+    script: cd /srv/cache; ls
+    assert: expect_output marker
 
 - id: 103.1-or-list-output
   area: commands and one-liners
@@ -228,8 +235,8 @@
   ja: 次の出力が得られました。crontabファイルの書式を説明したページを開くコマンドはどれですか。
   listing: |
     $ whatis crontab
-    crontab (1)  - maintain crontab files for individual users (Vixie Cron)
-    crontab (5)  - tables for driving cron
+    crontab (1)          - maintain crontab files for individual users (Vixie Cron)
+    crontab (5)          - tables for driving cron
   options:
     - en: "`man 5 crontab`"
       key: true

@@ -46,6 +46,8 @@
     - man passwd.5
     - man «-s 5¦-s5¦-S 5¦-S5¦--sections=5» passwd
     - man «quote:passwd(5)»
+    - man --sections 5 passwd
+    - man passwd\(5\)
   explanationEn: A number before the name selects the manual section, and section 5 holds file formats. Plain `man passwd` opens the command's page in section 1.
   explanationJa: 名前の前の数字でマニュアルのセクションを選びます。ファイルの書式はセクション5です。`man passwd` だけでは、セクション1にあるコマンドのページが開きます。
   run:
@@ -73,6 +75,7 @@
     - echo -n «quote?:ready»
   also:
     - echo -e «quote:ready\c»
+    - echo -e ready\\c
   explanationEn: "`echo` normally ends its output with a newline. `-n` (no newline) omits it, so the next output continues on the same line."
   explanationJa: "`echo` は通常、出力の最後に改行を付けます。`-n`（no newline）で改行を省くと、次の出力が同じ行に続きます。"
   run:
@@ -87,6 +90,7 @@
     - export APP_MODE=«quote?:debug»
   also:
     - «declare¦typeset» -x APP_MODE=«quote?:debug»
+    - export «quote:APP_MODE=debug»
   explanationEn: "`export NAME=value` assigns a variable and makes it an environment variable in one step. There must be no spaces around `=`."
   explanationJa: "`export NAME=value` は、変数への代入と環境変数への変更を同時に行います。`=` の前後に空白を入れてはいけません。"
   run:
@@ -99,6 +103,8 @@
   ja: 現在のシェルから変数 `http_proxy` を完全に削除してください。
   answers:
     - unset «¦-v »http_proxy
+  also:
+    - unset «¦-v »«quote:http_proxy»
   explanationEn: "`unset` takes the name without `$` and removes the variable. `http_proxy=` would leave it defined with an empty value."
   explanationJa: "`unset` には `$` を付けずに名前を指定し、変数を削除します。`http_proxy=` では、値が空になるだけで変数は残ります。"
   run:
@@ -112,6 +118,12 @@
   ja: 現在のシェルはそのままで、環境変数をまったく引き継がずに `./check.sh` を実行してください。
   answers:
     - env «-i¦-¦--ignore-environment» ./check.sh
+  also:
+    - env «-i¦--ignore-environment» -- ./check.sh
+    - env «-i¦-» «bash¦sh¦/bin/bash¦/bin/sh» «¦./»check.sh
+    - /usr/bin/env -i ./check.sh
+    - (exec -c ./check.sh)
+    - ( exec -c ./check.sh )
   explanationEn: "`env` runs a command in a modified environment. `-i` (ignore environment) starts from an empty one, whereas `-u NAME` drops a single variable."
   explanationJa: "`env` は環境を変更してコマンドを実行します。`-i`（ignore environment）は空の環境から始め、`-u NAME` は変数を1つだけ取り除きます。"
   run:
@@ -128,6 +140,13 @@
   ja: 1つのコマンドで、環境変数 `DEBUG` だけを取り除いて `./check.sh` を実行してください。現在のシェルには変数を残します。
   answers:
     - env «opts:-u,--unset=DEBUG» ./check.sh
+  also:
+    - env «-u DEBUG¦--unset=DEBUG» -- ./check.sh
+    - env -u «quote:DEBUG» ./check.sh
+    - env -u DEBUG «bash¦sh» «¦./»check.sh
+    - /usr/bin/env -u DEBUG ./check.sh
+    - (unset DEBUG«;¦ &&» ./check.sh)
+    - ( unset DEBUG«;¦ &&» ./check.sh )
   explanationEn: "`env -u` (unset) removes one variable from the environment of the command that it runs. `DEBUG= ./check.sh` would pass the variable with an empty value instead."
   explanationJa: "`env -u`（unset）は、実行するコマンドの環境から変数を1つ取り除きます。`DEBUG= ./check.sh` では、値が空の変数として渡されてしまいます。"
   run:
@@ -145,6 +164,11 @@
     - «export ¦»PATH=«$PATH¦${PATH}¦"$PATH"¦"${PATH}"»:/opt/bin«¦/»
   also:
     - «export ¦»PATH="«$PATH¦${PATH}»:/opt/bin«¦/»"
+    - «export ¦»PATH+=«quote?::/opt/bin«¦/»»
+    - export "PATH=«$PATH¦${PATH}»:/opt/bin"
+    - «export ¦»PATH=$PATH«:«quote:/opt/bin»¦«quote::/opt/bin»»
+    - «declare¦typeset» -x PATH=«$PATH:/opt/bin¦"$PATH:/opt/bin"»
+    - PATH=«$PATH:/opt/bin¦"$PATH:/opt/bin"»«;¦ &&» export PATH
   explanationEn: "`$PATH` expands to the current list, and a colon separates the new directory from it. `PATH` is already exported, so the word `export` is optional."
   explanationJa: "`$PATH` は現在の値に展開され、新しいディレクトリをコロンで区切って続けます。`PATH` はすでに環境変数なので、`export` は省略できます。"
   run:
@@ -160,6 +184,8 @@
     - type «¦-a ¦-t »cd
   also:
     - command -V cd
+    - type «opts:-a¦-t» cd
+    - type «¦-a ¦-t »«quote:cd»
   explanationEn: "`type` reports how the shell would interpret a name. `-t` (type) prints just one word such as `builtin`, and `-a` (all) lists every match."
   explanationJa: "`type` は、シェルがその名前をどう解釈するかを表示します。`-t`（type）は `builtin` などの1語だけを、`-a`（all）は該当するものすべてを表示します。"
   run:
@@ -174,6 +200,8 @@
     - which rsync
     - command -v rsync
     - type «-p¦-P» rsync
+  also:
+    - which «quote:rsync»
   explanationEn: "`which` searches `PATH` from left to right and prints the first executable with that name. The builtins `command -v` and `type -p` (path) do the same for an external program."
   explanationJa: "`which` は `PATH` を左から検索し、最初に見つかった実行ファイルを表示します。外部プログラムであれば、組み込みの `command -v` や `type -p`（path）でも同じ結果になります。"
   run:
@@ -188,6 +216,7 @@
     - history 10
   also:
     - history | tail«¦ -10¦ -n 10¦ -n10»
+    - history | tail --lines«=¦ »10
   explanationEn: "`history` prints the numbered history list, and a number limits it to that many recent entries. Run an entry again with `!` and its number."
   explanationJa: "`history` は履歴を番号付きで表示し、数値を指定すると直近のその件数だけに絞ります。`!` に続けて番号を入力すると再実行できます。"
   run:

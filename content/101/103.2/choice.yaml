@@ -175,6 +175,10 @@
       noteJa: 本文のスタイル `a` は、空行を含むすべての行に番号を付けます。
   explanationEn: Plain `nl` and `cat -b` skip empty lines when they count. `nl -b a` and `cat -n` number every line, which matches the line numbers of an editor.
   explanationJa: オプションなしの `nl` と `cat -b` は、空行を飛ばして番号を付けます。`nl -b a` と `cat -n` はすべての行に番号を付けるため、エディターの行番号と一致します。
+  run:
+    setup: printf 'alpha\n\nbeta\n' > memo
+    script: eval "$KEY" | expand | sed 's/ *$//'
+    assert: expect_output "$(<"$LISTING")"
 
 - id: 103.2-wc-columns
   area: transforming text with filters

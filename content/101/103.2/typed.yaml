@@ -7,8 +7,10 @@
     - head «opts:-n,--lines=5¦app.log»
     - head -5 app.log
   also:
-    - cat app.log | head «-n 5¦-n5¦-5»
-    - head «-n 5¦-n5¦-5» < app.log
+    - head «opts:-n,--lines=5¦./app.log»
+    - head -5 ./app.log
+    - cat app.log | head ««opts:-n,--lines=5»¦-5»
+    - head ««opts:-n,--lines=5»¦-5» < app.log
   explanationEn: "`head` prints the start of a file, 10 lines by default. `-n` (number of lines) sets how many."
   explanationJa: "`head` はファイルの先頭を表示し、デフォルトは10行です。`-n`（number）で行数を指定します。"
   run:
@@ -18,13 +20,17 @@
 - id: 103.2-tail-follow-log
   area: transforming text with filters
   command: tail
-  en: Without a pager, print the end of `app.log` and keep printing new lines as they are appended.
-  ja: ページャーを使わずに `app.log` の末尾を表示し、その後も追記される行を表示し続けてください。
+  en: Without a pager, print the end of `app.log` and keep printing new lines as they are appended. Leave the initial number of lines at its default.
+  ja: ページャーを使わずに `app.log` の末尾を表示し、その後も追記される行を表示し続けてください。最初に表示する行数はデフォルトのままにします。
   answers:
     - tail «opts:-f,-F,--follow¦app.log»
   also:
+    - tail «-f¦-F» ./app.log
     - tail --follow=«name¦descriptor» app.log
-    - tail «opts:-f¦-n=10» app.log
+    - tail «any:«-f¦--follow=name»¦--retry» app.log
+    - tail «opts:-f,-F¦-n=10» app.log
+    - tail -10f app.log
+    - tail -f < app.log
   explanationEn: "`tail -f` (follow) keeps the file open and prints what is added until you press Ctrl+C. `-F` also reopens the file after log rotation."
   explanationJa: "`tail -f`（follow）はファイルを開いたままにし、Ctrl+Cを押すまで追記された内容を表示します。`-F` なら、ログのローテーション後もファイルを開き直します。"
   run:
@@ -50,8 +56,10 @@
     - "cut -d: -f1 /etc/passwd"
   also:
     - cut «opts:-d,--delimiter=«quote?::»¦-f,--fields=1» /etc/passwd
-    - "cut -d: -f1 < /etc/passwd"
-    - "cut /etc/passwd -d: -f1"
+    - cut «opts:-d=\:¦-f=1» /etc/passwd
+    - cut «opts:-d=«quote?::»¦-f=1» < /etc/passwd
+    - cut --delimiter=«quote?::» --fields=1 < /etc/passwd
+    - cut /etc/passwd «opts:-d=«:¦':'»¦-f=1»
   explanationEn: "`cut` extracts parts of each line. `-d` (delimiter) sets the separator and `-f` (fields) picks fields, counted from 1."
   explanationJa: "`cut` は各行の一部を切り出します。`-d`（delimiter）で区切り文字を、`-f`（fields）で1から数えたフィールド番号を指定します。"
   run:
@@ -65,8 +73,13 @@
   answers:
     - sort «opts:-n,--numeric-sort¦-r,--reverse¦sizes.txt»
   also:
-    - sort «opts:-g,-h¦-r» sizes.txt
-    - sort «-nr¦-rn» < sizes.txt
+    - sort «opts:-n¦-r» ./sizes.txt
+    - sort «opts:-g,-h,--general-numeric-sort,--human-numeric-sort¦-r,--reverse» sizes.txt
+    - sort «any:--sort=numeric¦«-r¦--reverse»» sizes.txt
+    - sort «opts:-n,-g,-h¦-r» < sizes.txt
+    - sort «any:--numeric-sort¦--reverse» < sizes.txt
+    - sort «any:«-nr¦-rn¦-n -r¦-r -n»¦«-k1¦-k 1¦-k1,1»» sizes.txt
+    - sort «-k1nr¦-k1rn¦-k1,1nr¦-k1,1rn¦-nrk1¦-rnk1» sizes.txt
   explanationEn: "`-n` (numeric) compares values instead of text, and `-r` (reverse) puts the largest first. Without `-n`, `9` would rank higher than `100`."
   explanationJa: "`-n`（numeric）は文字列ではなく数値として比較し、`-r`（reverse）は降順にします。`-n` がないと、`9` が `100` より大きいものとして扱われます。"
   run:
@@ -81,13 +94,14 @@
   answers:
     - wc «opts:-l,--lines¦access.log»
   also:
-    - wc «-l¦--lines» < access.log
-    - cat access.log | wc -l
+    - wc «-l¦--lines» «./¦< »access.log
+    - cat access.log | wc «-l¦--lines»
+    - < access.log wc -l
   explanationEn: "`wc` (word count) with `-l` (lines) counts newlines. `-w` counts words and `-c` bytes."
   explanationJa: "`wc`（word count）に `-l`（lines）を付けると改行の数を数えます。`-w` は単語数、`-c` はバイト数です。"
   run:
     setup: printf 'GET /a\nGET /b\nGET /c\n' > access.log
-    assert: expect_match '^3( access.log)?$'
+    assert: expect_match '^3( (\./)?access.log)?$'
 
 - id: 103.2-count-repeated-lines
   area: transforming text with filters
@@ -98,7 +112,8 @@
     - uniq «opts:-c,--count¦ips.txt»
   also:
     - «cat¦sort» ips.txt | uniq «-c¦--count»
-    - uniq -c < ips.txt
+    - cat ips.txt | sort | uniq -c
+    - uniq «-c¦--count» «./¦< »ips.txt
   explanationEn: "`uniq` merges adjacent equal lines, and `-c` (count) puts the size of each group in front. Unsorted input needs `sort` first."
   explanationJa: "`uniq` は隣り合う同じ行をまとめ、`-c`（count）はその行数を先頭に付けます。未ソートの入力には、先に `sort` が必要です。"
   run:
@@ -129,7 +144,10 @@
   answers:
     - split «opts:-l,--lines=500¦big.log»
   also:
-    - split -500 big.log
+    - split -500 «¦./»big.log
+    - split «opts:-l,--lines=500» «./¦< »big.log
+    - cat big.log | split «opts:-l,--lines=500»«¦ -»
+    - split «any:-l 500¦--verbose» big.log
   explanationEn: "`-l` (lines) sets how many lines go into each piece. The pieces are named `xaa`, `xab` and so on, and `cat x??` joins them again."
   explanationJa: "`-l`（lines）で1ファイルあたりの行数を指定します。分割後の名前は `xaa`、`xab` のようになり、`cat x??` で元どおりに連結できます。"
   run:
@@ -144,8 +162,10 @@
   answers:
     - sha512sum «opts:-c,--check¦SHA512SUMS»
   also:
-    - sha512sum -c < SHA512SUMS
-    - cksum «any:-a sha512¦-c» SHA512SUMS
+    - sha512sum «-c¦--check» «./¦< »SHA512SUMS
+    - sha512sum «any:«-c¦--check»¦«--strict¦--ignore-missing¦-w»» SHA512SUMS
+    - cat SHA512SUMS | sha512sum «-c¦--check»«¦ -»
+    - cksum «any:«-a sha512¦--algorithm=sha512»¦«-c¦--check»» SHA512SUMS
   explanationEn: "`-c` (check) reads a list of hashes and file names, recomputes each hash and reports `OK` or `FAILED`. Without it, `sha512sum` would hash the list itself."
   explanationJa: "`-c`（check）はハッシュ値とファイル名の一覧を読み、各ハッシュ値を再計算して `OK` か `FAILED` を表示します。付けないと、一覧ファイル自体のハッシュ値が計算されます。"
   run:

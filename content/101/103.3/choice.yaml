@@ -140,6 +140,13 @@
       noteJa: 最も小さい `a.log` が先頭になります。
   explanationEn: "`ls` sorts by name unless told otherwise. `-t` puts the newest first, `-S` puts the largest first, and `-r` reverses whichever order applies."
   explanationJa: "`ls` はデフォルトで名前順に表示します。`-t` は新しい順、`-S` は大きい順で、`-r` はそれらの順序を逆にします。"
+  run:
+    setup: |
+      truncate -s 5200 c.log; touch -d '9 days ago' c.log
+      truncate -s 900 a.log; touch -d '6 days ago' a.log
+      truncate -s 3100 b.log; touch -d '2 days ago' b.log
+    script: eval "$KEY" | grep -o '.\.log$'
+    assert: expect_output $'c.log\na.log\nb.log'
 
 - id: 103.3-file-ignores-suffix
   area: archives and raw copies
@@ -377,6 +384,10 @@
       noteJa: "`[1-3]` が一致するのは1文字だけです。"
   explanationEn: A pair of brackets matches exactly one character from a list or range. A `!` right after the opening bracket inverts the set, and Bash accepts `^` there too.
   explanationJa: 角かっこは、列挙または範囲で示した文字のうち1文字に一致します。開きかっこの直後の `!` は否定を表し、Bashでは `^` も使えます。
+  run:
+    setup: touch sda1 sdb2 sdb12 sdc3
+    script: echo sd[!a][1-3]
+    assert: expect_output 'sdb2 sdc3'
 
 - id: 103.3-glob-no-match
   area: glob patterns
@@ -558,6 +569,9 @@
       noteJa: "`-user` が調べるのは所有者で、アクセス権ではありません。"
   explanationEn: Tests written side by side are joined by an implied AND, `-o` gives OR, and `!` or `-not` negates the next test. `-maxdepth 1` keeps `find` out of subdirectories.
   explanationJa: 並べて書いた条件は暗黙のANDで結ばれ、`-o` はOR、`!` や `-not` は直後の条件の否定です。`-maxdepth 1` を付けると、サブディレクトリの中は検索しません。
+  run:
+    setup: mkdir /srv/sub; touch /srv/{a,b,sub/c}; chown nobody /srv/{a,sub,sub/c}
+    assert: expect_output /srv/a
 
 - id: 103.3-tar-compression-flag
   area: archives and raw copies

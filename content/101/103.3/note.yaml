@@ -1,6 +1,6 @@
 ideas:
-  - en: "`cp` and `rm` need `-r` to work on a directory, while `mv` does not. If the destination of `cp` or `mv` is an existing directory, the source goes inside it. All three overwrite or delete without asking unless you add `-i`."
-    ja: ディレクトリを扱うとき、`cp` と `rm` には `-r` が必要ですが、`mv` には不要です。`cp` や `mv` の宛先が既存のディレクトリなら、その中に入ります。いずれも `-i` を付けなければ、確認なしで上書きや削除を行います。
+  - en: "`cp` and `rm` need `-r` to work on a directory, while `mv` does not. If the destination of `cp` or `mv` is an existing directory, the source goes inside it. All three overwrite or delete writable files without asking unless you add `-i`."
+    ja: ディレクトリを扱うとき、`cp` と `rm` には `-r` が必要ですが、`mv` には不要です。`cp` や `mv` の宛先が既存のディレクトリなら、その中に入ります。いずれも `-i` を付けなければ、書き込み可能なファイルを確認なしで上書きまたは削除します。
   - en: The shell expands globs before the command starts. `*` is any string, `?` is one character, and `[a-c]` or `[!a-c]` is one character in or outside a set. None of them matches a leading dot.
     ja: ワイルドカードは、コマンドの起動前にシェルが展開します。`*` は任意の文字列、`?` は任意の1文字、`[a-c]` と `[!a-c]` は集合に含まれる1文字と含まれない1文字です。いずれも先頭のドットには一致しません。
   - en: "`find` takes a starting directory, tests and actions, and evaluates them from left to right. In numeric tests `+N` means more than N and `-N` less than N."

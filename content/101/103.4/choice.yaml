@@ -20,8 +20,8 @@
       ja: 標準出力、標準エラー出力、標準入力
       noteEn: Input has the lowest number, not the highest.
       noteJa: 入力の番号は最大ではなく最小です。
-  explanationEn: Every process starts with three open streams. `<` is short for `0<` and `>` for `1>`, so only standard error needs its number written out.
-  explanationJa: プロセスは3つのストリームが開かれた状態で起動します。`<` は `0<`、`>` は `1>` の省略形なので、番号を明記する必要があるのは標準エラー出力だけです。
+  explanationEn: A process normally starts with three open streams. `<` is short for `0<` and `>` for `1>`, so only standard error needs its number written out.
+  explanationJa: プロセスは通常、3つのストリームが開かれた状態で起動します。`<` は `0<`、`>` は `1>` の省略形なので、番号を明記する必要があるのは標準エラー出力だけです。
 
 - id: 103.4-overwrite-then-append
   area: stdin, stdout, stderr redirection
@@ -343,6 +343,14 @@
       noteJa: "`> run.log 2> err.log` とした場合です。"
   explanationEn: Each redirection has its own mode. `2>` empties its file at the start of every run, even a run without errors, whereas `>>` and `2>>` keep what is there.
   explanationJa: 上書きか追記かは、リダイレクトごとに決まります。`2>` はエラーの有無にかかわらず実行のたびにファイルを空にしますが、`>>` と `2>>` は既存の内容を残します。
+  run:
+    setup: |
+      printf '#!/bin/sh\necho result\necho failure >&2\n' > /usr/local/bin/backup
+      chmod +x /usr/local/bin/backup
+    script: source "$LISTING"; source "$LISTING"
+    assert: |
+      expect_equal "$(<run.log)" $'result\nresult'
+      expect_equal "$(<err.log)" failure
 
 - id: 103.4-pipe-carries-stdout-only
   area: building pipelines
@@ -495,6 +503,10 @@
       noteJa: 全体の行数が1つ表示されるだけです。
   explanationEn: The order of stages matters. The first `sort` makes equal lines adjacent for `uniq -c`, and the second sorts numerically in reverse on the counts that `uniq` put in front.
   explanationJa: パイプラインではコマンドの順序が重要です。最初の `sort` は `uniq -c` のために同じ行を隣り合わせにし、2つ目の `sort` は行頭に付いた件数を数値の降順で並べます。
+  run:
+    setup: awk '{ while ($1--) print $2 }' "$LISTING" | shuf > shells
+    script: eval "$KEY" < shells
+    assert: expect_output "$(<"$LISTING")"
 
 - id: 103.4-redirect-instead-of-pipe
   area: building pipelines

@@ -5,6 +5,9 @@
   ja: "`./job` を実行し、標準出力を `out.txt` にリダイレクトしてください。ファイルの元の内容は上書きします。"
   answers:
     - ./job «>¦1>¦>|» out.txt
+  also:
+    - ./job «>¦1>» ./out.txt
+    - "> out.txt ./job"
   explanationEn: "`>` sends standard output, descriptor 1, to a file and empties the file first. Error messages still go to the terminal."
   explanationJa: "`>` はファイルを空にしてから、標準出力（ディスクリプター1）をそこへ送ります。エラーメッセージは端末に表示されたままです。"
   run:
@@ -21,6 +24,10 @@
   ja: リダイレクトを使い、既存の行を残したまま `hostname` の出力を `hosts.txt` の末尾に追加してください。
   answers:
     - hostname «>>¦1>>» hosts.txt
+  also:
+    - hostname «>>¦1>>» ./hosts.txt
+    - ">> hosts.txt hostname"
+    - echo «$(hostname)¦"$(hostname)"¦`hostname`¦"`hostname`"» >> hosts.txt
   explanationEn: "`>>` opens the file for appending and creates it if it is missing. A single `>` would erase the existing lines."
   explanationJa: "`>>` はファイルを追記モードで開き、存在しなければ作成します。`>` では既存の行が消えてしまいます。"
   run:
@@ -34,6 +41,8 @@
   ja: "`./job` を実行し、エラーメッセージはヌルデバイスに捨て、通常の出力は端末に表示してください。"
   answers:
     - ./job «2>¦2>>» /dev/null
+  also:
+    - 2> /dev/null ./job
   explanationEn: "`2>` redirects standard error, descriptor 2, and `/dev/null` discards it. There must be no space between `2` and `>`."
   explanationJa: "`2>` は標準エラー出力（ディスクリプター2）をリダイレクトし、`/dev/null` はそれを捨てます。`2` と `>` の間に空白を入れてはいけません。"
   run:
@@ -49,6 +58,8 @@
   ja: "`./job` を実行し、通常の出力で `out.txt` を、エラーメッセージで `err.txt` をそれぞれ上書きしてください。"
   answers:
     - ./job «any:«>¦1>» out.txt¦2> err.txt»
+  also:
+    - ./job «any:«>¦1>» ./out.txt¦2> ./err.txt»
   explanationEn: One command can have several redirections. `>` handles descriptor 1 and `2>` descriptor 2, and with two different files their order does not matter.
   explanationJa: 1つのコマンドに複数のリダイレクトを指定できます。`>` はディスクリプター1、`2>` はディスクリプター2が対象で、出力先が別々のファイルなら順序は問いません。
   run:
@@ -68,6 +79,7 @@
   also:
     - ./job 2>> all.log «1>&2¦>&2»
     - ./job «any:«>>¦1>>» all.log¦2>> all.log»
+    - ./job «>> ./all.log 2>&1¦&>> ./all.log»
   explanationEn: "`>>` appends standard output, and `2>&1` then points standard error at the same place, so it must come second. `&>>` is Bash's short form."
   explanationJa: "`>>` で標準出力を追記し、続く `2>&1` で標準エラー出力も同じ出力先に向けます。この順序で書く必要があります。`&>>` はBashの短縮形です。"
   run:
@@ -86,6 +98,9 @@
     - echo >&2 «quote?:failed»
     - echo «quote?:failed»>&2
     - echo «quote?:failed» «>¦>>» /dev/stderr
+    - echo «quote?:failed» 1> /dev/stderr
+    - echo «quote?:failed» > «/dev/fd/2¦/proc/self/fd/2»
+    - echo 1>&2 «quote?:failed»
   explanationEn: "`>&2` is short for `1>&2`, which makes standard output a copy of descriptor 2. Without `&`, the text would go to a file named `2`."
   explanationJa: "`>&2` は `1>&2` の省略形で、標準出力をディスクリプター2の複製にします。`&` がないと、`2` という名前のファイルに書き込まれます。"
   run:
@@ -102,6 +117,8 @@
     - ./import «<¦0<» users.csv
   also:
     - < users.csv ./import
+    - ./import 0<users.csv
+    - ./import «<¦0<» ./users.csv
   explanationEn: "`<` makes the shell open the file as standard input, descriptor 0. The program never sees the file name."
   explanationJa: "`<` を使うと、シェルがファイルを標準入力（ディスクリプター0）として開きます。プログラムにファイル名は渡りません。"
   run:
@@ -133,6 +150,8 @@
   ja: パイプと集計用のフィルターを使い、`ls /etc` が出力する行数を表示してください。
   answers:
     - ls «¦-1 »/etc«¦/» | wc «-l¦--lines»
+  also:
+    - ls /etc«¦/» -1 | wc «-l¦--lines»
   explanationEn: "`|` feeds the output of `ls` to `wc -l` (lines). When its output is a pipe, `ls` prints one name per line, so this counts the entries."
   explanationJa: "`|` で `ls` の出力を `wc -l`（lines）に渡します。出力先がパイプのとき `ls` は1行に1つずつ名前を出力するため、項目数を数えられます。"
   run:
@@ -146,7 +165,9 @@
   answers:
     - ./job 2>&1 «>¦1>» /dev/null | sort
   also:
-    - «(./job > /dev/null)¦{ ./job > /dev/null; }» «2>&1 |¦|&» sort
+    - ./job 2>&1 >> /dev/null | sort
+    - «(./job > /dev/null)¦( ./job > /dev/null )¦(./job 1> /dev/null)¦{ ./job > /dev/null; }¦{ ./job 1> /dev/null; }» «2>&1 |¦|&» sort
+    - ./job 3>&1 «any:«>¦1>» /dev/null¦2>&3» | sort
   explanationEn: "`2>&1` comes first, while standard output is still the pipe, so the errors go there. `> /dev/null` then moves standard output alone. In the opposite order both would be discarded."
   explanationJa: 標準出力がまだパイプを指している間に `2>&1` を書くと、エラーがパイプへ向かいます。続く `> /dev/null` は標準出力だけを切り替えます。順序が逆だと両方とも捨てられます。
   run:
@@ -175,6 +196,8 @@
   ja: "`uptime` の出力を表示し、同じパイプラインで `load.log` の末尾にも追加してください。"
   answers:
     - uptime | tee «opts:-a,--append¦load.log»
+  also:
+    - uptime | tee «-a¦--append» ./load.log
   explanationEn: "`tee` overwrites its file by default. `-a` (append) keeps the existing contents, as `>>` does."
   explanationJa: "`tee` はデフォルトでファイルを上書きします。`-a`（append）を付けると、`>>` と同じように既存の内容を残します。"
   run:
@@ -191,6 +214,8 @@
   answers:
     - ./job 2>&1« ¦»| tee all.log
     - ./job |& tee all.log
+  also:
+    - ./job «2>&1 |¦2>&1|¦|&» tee ./all.log
   explanationEn: "`tee` sees only what comes through the pipe, so `2>&1` merges standard error into it first. `|&` is Bash's short form."
   explanationJa: "`tee` が受け取るのはパイプを通った内容だけなので、先に `2>&1` で標準エラー出力を合流させます。`|&` はBashの短縮形です。"
   run:
@@ -211,6 +236,11 @@
   also:
     - < old.txt xargs rm
     - xargs < old.txt rm
+    - xargs «rm --¦-r rm --¦-n 1 rm¦-n1 rm¦-I {} rm {}¦-I{} rm {}¦-d '\n' rm¦--no-run-if-empty rm» < old.txt
+    - cat old.txt | xargs «rm --¦-r rm --¦-n 1 rm¦-n1 rm¦-I {} rm {}¦-I{} rm {}¦-d '\n' rm¦--no-run-if-empty rm»
+    - xargs «opts:-r¦-a=old.txt» rm
+    - xargs -a «old.txt rm --¦./old.txt rm»
+    - «xargs rm < ./old.txt¦cat ./old.txt | xargs rm»
   explanationEn: "`xargs` reads words from standard input and appends them to the given command. `-a` (argument file) reads them from a file instead."
   explanationJa: "`xargs` は標準入力から単語を読み、指定したコマンドの引数として追加します。`-a`（argument file）ではファイルから読み込みます。"
   run:
@@ -225,9 +255,12 @@
   answers:
     - xargs «-0¦--null» gzip
   also:
-    - xargs «opts:-0¦-r» gzip
-    - xargs -0 «-n 1¦-n1» gzip
-    - xargs -0 «-I {}¦-I{}» gzip {}
+    - xargs «opts:-0,--null¦-r,--no-run-if-empty» gzip«¦ --»
+    - xargs «-0¦--null» gzip --
+    - xargs «opts:-0,--null¦-n=1» gzip
+    - xargs «opts:-0,--null¦-I={}» gzip «quote?:{}»
+    - xargs -0 -I «'{}' gzip '{}'¦% gzip %»
+    - xargs «opts:-d,--delimiter=«quote:\0»» gzip
   explanationEn: "`-print0` ends each name with a null byte, and `xargs -0` (null) splits only there. Names with spaces or newlines therefore arrive intact."
   explanationJa: "`-print0` は各ファイル名の末尾にヌル文字を付け、`xargs -0`（null）はその位置でだけ分割します。そのため、空白や改行を含む名前も正しく渡ります。"
   run:
@@ -242,7 +275,8 @@
   answers:
     - xargs «opts:-n,--max-args=1» ./check
   also:
-    - xargs «opts:-r¦-n=1» ./check
+    - xargs «opts:-r,--no-run-if-empty,-t¦-n,--max-args=1» ./check
+    - xargs «-n 1¦-n1» -- ./check
   explanationEn: "`-n 1` (number of arguments) passes one item to each run. `-I` and `-L` work line by line, so they would pass the whole line at once."
   explanationJa: "`-n 1`（number）は、1回の実行に項目を1つだけ渡します。`-I` と `-L` は行単位で動作するため、1行分がまとめて渡されてしまいます。"
   run:
@@ -258,6 +292,8 @@
     - mkdir «¦-p »«$(hostname)¦"$(hostname)"¦./$(hostname)¦"./$(hostname)"¦./"$(hostname)"»
   also:
     - mkdir «¦-p »«`hostname`¦"`hostname`"»
+    - mkdir «-v¦-pv¦--¦-p --» «$(hostname)¦"$(hostname)"¦`hostname`»
+    - mkdir «¦-p »«./`hostname`¦$( hostname )¦"$( hostname )"¦$(hostname)/»
   explanationEn: The shell runs the command inside `$( )` first and puts its output, without the trailing newline, on the command line. Backquotes are the older spelling.
   explanationJa: シェルは `$( )` の中のコマンドを先に実行し、末尾の改行を除いた出力をコマンドラインに埋め込みます。バッククォートは同じ機能の古い書き方です。
   run:

@@ -311,9 +311,9 @@
   ja: このホストで、新しいプログラムがスワップなしで使えるメモリーはおよそどれだけですか。
   listing: |
     $ free -m
-            total   used   free  shared  buff/cache  available
-    Mem:     7940   2310    420      85        5590       5630
-    Swap:    2047      0   2047
+                   total        used        free      shared  buff/cache   available
+    Mem:            7940        2310         420          85        5590        5630
+    Swap:           2047           0        2047
   options:
     - en: 5630 MiB
       key: true
@@ -480,12 +480,12 @@
   en: According to this excerpt of `ps -ef`, which process is the parent of `gzip`?
   ja: 次の `ps -ef` の抜粋で、`gzip` の親プロセスはどれですか。
   listing: |
-    UID     PID  PPID  C STIME TTY        TIME CMD
-    mika   3101  3100  0 09:12 pts/0  00:00:00 -bash
-    mika   3240  3101  0 09:30 pts/0  00:00:00 sh nightly.sh
-    mika   3241  3240  4 09:30 pts/0  00:00:03 tar -c data
-    mika   3242  3240 92 09:30 pts/0  00:01:10 gzip
-    mika   3260  3101  0 09:31 pts/0  00:00:00 ps -ef
+    UID          PID    PPID  C STIME TTY          TIME CMD
+    mika        3101    3100  0 09:12 pts/0    00:00:00 -bash
+    mika        3240    3101  0 09:30 pts/0    00:00:00 sh nightly.sh
+    mika        3241    3240  4 09:30 pts/0    00:00:03 tar -c data
+    mika        3242    3240 92 09:30 pts/0    00:01:10 gzip
+    mika        3260    3101  0 09:31 pts/0    00:00:00 ps -ef
   options:
     - en: "`sh nightly.sh`"
       key: true
@@ -508,7 +508,7 @@
   en: Which process occupies the most physical memory?
   ja: 物理メモリーを最も多く使用しているプロセスはどれですか。
   listing: |
-    $ ps -o pid,%cpu,vsz,rss,time,comm -p 812,930,1044,1207
+    $ ps -o pid,%cpu,vsz:7,rss:6,time,comm -p 812,930,1044,1207
         PID %CPU     VSZ    RSS     TIME COMMAND
         812  0.4 4215300 180244 00:02:10 java
         930  1.2 1320560 702816 00:06:45 mariadbd

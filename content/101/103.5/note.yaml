@@ -6,7 +6,7 @@ ideas:
   - en: Closing a terminal sends SIGHUP to its jobs. `nohup` makes a command ignore it, while `screen` and `tmux` keep a whole session that you can return to.
     ja: 端末を閉じると、そのジョブにSIGHUPが送られます。`nohup` はコマンドにこれを無視させ、`screen` と `tmux` は後から戻れるようにセッション全体を保持します。
   - en: "`ps` takes a snapshot and `top` keeps updating. In their state column, `R` is running or runnable, `S` sleeping, `D` uninterruptible sleep, `T` stopped and `Z` a zombie."
-    ja: "`ps` はその時点の状態を、`top` は更新し続ける状態を表示します。状態の列は、`R` が実行中または実行可能、`S` がスリープ、`D` が割り込み不可能な待機、`T` が一時停止、`Z` がゾンビです。"
+    ja: "`ps` はその時点の状態を1回だけ表示し、`top` は表示を更新し続けます。状態の列は、`R` が実行中または実行可能、`S` がスリープ、`D` が割り込み不可能な待機、`T` が一時停止、`Z` がゾンビです。"
 table:
   - code: jobs -l
     en: List this shell's jobs with PIDs

@@ -20,6 +20,7 @@
     - fg «%¦»2
   also:
     - "%2"
+    - fg «quote:%2»
   explanationEn: "`fg` (foreground) resumes a job and waits for it. `%2` means job 2, and without an argument `fg` takes the job marked `+`."
   explanationJa: "`fg`（foreground）はジョブを再開し、その終了を待ちます。`%2` はジョブ2の指定で、引数がなければ `+` の付いたジョブが対象です。"
   run:
@@ -39,6 +40,7 @@
     - bg «%¦»1
   also:
     - "%1 &"
+    - bg «quote:%1»
   explanationEn: "`bg` (background) sends SIGCONT to a stopped job and leaves the prompt with you. `%1` means job 1."
   explanationJa: "`bg`（background）は一時停止中のジョブにSIGCONTを送り、プロンプトはそのまま使えます。`%1` はジョブ1の指定です。"
   run:
@@ -55,6 +57,8 @@
   ja: ハングアップを無視させるコマンドを介して、`./sync.sh` をバックグラウンドで起動してください。リダイレクトは付けません。
   answers:
     - nohup ./sync.sh &
+  also:
+    - nohup «bash¦sh» «¦./»sync.sh &
   explanationEn: "`nohup` (no hangup) runs the command with SIGHUP ignored, so it survives logout. The trailing `&` is what puts it in the background."
   explanationJa: "`nohup`（no hangup）はSIGHUPを無視する状態でコマンドを実行するため、ログアウト後も動き続けます。バックグラウンドにするのは末尾の `&` です。"
   run:
@@ -95,6 +99,8 @@
     - tmux «attach¦attach-session¦a» «-d -t¦-dt» work
     - tmux «attach¦attach-session» -t «quote:work»
     - tmux «new¦new-session» «-A -s¦-As» work
+    - tmux «attach¦attach-session¦a» -t «work -d¦=work»
+    - tmux a -t «quote:work»
   explanationEn: "`attach` is short for `attach-session`, and `-t` (target) selects the session. `tmux ls` lists the names."
   explanationJa: "`attach` は `attach-session` の短縮形で、`-t`（target）でセッションを選びます。名前は `tmux ls` で確認できます。"
   run:
@@ -127,7 +133,8 @@
   answers:
     - free «-h¦--human»
   also:
-    - free «-mh¦-hm¦-ht¦-th¦-h --si¦--si -h»
+    - free «opts:-h¦-m,-g,-t,-w,-l»
+    - free «any:«-h¦--human»¦«--si¦--total¦--wide»»
   explanationEn: "`free` reports in KiB by default. `-h` (human-readable) picks a suitable unit for each value, whereas `-m` and `-g` fix the unit."
   explanationJa: "`free` はデフォルトでKiB単位で表示します。`-h`（human-readable）は値ごとに適切な単位を選び、`-m` や `-g` は単位を固定します。"
   run:
@@ -140,6 +147,8 @@
   ja: "`uptime` を `5` 秒ごとに繰り返し実行し、全画面表示を更新し続けてください。"
   answers:
     - watch «opts:-n,--interval=5» «quote?:uptime»
+  also:
+    - watch «any:-d¦«-n 5¦-n5»» uptime
   explanationEn: "`watch` repeats a command until you press Ctrl+C. `-n` sets the interval in seconds, 2 by default, and `-d` (differences) highlights changes."
   explanationJa: "`watch` は、Ctrl+Cを押すまでコマンドを繰り返します。`-n` で間隔を秒単位で指定し（デフォルトは2秒）、`-d`（differences）で変化した箇所を強調できます。"
   run:
@@ -158,7 +167,7 @@
   answers:
     - top -b -n 1
   also:
-    - top «opts:-b¦-n,--iterations=1»
+    - top «opts:-b,--batch-mode,--batch¦-n,--iterations=1»
   explanationEn: "`-b` (batch) turns off screen control and key input. `-n 1` (number of iterations) ends `top` after the first update."
   explanationJa: "`-b`（batch）は画面制御とキー入力を無効にします。`-n 1`（number）を付けると、1回表示したところで終了します。"
   run:
@@ -181,7 +190,7 @@
   answers:
     - ps «aux¦axu¦uax¦uxa¦xau¦xua»
   also:
-    - ps «-aux¦auxw¦auxww¦a u x¦ax u»
+    - ps «auxw¦auxww¦axuw¦axuww¦auwx¦auwwx¦waux¦wwaux¦auxf¦axuf¦aufx¦faux¦auxwf¦auxfww¦auxwwf¦a u x¦ax u¦au x¦u ax»
   explanationEn: "`a` (all users) and `x` (also without a terminal) together select every process, and `u` (user-oriented) sets the columns. BSD options take no hyphen."
   explanationJa: "`a`（all users）と `x`（端末のないものも含む）ですべてのプロセスを選び、`u`（user-oriented）で表示形式を指定します。BSD形式のオプションにはハイフンを付けません。"
   run:
@@ -201,7 +210,8 @@
   answers:
     - ps «opts:-e,-A¦-f,-F»
   also:
-    - ps «-elf¦-efl¦-eaf¦-aef»
+    - ps «opts:-e,-A¦-f¦-l»
+    - ps «-eaf¦-aef¦-efa¦-efw¦-efww¦-ef -ww¦-efH¦-ef -H¦-ef --forest¦-elF¦-eFl»
   explanationEn: "`-e` (every process) is the same as `-A`. `-f` (full format) adds the owner, the parent's PID, the start time and the arguments."
   explanationJa: "`-e`（every）はすべてのプロセスを選び、`-A` と同じです。`-f`（full）で所有者、親のPID、開始時刻、引数が加わります。"
   run:
@@ -217,6 +227,8 @@
   ja: "`ps` ではなくプロセス検索用のコマンドで、ユーザー `mika` のすべてのプロセスのPIDだけを表示してください。"
   answers:
     - pgrep «opts:-u,-U,--euid,--uid=mika»
+  also:
+    - pgrep «-u¦-U» «quote:mika»
   explanationEn: "`pgrep` (process grep) prints the PIDs that match its criteria. `-u` selects by effective user and `-U` by real user, and the name pattern may then be omitted."
   explanationJa: "`pgrep`（process grep）は条件に一致するPIDを表示します。`-u` は実効ユーザー、`-U` は実ユーザーによる指定で、この場合は名前のパターンを省略できます。"
   run:
@@ -235,6 +247,8 @@
     - kill -s «KILL¦SIGKILL¦9¦kill» 120
     - kill -n 9 120
     - sudo kill «-¦-s »«9¦KILL¦SIGKILL» 120
+    - kill «-s sigkill¦-n9¦-sKILL» 120
+    - /bin/kill «-9¦-KILL¦-s KILL» 120
   explanationEn: Signal 9 is SIGKILL, which the kernel carries out itself. The process cannot save data or remove temporary files, so keep it as the last resort.
   explanationJa: シグナル9はSIGKILLで、カーネルが直接プロセスを終了させます。データの保存や一時ファイルの削除は行われないため、最後の手段にします。
   run:
@@ -270,6 +284,13 @@
     - pkill «-¦--signal ¦--signal=»«HUP¦SIGHUP¦1» «¦-x »nginx
   also:
     - pkill -x -«HUP¦SIGHUP¦1» nginx
+    - «killall¦pkill» nginx -«HUP¦SIGHUP¦1»
+    - «killall¦pkill» -HUP «quote:nginx»
+    - pkill -HUP «quote:^nginx$»
+    - pkill «any:--exact¦«-HUP¦--signal HUP»» nginx
+    - pkill -x --signal «HUP¦SIGHUP¦1» nginx
+    - killall «any:«-v¦-e»¦-HUP» nginx
+    - killall nginx -s «HUP¦SIGHUP¦1»
   sudo: true
   undocumented: ["-SIGHUP"]
   explanationEn: "`killall` signals every process with exactly this name, and `pkill` every process whose name matches the pattern. `-HUP` (hangup) is signal 1."
@@ -285,6 +306,11 @@
     - killall «¦-TERM ¦-SIGTERM ¦-15 ¦-s TERM ¦-s SIGTERM ¦-s 15 »«-u¦--user» mika
   also:
     - «pkill¦killall» -u mika -«TERM¦SIGTERM¦15»
+    - pkill «-U mika -«TERM¦SIGTERM¦15»¦-u mika --signal «TERM¦SIGTERM¦15»»
+    - pkill --signal=«TERM¦SIGTERM¦15» «-u¦-U» mika
+    - pkill «¦-TERM ¦-15 »«-umika¦--euid=mika¦--uid=mika»
+    - killall --signal«=¦ »«TERM¦SIGTERM¦15» «-u¦--user» mika
+    - killall «--user=mika¦-u mika -s «TERM¦SIGTERM¦15»»
   sudo: true
   undocumented: ["-TERM", "-SIGTERM"]
   explanationEn: "`-u` (user) selects processes by owner, and no name is needed with it. SIGTERM is the default signal of both `pkill` and `killall`."

@@ -67,11 +67,11 @@
   en: These processes from `top` belong to one session. If all become busy on the same CPU, which gets the largest share?
   ja: "`top` に表示された次のプロセスは、同じセッションに属しています。すべてが同じCPUを奪い合った場合、最も多くCPU時間を得るのはどれですか。"
   listing: |2
-      PID USER   PR  NI   VIRT   RES S  %CPU COMMAND
-     2101 root   39  19  24100  9120 S   0.0 indexer
-     2102 root   20   0  18200  5344 S   0.0 report
-     2103 root   15  -5  31020  7712 S   0.0 encoder
-     2104 root   30  10  12480  3100 S   0.0 backup
+        PID USER      PR  NI    VIRT    RES    SHR S  %CPU  %MEM     TIME+ COMMAND
+       2101 root      39  19   24100   9120   4280 S   0.0   0.1   0:02.41 indexer
+       2102 root      20   0   18200   5344   3012 S   0.0   0.1   0:00.87 report
+       2103 root      15  -5   31020   7712   3904 S   0.0   0.1   0:05.16 encoder
+       2104 root      30  10   12480   3100   2260 S   0.0   0.0   0:01.32 backup
   options:
     - en: "`encoder`"
       key: true
@@ -156,7 +156,7 @@
       noteJa: 調整値は、引き継いだ値に順に加算されます。
     - en: "`3`"
       noteEn: This would be the result if `-n` set an absolute value.
-      noteJa: "`-n` が絶対値の指定であった場合の結果です。"
+      noteJa: "`-n` が増分ではなく、nice値そのものの指定であった場合の結果です。"
     - en: "`5`"
       noteEn: This is the value after the first `nice` only.
       noteJa: 最初の `nice` だけを適用した時点の値です。
@@ -293,7 +293,7 @@
       noteEn: This is what the PR column of `top` then shows.
       noteJa: 変更後に `top` のPR列に表示される値です。
   explanationEn: "`renice` sets an absolute nice value and reports the old and new ones. `nice`, in contrast, takes an increment."
-  explanationJa: "`renice` はnice値を絶対値で設定し、変更前と変更後の値を表示します。これに対して、`nice` に指定するのは増分です。"
+  explanationJa: "`renice` は指定した数値をそのままnice値に設定し、変更前と変更後の値を表示します。これに対して、`nice` に指定するのは増分です。"
   run:
     setup: renice 4 -p $$
     script: renice 7 -p $$ > /dev/null; nice

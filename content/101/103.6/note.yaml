@@ -2,7 +2,7 @@ ideas:
   - en: The nice value tells the scheduler how readily a process yields the CPU. It runs from -20, the highest priority, to 19, the lowest. It matters only while processes compete for a CPU.
     ja: nice値は、プロセスがどれだけCPUを他に譲るかをスケジューラーに伝える値です。範囲は最高優先度の-20から最低優先度の19までで、CPUの奪い合いが起きているときにだけ効果があります。
   - en: A process inherits its parent's value, normally 0. `nice` starts a command with an increment added to that value, and `renice` gives a running process a new absolute value.
-    ja: プロセスは親の値（通常は0）を引き継ぎます。`nice` はその値に増分を加えてコマンドを起動し、`renice` は実行中のプロセスに新しい値を絶対値で設定します。
+    ja: プロセスは親の値（通常は0）を引き継ぎます。`nice` はその値に増分を加えてコマンドを起動し、`renice` は実行中のプロセスに、指定した値をそのまま設定します。
   - en: By default, ordinary users can only raise the value, and only for their own processes. Lowering it needs root, even to undo an earlier change.
     ja: デフォルトでは、一般ユーザーにできるのは自分のプロセスの値を上げることだけです。値を下げるには、元に戻す場合でもroot権限が必要です。
 table:

@@ -1,8 +1,8 @@
 - id: 103.6-print-current-niceness
   area: default niceness
   command: nice
-  en: With one command and no arguments, print the niceness that programs started from this shell inherit.
-  ja: 引数なしの1つのコマンドで、このシェルから起動するプログラムが引き継ぐ優先度の調整値（NI）を表示してください。
+  en: With one command and no arguments, print the priority setting (NI) that programs started from this shell inherit.
+  ja: 引数なしの1つのコマンドで、このシェルから起動するプログラムが引き継ぐ優先度の設定値（NI）を表示してください。
   answers:
     - nice
   explanationEn: Without a command to run, `nice` prints its own nice value, which it inherited from the shell. It is normally 0.
@@ -19,8 +19,14 @@
   answers:
     - ps «any:-o «ni¦nice»«¦=»¦«-p 120¦-p120¦--pid 120¦-q 120»»
   also:
-    - ps -o «ni¦nice»«¦=» 120
-    - ps o «ni¦nice» 120
+    - ps «-o¦o» «ni¦nice»«¦=» «¦p »120
+    - ps «p¦-p» 120 o «ni¦nice»«¦=»
+    - ps «o ¦-o»«ni¦nice»«¦=» -p 120
+    - ps «--format ¦--format=¦h -o ¦-ho ¦ho ¦--no-headers -o »«ni¦nice» -p 120
+    - ps «any:--format«=¦ »«ni¦nice»¦--pid«=¦ »120»
+    - ps «any:-o «ni¦nice»¦-p 120» --no-headers
+    - ps «any:-o «quote:ni¦ni=»¦-p 120»
+    - ps «any:-o «ni¦nice»¦--pid=120»
   explanationEn: "`-o` (output format) chooses the columns, and `ni` or `nice` is the nice value. `-p` (PID) selects the process. Writing `ni=` also drops the heading."
   explanationJa: "`-o`（output format）で表示する列を選び、nice値の列名は `ni` または `nice` です。`-p`（PID）でプロセスを指定します。`ni=` と書くと見出しも省けます。"
   run:
@@ -40,6 +46,7 @@
     - nice ./report
   also:
     - nice «-n 10¦-n10¦-n +10¦-10¦--adjustment=10¦--adjustment 10» ./report
+    - nice «-n+10¦--» ./report
   explanationEn: "`nice` followed directly by a command adds 10 to the nice value. It is the same as `nice -n 10`."
   explanationJa: "`nice` に続けてコマンドだけを書くと、nice値に10が加算されます。`nice -n 10` と同じです。"
   run:
@@ -54,8 +61,10 @@
   answers:
     - nice «opts:-n,--adjustment=«19¦+19¦20»» ./backup
     - nice -«19¦20» ./backup
-  explanationEn: "`-n` gives the adjustment, and 19 is the highest nice value. The program still uses a CPU fully when nothing else wants it."
-  explanationJa: "`-n` で調整値を指定します。nice値の最大は19です。この値でも、他にCPUを使うプロセスがなければCPUを最大限に使えます。"
+  also:
+    - nice -n 19 -- ./backup
+  explanationEn: "`-n` gives the adjustment, and 19 is the highest nice value, to which anything larger is clamped. The program still uses a CPU fully when nothing else wants it."
+  explanationJa: "`-n` で調整値を指定します。nice値の最大は19で、それより大きい値は19に丸められます。この値でも、他にCPUを使うプロセスがなければCPUを最大限に使えます。"
   run:
     setup: printf '#!/bin/sh\nnice\n' > backup; chmod +x backup
     assert: expect_output 19
@@ -68,6 +77,8 @@
   answers:
     - nice «opts:-n,--adjustment=-5» ./encode
     - nice --5 ./encode
+  also:
+    - nice -n -5 -- ./encode
   sudo: true
   undocumented: ["--5"]
   explanationEn: "`-n -5` subtracts 5 from the nice value, which raises the priority and needs root. In the older form it takes two hyphens, because `nice -5` means +5."
@@ -82,8 +93,8 @@
     - renice -n «15¦+15» «-p ¦»120
     - renice «15¦+15» «¦-p »120
   also:
-    - renice --priority 15 «¦-p ¦--pid »120
-    - renice «-n ¦»15 --pid 120
+    - renice --priority «15¦+15» «¦-p ¦--pid »120
+    - renice «-n ¦»«15¦+15» --pid 120
   sudo: true
   explanationEn: "`renice` takes the new value first and then the target. `-p` (PID) is the default kind of target, and `-n` is optional too."
   explanationJa: "`renice` には、新しい値、対象の順に指定します。対象の種類は `-p`（PID）がデフォルトなので省略でき、`-n` も省略できます。"
@@ -98,6 +109,8 @@
   ja: rootとして、ユーザー `ken` の実行中のすべてのプロセスのnice値を `10` に設定してください。
   answers:
     - renice «-n ¦¦--priority »«10¦+10» «-u¦--user» ken
+  also:
+    - renice «-n ¦»10 «¦-p »$(pgrep -u ken)
   sudo: true
   explanationEn: "`-u` (user) makes `renice` act on every process that the user owns. `-g` does the same for a process group, not for a user group."
   explanationJa: "`-u`（user）を付けると、そのユーザーが所有するすべてのプロセスが対象になります。`-g` はユーザーのグループではなく、プロセスグループの指定です。"

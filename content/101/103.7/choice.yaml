@@ -19,6 +19,9 @@
       noteJa: "`b` と `t` の間に文字がありません。"
   explanationEn: In a regular expression, a dot stands for exactly one character of any kind. `grep` prints a line when the pattern matches any part of it.
   explanationJa: 正規表現のドットは、任意のちょうど1文字を表します。`grep` は、行の一部でもパターンに一致すればその行を表示します。
+  run:
+    script: printf '%s\n' robot b-tree boot debt | grep 'b.t'
+    assert: expect_output $'robot\nb-tree'
 
 - id: 103.7-star-is-not-a-glob
   area: metacharacters, classes, repetition, anchoring
@@ -194,6 +197,10 @@
       noteJa: "`portal on` も表示されます。"
   explanationEn: '`\<` and `\>` match at the edges of a word, as `^` and `$` do at the edges of a line. A word consists of letters, digits and underscores.'
   explanationJa: '`^` と `$` が行の両端に一致するのと同様に、`\<` と `\>` は単語の両端に一致します。単語とは、英字、数字、アンダースコアの並びです。'
+  run:
+    setup: cp "$LISTING" conf
+    script: grep -w port conf; grep '\<port\>' conf
+    assert: expect_output $'port 22\nport 22'
 
 - id: 103.7-plus-in-basic-syntax
   area: BRE versus ERE
@@ -506,7 +513,7 @@
 - id: 103.7-sed-greedy-match
   area: pattern-based replacement, deletion
   en: What is left of the path after this command?
-  ja: 次のコマンドを実行すると、パスはどのように出力されますか。
+  ja: 次のコマンドを実行すると、パスのどの部分が残りますか。
   listing: |
     echo 'usr/share/doc/bash' | sed 's|.*/||'
   options:

@@ -6,9 +6,12 @@
   answers:
     - grep «opts:-i,--ignore-case¦«quote?:error»¦app.log»
   also:
-    - «egrep -i¦fgrep -i¦grep -iE¦grep -Ei¦grep -iF¦grep -Fi¦grep -i -e¦grep -ie» «quote?:error» app.log
-    - cat app.log | grep -i «quote?:error»
-    - grep -i error < app.log
+    - grep «opts:-i,--ignore-case» «quote?:ERROR¦Error» app.log
+    - grep «quote?:error» -i app.log
+    - grep -i «quote?:error» «./¦< »app.log
+    - «egrep -i¦fgrep -i¦grep «opts:-i¦-E,-F»¦grep -i -e¦grep -ie¦grep -i --» «quote?:error» app.log
+    - grep «quote:[Ee][Rr][Rr][Oo][Rr]¦[eE][rR][rR][oO][rR]» app.log
+    - cat app.log | grep «-i¦--ignore-case» «quote?:error»
   explanationEn: "`grep` takes the pattern first and then the files. `-i` (ignore case) makes `error` match `Error` and `ERROR` too."
   explanationJa: "`grep` には、パターン、ファイルの順に指定します。`-i`（ignore case）を付けると、`Error` や `ERROR` にも一致します。"
   run:
@@ -23,9 +26,12 @@
   answers:
     - grep «opts:-v,--invert-match¦««quote:^#»¦^#»¦app.conf»
   also:
-    - «egrep -v¦grep -vE¦grep -Ev¦grep -v -E¦grep -E -v¦grep -v -e¦grep -ve» «quote?:^#» app.conf
-    - grep -v «^\#¦'^[#]'» app.conf
-    - cat app.conf | grep -v «quote:^#»
+    - «egrep -v¦grep «opts:-v¦-E»¦grep -v -e¦grep -ve¦grep -v --» «quote?:^#» app.conf
+    - grep «quote?:^#» -v app.conf
+    - grep -v «quote?:^#» «./¦< »app.conf
+    - grep -v «^\#¦^«quote:#»¦«quote:^[#]¦^#.*¦^#.*$»» app.conf
+    - «grep -E¦egrep» «quote:^([^#]|$)¦^[^#]|^$¦^$|^[^#]¦^($|[^#])» app.conf
+    - cat app.conf | grep -v «quote?:^#»
   explanationEn: "`^` anchors the pattern to the start of the line, and `-v` (invert match) selects the lines that do not match."
   explanationJa: "`^` はパターンの位置を行頭に限定し、`-v`（invert match）は一致しない行を選びます。"
   run:
@@ -40,9 +46,12 @@
   answers:
     - grep ««quote:bash$»¦bash$¦bash\$» /etc/passwd
   also:
-    - «egrep¦grep -E¦grep -e» «quote?:bash$» /etc/passwd
-    - grep «quote:.*bash$» /etc/passwd
-    - cat /etc/passwd | grep «quote?:bash$»
+    - «egrep¦grep -E¦grep -e¦grep -P¦grep --» «quote?:bash$» /etc/passwd
+    - grep «¦-E »«quote:.*bash$¦^.*bash$» /etc/passwd
+    - grep -x «quote:.*bash» /etc/passwd
+    - grep «quote:bash»$ /etc/passwd
+    - grep «quote?:bash$» < /etc/passwd
+    - cat /etc/passwd | grep «¦-E »«quote?:bash$»
   explanationEn: At the end of a pattern, `$` matches the end of the line. Without it, `bash` would match anywhere in a line.
   explanationJa: パターンの末尾の `$` は行末に一致します。付けないと、`bash` が行のどこにあっても一致します。
   run:
@@ -57,10 +66,15 @@
   answers:
     - grep «opts:-r,-R¦-l» «quote?:TODO» src«¦/»
   also:
-    - grep «opts:-r,--recursive¦--files-with-matches» TODO src«¦/»
-    - grep --recursive --files-with-matches «quote:TODO» src
-    - grep «-rl¦-lr¦-Rl» «quote?:TODO» ./src
-    - grep TODO src «-rl¦-lr»
+    - grep «opts:-r,-R¦-l» «quote?:TODO» ./src
+    - grep «-rl¦-lr¦-Rl» «quote?:TODO» ./src/
+    - grep «any:--recursive¦--files-with-matches» «quote?:TODO» src«¦/»
+    - grep ««any:-r¦--files-with-matches»¦«any:--recursive¦-l»» TODO src«¦/»
+    - grep «-rlF¦-Frl¦-rFl¦-rle¦-rl -e¦-rl --» «quote?:TODO» src«¦/»
+    - grep TODO «any:src«¦/»¦«-rl¦-lr»»
+    - grep -r «quote?:TODO» «any:src«¦/»¦-l»
+    - grep -l TODO «any:src«¦/»¦-r»
+    - grep -rl src«¦/» -e «quote?:TODO»
   explanationEn: "`-r` (recursive) searches a whole directory tree. `-l` (list files with matches) prints each file's name once, and `-L` lists the files without a match."
   explanationJa: "`-r`（recursive）はディレクトリツリー全体を検索します。`-l`（list）は一致したファイルの名前を1回ずつ表示し、`-L` は一致しなかったファイルを表示します。"
   run:
@@ -75,7 +89,9 @@
   answers:
     - grep «opts:-n,--line-number¦«quote?:Listen»¦web.conf»
   also:
-    - «egrep -n¦fgrep -n¦grep -n -e¦grep -nF¦grep -Fn» Listen web.conf
+    - «egrep -n¦fgrep -n¦grep «opts:-n¦-E,-F»¦grep -n -e¦grep -ne¦grep -n --» «quote?:Listen» web.conf
+    - grep «quote?:Listen» «-n¦--line-number» web.conf
+    - grep -n «quote?:Listen» «./¦< »web.conf
   explanationEn: "`-n` (line number) prefixes each match with its position in the file. You can then open that line with, for example, `vi +12 web.conf`."
   explanationJa: "`-n`（line number）は、一致した行の先頭にファイル内の行番号を付けます。その行は、`vi +12 web.conf` のようにして直接開けます。"
   run:
@@ -90,9 +106,11 @@
   answers:
     - grep «opts:-c,--count¦««quote:^$»¦^$»¦notes.txt»
   also:
-    - «egrep -c¦grep -cE¦grep -Ec¦grep -c -e» «quote:^$» notes.txt
-    - grep «opts:-c¦-v» «quote?:.» notes.txt
-    - grep «opts:-c¦-x» «''¦""» notes.txt
+    - «egrep -c¦grep «opts:-c¦-E,-x»¦grep -c -e¦grep -ce» «quote?:^$» notes.txt
+    - grep «quote?:^$» -c notes.txt
+    - grep -c «quote?:^$» «./¦< »notes.txt
+    - grep «opts:-c,--count¦-v,--invert-match» «quote?:.» notes.txt
+    - grep «opts:-c,--count¦-x,--line-regexp» «''¦""» notes.txt
   explanationEn: "`^$` matches a line whose start is directly followed by its end. `-c` (count) prints the number of matching lines instead of the lines."
   explanationJa: "`^$` は、行頭の直後が行末である行に一致します。`-c`（count）は、一致した行の代わりにその行数を表示します。"
   run:
@@ -108,7 +126,10 @@
     - grep «opts:-F,--fixed-strings¦«quote:*.*»¦rules»
     - fgrep «quote:*.*» rules
   also:
-    - grep «-F -e¦-Fe¦-F --» «quote:*.*» rules
+    - «grep -F -e¦grep -Fe¦grep -F --¦grep --fixed-strings -e¦grep --fixed-strings --¦fgrep -e¦fgrep --» «quote:*.*» rules
+    - grep «quote:*.*» -F rules
+    - «grep -F¦fgrep» «quote:*.*» «./¦< »rules
+    - cat rules | «grep -F¦fgrep» «quote:*.*»
   explanationEn: "`-F` (fixed strings) makes every character of the pattern literal, as the older `fgrep` does. The quotes are still needed to stop the shell's globbing."
   explanationJa: "`-F`（fixed strings）は、従来の `fgrep` と同じくパターンのすべての文字を通常の文字として扱います。シェルによる展開を防ぐため、クォートは必要です。"
   run:
@@ -125,7 +146,11 @@
     - egrep «quote:tcp|udp¦udp|tcp¦(tcp|udp)¦(udp|tcp)¦(tc|ud)p» ports.txt
   also:
     - «grep -E¦egrep» tcp\|udp ports.txt
-    - cat ports.txt | grep -E «quote:tcp|udp»
+    - «grep -E¦egrep» «quote:(tcp)|(udp)¦(ud|tc)p» ports.txt
+    - «grep -E¦egrep» «quote:tcp|udp¦(tcp|udp)» «./¦< »ports.txt
+    - grep «-E -e¦-Ee¦-E --» «quote:tcp|udp¦(tcp|udp)» ports.txt
+    - grep «quote:tcp|udp¦(tcp|udp)» «any:-E¦ports.txt»
+    - cat ports.txt | «grep -E¦egrep» «quote:tcp|udp¦udp|tcp¦(tcp|udp)»
   explanationEn: "`-E` (extended) makes `|` mean or. The quotes keep the shell from reading the bar as a pipe."
   explanationJa: "`-E`（extended）を付けると、`|` が「または」の意味になります。シェルに縦線をパイプと解釈されないよう、クォートします。"
   run:
@@ -140,9 +165,10 @@
   answers:
     - sed «¦-e ¦-E »««quote:s/ftp/https/g»¦s/ftp/https/g» urls.txt
   also:
-    - sed «¦-e »«quote:s|ftp|https|g¦s#ftp#https#g» urls.txt
-    - sed «quote:s/ftp/https/g» < urls.txt
-    - cat urls.txt | sed «quote?:s/ftp/https/g»
+    - sed «¦-e ¦-E »«quote:s|ftp|https|g¦s#ftp#https#g¦s,ftp,https,g¦s@ftp@https@g¦s:ftp:https:g¦s%ftp%https%g» urls.txt
+    - sed «-r ¦--expression=¦--expression »«quote?:s/ftp/https/g» urls.txt
+    - sed «¦-e »«quote?:s/ftp/https/g» «./¦< »urls.txt
+    - cat urls.txt | sed «¦-e »«quote?:s/ftp/https/g»
   explanationEn: "`s/old/new/` is the substitute command, and the flag `g` (global) applies it to every match on a line. The result goes to standard output."
   explanationJa: "`s/old/new/` は置換（substitute）コマンドで、`g`（global）フラグを付けると行内のすべての一致箇所が対象になります。結果は標準出力に書き出されます。"
   run:
@@ -159,9 +185,12 @@
   answers:
     - sed «-i¦--in-place» «¦-e »««quote:/DEBUG/d»¦/DEBUG/d» app.log
   also:
-    - sed «¦-e »«quote:/DEBUG/d» «-i app.log¦app.log -i»
-    - sed -i «quote:/DEBUG/ d» app.log
-    - sed «-Ei¦-E -i¦-i -E» «quote:/DEBUG/d» app.log
+    - sed «¦-e »«quote?:/DEBUG/d» «any:«-i¦--in-place»¦app.log»
+    - sed «-i¦--in-place» «¦-e »«quote:/DEBUG/ d¦/.*DEBUG.*/d¦/^.*DEBUG.*$/d¦/DEBUG/{d}» app.log
+    - sed «-i¦--in-place» «¦-e »«quote?:/DEBUG/d» ./app.log
+    - sed «-i¦--in-place» --expression«=¦ »«quote?:/DEBUG/d» app.log
+    - sed «-Ei¦-E -i¦-i -E¦-ri¦-r -i¦-i -r¦-i''¦-i""» «¦-e »«quote:/DEBUG/d» app.log
+    - sed «-ni¦-n -i¦-i -n» '/DEBUG/!p' app.log
   explanationEn: The address `/DEBUG/` selects the matching lines, and `d` (delete) drops them. `-i` (in place) writes the result back to the file.
   explanationJa: アドレス `/DEBUG/` で一致する行を選び、`d`（delete）で削除します。`-i`（in place）は結果を元のファイルに書き戻します。
   run:
@@ -178,11 +207,13 @@
   answers:
     - sed «¦-e »«quote:s/^/#/«¦g»» jobs.txt
   also:
-    - sed «quote:s/.*/#&/¦s/^.*/#&/¦s/^.*$/#&/¦s|^|#|¦s/\(.*\)/#\1/» jobs.txt
-    - sed -E «quote:s/^/#/¦s/(.*)/#\1/¦s/^(.*)$/#\1/» jobs.txt
-    - sed s/^/#/ jobs.txt
-    - sed 's/^/#/' < jobs.txt
-    - cat jobs.txt | sed «quote:s/^/#/»
+    - sed «¦-e »«quote:s/.*/#&/¦s/^.*/#&/¦s/^.*$/#&/¦s/.*/#&/g¦s/^/\#/¦s/\(.*\)/#\1/¦s/^\(.*\)/#\1/¦s/^\(.*\)$/#\1/» jobs.txt
+    - sed «¦-e »«quote:«s|^|#|¦s,^,#,¦s@^@#@¦s:^:#:»«¦g»» jobs.txt
+    - sed «-E¦-r» «quote:s/^/#/¦s/.*/#&/¦s/(.*)/#\1/¦s/^(.*)/#\1/¦s/^(.*)$/#\1/» jobs.txt
+    - sed «¦-e »«s/^/#/«¦g»¦s/^/\#/¦'1,$s/^/#/'» jobs.txt
+    - sed --expression«=¦ »«quote:s/^/#/» jobs.txt
+    - sed «¦-e »«quote:s/^/#/«¦g»» «./¦< »jobs.txt
+    - cat jobs.txt | sed «¦-e »«quote:s/^/#/«¦g»»
   explanationEn: "`^` matches the empty position at the start of a line, so substituting it inserts text without removing any. `s/$/text/` appends in the same way."
   explanationJa: "`^` は行頭という位置に一致するため、置換すると何も削除せずに文字列を挿入できます。同様に、`s/$/text/` で行末に追加できます。"
   run:

@@ -117,7 +117,7 @@
 - id: 103.8-append-after-cursor
   area: switching vi modes
   en: In `vi`, a line reads `cat`, and the cursor is on the `c` in command mode. You press `a`, type `o` and press Esc. What does the line read now?
-  ja: 行の内容は `cat` で、`vi` のコマンドモードのカーソルは `c` にあります。`a` を押し、`o` と入力してEscを押すと、行はどうなりますか。
+  ja: "`vi` のコマンドモードで、カーソルは `cat` という行の `c` にあります。`a` を押し、`o` と入力してEscを押すと、行はどうなりますか。"
   options:
     - en: "`coat`"
       key: true

@@ -7,6 +7,8 @@
     - «vi¦vim» «any:«+25¦+:25»¦app.conf»
   also:
     - «vi¦vim» -c «quote?:25¦:25» app.conf
+    - «vi¦vim» app.conf -c «25¦:25»
+    - «vi¦vim» «+25 ./app.conf¦-c25 app.conf¦«quote:+25» app.conf»
   explanationEn: An argument that starts with `+` is a command to run after loading the file, and a bare number goes to that line. A `+` alone goes to the last line.
   explanationJa: "`+` で始まる引数は、ファイルの読み込み後に実行するコマンドで、数値だけならその行へ移動します。`+` だけの場合は最終行へ移動します。"
   run:
@@ -29,6 +31,8 @@
     - «vi¦vim» «any:+/Listen¦app.conf»
   also:
     - «vi¦vim» «+«quote:/Listen»¦«quote:+/Listen»¦+/«quote:Listen»¦-c «quote?:/Listen»» app.conf
+    - «vi¦vim» app.conf «+«quote:/Listen»¦«quote:+/Listen»¦-c «quote?:/Listen»»
+    - «vi¦vim» +/Listen ./app.conf
   explanationEn: "`+` passes a start-up command, and `/Listen` is an ordinary forward search. Press `n` afterwards for the next match."
   explanationJa: "`+` は起動時に実行するコマンドの指定で、`/Listen` は通常の末尾方向への検索です。起動後に `n` を押すと、次の一致箇所へ移動します。"
   run:
@@ -43,12 +47,14 @@
   answers:
     - «vi¦vim» «any:-R¦app.conf»
     - view app.conf
+  also:
+    - «vi -R¦vim -R¦view» ./app.conf
   explanationEn: "`-R` (read-only) makes a plain `:w` fail, which guards against accidental changes. `view` is the same editor started in that mode."
   explanationJa: "`-R`（read-only）では通常の `:w` が失敗するため、誤った変更を防げます。`view` は、同じエディターをこのモードで起動するコマンドです。"
   run:
     setup: *report-editor-state
     assert: |
-      expect_match '^app.conf$' state
+      expect_match '^(\./)?app.conf$' state
       expect_match '^readonly=1$' state
 
 - id: 103.8-export-default-editor
@@ -60,7 +66,11 @@
     - export «EDITOR¦VISUAL»=«quote?:nano¦/usr/bin/nano¦/bin/nano»
   also:
     - export «any:EDITOR=nano¦VISUAL=nano»
-    - «declare¦typeset» -x EDITOR=«nano¦/usr/bin/nano»
+    - export «any:EDITOR="nano"¦VISUAL="nano"»
+    - export «any:EDITOR=/usr/bin/nano¦VISUAL=/usr/bin/nano»
+    - export «EDITOR¦VISUAL»=«$(«which¦command -v» nano)¦"$(«which¦command -v» nano)"¦`which nano`»
+    - export «quote:EDITOR=nano»
+    - «declare¦typeset» -x «EDITOR¦VISUAL»=«quote?:nano¦/usr/bin/nano»
   explanationEn: Programs such as `crontab -e` read `EDITOR`, and `export` passes it to them. `VISUAL` has the same purpose and usually takes precedence.
   explanationJa: "`crontab -e` などのプログラムは `EDITOR` を参照し、`export` によってその値が渡されます。`VISUAL` も同じ目的の変数で、通常はこちらが優先されます。"
   run:
@@ -127,7 +137,8 @@
   answers:
     - yyp
   also:
-    - «yy p¦Yp¦1yyp¦yyP¦YP¦:t.¦:co.¦:t .¦:co .»
+    - «yy p¦Yp¦1yyp¦y_p¦Vyp»
+    - ":«¦.»«t¦co¦copy»«¦ »."
   explanationEn: "`yy` (yank) copies the line, and `p` (put) pastes it below the cursor. A count, as in `yy3p`, makes several copies."
   explanationJa: "`yy`（yank）で行をコピーし、`p`（put）でカーソルの下に貼り付けます。`yy3p` のように回数を付けると、複数回貼り付けられます。"
 
@@ -148,6 +159,7 @@
     - ":«q¦quit¦qa¦qall»!"
   also:
     - ZQ
+    - ":«quitall!¦cq»"
   explanationEn: "`:q` (quit) refuses to exit while there are unsaved changes. The `!` forces it, and the file keeps its last saved contents."
   explanationJa: "`:q`（quit）は、未保存の変更があると終了を拒否します。`!` を付けると強制的に終了し、ファイルは最後に保存した内容のままになります。"
 
@@ -158,7 +170,8 @@
   answers:
     - ":«%¦1,$»«¦ »s/old/new/g"
   also:
-    - ":g/old/s/«¦old»/new/g"
-    - ":%s#old#new#g"
+    - ":«¦%»g/old/s/«¦old»/new/g"
+    - ":«%¦1,$»s«#old#new#¦@old@new@¦,old,new,¦:old:new:¦!old!new!»g"
+    - ":«%¦1,$»substitute/old/new/g"
   explanationEn: "`%` is the range of all lines, short for `1,$`. `s` (substitute) does the replacement, and `g` (global) covers every match on a line."
   explanationJa: "`%` はすべての行を表す範囲で、`1,$` の短縮形です。`s`（substitute）で置換し、`g`（global）で行内のすべての一致箇所を対象にします。"
