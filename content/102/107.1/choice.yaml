@@ -174,11 +174,11 @@
   en: "`mika` logs in at the console on 5 May 2025 with her correct password. What happens?"
   ja: "`mika` が2025年5月5日に、正しいパスワードでコンソールからログインします。どうなりますか。"
   listing: |
-    # chage -l mika | head -4
-    Last password change  : Mar 01, 2025
-    Password expires      : Apr 30, 2025
-    Password inactive     : May 14, 2025
-    Account expires       : never
+    # chage -l mika | head -4 | tr -d '\t'
+    Last password change: Mar 01, 2025
+    Password expires: Apr 30, 2025
+    Password inactive: May 14, 2025
+    Account expires: never
   options:
     - en: She must set a new password before she gets a shell
       ja: 新しいパスワードを設定しないとシェルが起動しない
@@ -199,11 +199,17 @@
       noteJa: "`never` はアカウントの期限で、パスワードの期限ではありません。"
   explanationEn: Between "Password expires" and "Password inactive", the old password is accepted only in order to change it. After that it no longer works and an administrator has to step in. `chage -I` sets the length of this period.
   explanationJa: 「Password expires」から「Password inactive」までの間は、古いパスワードで認証できますが、その場で変更を求められます。この期間を過ぎると使えなくなり、管理者の対応が必要です。期間の長さは `chage -I` で設定します。
+  run:
+    setup: |
+      useradd mika
+      chage -d 2025-03-01 -M 60 -I 14 mika
+    script: chage -l mika | head -4 | tr -d '\t'
+    assert: expect_output "$(tail -n +2 "$LISTING")"
 
 - id: 107.1-skel-copy-time
   area: user and group lifecycle
   en: You add a file named `.vimrc` to `/etc/skel/`. Who receives a copy?
-  ja: "`/etc/skel/` に `.vimrc` というファイルを追加しました。このファイルがコピーされるのは誰ですか。"
+  ja: "`/etc/skel/` に `.vimrc` というファイルを追加しました。このファイルは、どのユーザーのホームディレクトリにコピーされますか。"
   options:
     - en: Users created with `useradd -m` from now on
       ja: 今後 `useradd -m` で作成するユーザー
@@ -614,7 +620,7 @@
   ja: "`ken` がローカルアカウントのパスワードを忘れたため、root が `passwd ken` を実行します。入力を求められるものはどれですか。"
   options:
     - en: Only the new password, twice
-      ja: 新しいパスワードを2回だけ
+      ja: 新しいパスワードのみ（2回）
       key: true
       noteEn: Root may set any local password without knowing the old one.
       noteJa: root は元のパスワードを知らなくても設定できます。

@@ -5,6 +5,12 @@
   ja: ディストリビューション共通の低レベルコマンドで、ログインシェルが `/bin/bash` のユーザー `ren` を作成してください。ホームディレクトリ（場所は既定のまま）の作成も明示的に指定します。
   answers:
     - useradd «opts:-m,--create-home¦-s,--shell=/bin/bash¦ren»
+  also:
+    - useradd «-m -s¦-ms¦--create-home --shell» «quote:/bin/bash» ren
+    - useradd «any:-m¦-d /home/ren¦-s /bin/bash» ren
+    - useradd «any:-md /home/ren¦-s /bin/bash» ren
+    - useradd «-m -U¦-U -m¦-mU» -s /bin/bash ren
+    - useradd -m ren -s /bin/bash
   sudo: true
   explanationEn: "`-m` (make the home directory) creates it and copies `/etc/skel` into it. `-s` (shell) sets the login shell. Without `-m`, Red Hat systems create the home anyway, while Debian does not."
   explanationJa: "`-m`（make）はホームディレクトリを作成し、`/etc/skel` の内容をコピーします。`-s`（shell）はログインシェルの指定です。`-m` を省略すると、Red Hat 系では作成されますが、Debian では作成されません。"
@@ -35,8 +41,10 @@
     - usermod «opts:-a,--append¦-G,--groups=dev¦mika»
     - gpasswd «opts:-a,--add=mika¦dev»
   also:
+    - usermod «-aG¦-a -G» «quote:dev» mika
+    - usermod -a mika -G dev
     - adduser mika dev
-    - groupmod «-aU¦-a -U¦--append --users» mika dev
+    - groupmod «-aU mika¦-a -U mika¦-U mika -a¦--append --users« ¦=»mika» dev
   sudo: true
   explanationEn: "`-G` (groups) names supplementary groups and `-a` (append) adds them to the current ones. Without `-a` the list is replaced. `gpasswd -a` (add) does the same, with the user before the group."
   explanationJa: "`-G`（groups）で補助グループを指定し、`-a`（append）で現在の所属に追加します。`-a` がないと一覧が置き換わります。`gpasswd -a`（add）でも追加できますが、引数はユーザー、グループの順です。"
@@ -53,6 +61,8 @@
   ja: アカウント `mika` のプライマリグループを、既存のグループ `dev` に変更してください。
   answers:
     - usermod «opts:-g,--gid=dev¦mika»
+  also:
+    - usermod «-g ¦--gid ¦--gid=»«quote:dev» mika
   sudo: true
   explanationEn: Lowercase `-g` (GID) takes a group name or number and writes it to the fourth field of `/etc/passwd`. Uppercase `-G` would set the supplementary groups instead.
   explanationJa: 小文字の `-g`（GID）にグループ名か番号を指定すると、`/etc/passwd` の第4フィールドが変更されます。大文字の `-G` は補助グループの指定です。
@@ -68,7 +78,9 @@
   answers:
     - usermod «opts:-d,--home=/srv/ken¦-m,--move-home¦ken»
   also:
-    - usermod «-d /srv/ken/ -m¦-m -d /srv/ken/¦-md /srv/ken/» ken
+    - usermod «any:-m¦-d «/srv/ken/¦«quote:/srv/ken»»» ken
+    - usermod -md «/srv/ken/¦«quote:/srv/ken»» ken
+    - usermod «any:--move-home¦--home« ¦=»/srv/ken/» ken
   sudo: true
   explanationEn: "`-d` (directory) records the new home in `/etc/passwd`, and `-m` (move) moves the contents. With `-d` alone the files stay at the old path."
   explanationJa: "`-d`（directory）は新しいホームディレクトリを `/etc/passwd` に記録し、`-m`（move）は中身を移動します。`-d` だけでは、ファイルは元の場所に残ります。"
@@ -87,6 +99,8 @@
   answers:
     - usermod «opts:-s,--shell=/sbin/nologin¦deploy»
     - chsh «opts:-s,--shell=/sbin/nologin¦deploy»
+  also:
+    - «usermod¦chsh» «-s ¦--shell ¦--shell=»«quote:/sbin/nologin» deploy
   sudo: true
   explanationEn: "`-s` (shell) sets the seventh field of `/etc/passwd`, with both `usermod` and `chsh` (change shell). `nologin` prints a refusal and exits, so the account gets no interactive session."
   explanationJa: "`usermod` でも `chsh`（change shell）でも、`-s`（shell）で `/etc/passwd` の第7フィールドを設定します。`nologin` はメッセージを表示して終了するため、対話的なログインはできなくなります。"
@@ -102,7 +116,7 @@
   answers:
     - userdel «opts:-r,--remove¦ken»
   also:
-    - userdel «opts:-r¦-f» ken
+    - userdel «opts:-r,--remove¦-f,--force¦ken»
   sudo: true
   explanationEn: "`userdel` deletes the account, and `-r` (remove) also deletes the home directory and mail spool. Files that the user owns elsewhere remain."
   explanationJa: "`userdel` はアカウントを削除し、`-r`（remove）を付けるとホームディレクトリとメールスプールも削除します。ほかの場所にある所有ファイルは残ります。"
@@ -123,7 +137,7 @@
   answers:
     - groupadd «opts:-g,--gid=2500¦finance»
   also:
-    - addgroup --gid 2500 finance
+    - addgroup «opts:--gid=2500¦finance»
   sudo: true
   explanationEn: "`groupadd` adds a line to `/etc/group`. `-g` (GID) chooses the number; without it one is assigned from the range in `/etc/login.defs`."
   explanationJa: "`groupadd` は `/etc/group` に行を追加します。`-g`（GID）で番号を指定します。省略すると、`/etc/login.defs` の範囲から自動で割り当てられます。"
@@ -137,6 +151,8 @@
   ja: グループ `web` の名前を `frontend` に変更してください。
   answers:
     - groupmod «opts:-n,--new-name=frontend¦web»
+  also:
+    - groupmod «-n ¦--new-name ¦--new-name=»«quote:frontend» web
   sudo: true
   explanationEn: "`groupmod` modifies a group. `-n` (new name) is followed by the new name, and the current name is the operand. The GID and members stay the same."
   explanationJa: "`groupmod` はグループの設定を変更します。`-n`（new name）の直後に新しい名前を、引数に現在の名前を指定します。GID とメンバーは変わりません。"
@@ -183,6 +199,8 @@
   answers:
     - chage «opts:-d,--lastday=0¦ren»
     - passwd «opts:-e,--expire¦ren»
+  also:
+    - chage -d 1970-01-01 ren
   sudo: true
   explanationEn: "`chage -d` (last day) sets the date of the last password change, and the special value `0` demands a change at the next login. `passwd -e` (expire) writes the same value."
   explanationJa: "`chage -d`（last day）はパスワードの最終変更日を設定します。`0` は特別な値で、次回ログイン時の変更を強制します。`passwd -e`（expire）も同じ値を書き込みます。"
@@ -199,7 +217,8 @@
     - chage «opts:-E,--expiredate=2035-03-31¦ken»
     - usermod «opts:-e,--expiredate=2035-03-31¦ken»
   also:
-    - «chage -E¦usermod -e» «quote:2035-03-31» ken
+    - chage «-E ¦--expiredate ¦--expiredate=»«quote:2035-03-31» ken
+    - usermod «-e ¦--expiredate ¦--expiredate=»«quote:2035-03-31» ken
   sudo: true
   explanationEn: "`chage -E` (expire date) sets the eighth field of `/etc/shadow`; `usermod` uses lowercase `-e`. It ends the account itself, whatever the age of the password."
   explanationJa: "`chage -E`（expire date）は `/etc/shadow` の第8フィールドを設定します。`usermod` では小文字の `-e` です。パスワードの期限とは関係なく、アカウント自体が失効します。"
@@ -217,7 +236,8 @@
   answers:
     - chage «opts:-l,--list¦mika»
   also:
-    - chage «opts:-l¦-i» mika
+    - chage «opts:-l,--list¦-i,--iso8601» mika
+    - chage -l mika | grep «¦-i» expires
   sudo: true
   explanationEn: "`chage` (change age) with `-l` (list) turns the day counts in `/etc/shadow` into dates. Ordinary users may run it for their own account."
   explanationJa: "`chage`（change age）の `-l`（list）は、`/etc/shadow` の日数を日付に直して表示します。自分のアカウントについては一般ユーザーでも実行できます。"

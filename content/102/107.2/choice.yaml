@@ -317,7 +317,7 @@
       noteEn: An absolute path needs no search.
       noteJa: 絶対パスなら検索は不要です。
     - en: Set `PATH=/opt/tools:/usr/bin:/bin` on an earlier crontab line
-      ja: crontab の先頭で `PATH=/opt/tools:/usr/bin:/bin` を設定する
+      ja: crontab のジョブより前の行で `PATH=/opt/tools:/usr/bin:/bin` を設定する
       key: true
       noteEn: Variables set in a crontab apply to the jobs that follow.
       noteJa: crontab で設定した変数は、それ以降のジョブに適用されます。

@@ -1,10 +1,12 @@
 - id: 107.2-crontab-edit-own
   area: recurring and one-off jobs
   command: crontab
-  en: Open your own table of cron jobs in an editor.
-  ja: 自分の cron ジョブの設定をエディターで開いてください。
+  en: Open your own table of cron jobs in your default editor.
+  ja: 自分の cron ジョブの設定を、既定のエディターで開いてください。
   answers:
     - crontab -e
+  also:
+    - crontab «any:-e¦-u «$USER¦"$USER"¦$(whoami)¦"$(whoami)"»»
   explanationEn: "`-e` (edit) opens a copy of your crontab in the editor named by `VISUAL` or `EDITOR`. On exit the syntax is checked and the table is installed; cron needs no restart."
   explanationJa: "`-e`（edit）は、`VISUAL` または `EDITOR` で指定したエディターで crontab のコピーを開きます。終了時に構文が検査されて登録されるので、cron の再起動は不要です。"
   run:
@@ -23,6 +25,8 @@
   ja: root として、ユーザー `ken` の cron ジョブを表示してください。ユーザーの切り替えやスプールファイルの直接参照はしません。
   answers:
     - crontab «opts:-u=ken¦-l»
+  also:
+    - crontab «any:-u «quote:ken»¦-l»
   sudo: true
   explanationEn: "`-l` (list) prints a crontab and `-u` (user) says whose. Only root may name another user."
   explanationJa: "`-l`（list）は crontab を表示し、`-u`（user）は対象のユーザーを指定します。ほかのユーザーを指定できるのは root だけです。"
@@ -40,6 +44,8 @@
   ja: 自分の cron ジョブを、確認なしで一度にすべて削除してください。
   answers:
     - crontab -r
+  also:
+    - crontab «any:-r¦-u «$USER¦"$USER"¦$(whoami)¦"$(whoami)"»»
   explanationEn: "`-r` (remove) deletes the whole crontab without asking; adding `-i` (interactive) asks first. To delete a single job, use `-e` instead."
   explanationJa: "`-r`（remove）は確認なしで crontab 全体を削除します。`-i`（interactive）を加えると確認を求められます。ジョブを1つだけ削除するには `-e` を使います。"
   run:
@@ -54,8 +60,10 @@
   answers:
     - crontab «¦./»jobs.txt
   also:
-    - crontab «-¦» < jobs.txt
-    - cat jobs.txt | crontab «-¦»
+    - crontab «quote:jobs.txt»
+    - crontab -u «$USER¦"$USER"¦$(whoami)¦"$(whoami)"» jobs.txt
+    - crontab «-¦» < «¦./»jobs.txt
+    - cat «¦./»jobs.txt | crontab «-¦»
   explanationEn: Given a file name and no option, `crontab` installs that file as the whole table. `-` reads it from standard input. This is how a copy saved with `crontab -l` is restored.
   explanationJa: "`crontab` にオプションなしでファイル名を指定すると、その内容で crontab 全体を置き換えます。`-` を指定すると標準入力から読み込みます。`crontab -l` で保存した内容の復元に使えます。"
   run:
@@ -73,7 +81,9 @@
     - at «opts:-f=«¦./»job.sh¦23:30»
     - at 23:30 < «¦./»job.sh
   also:
-    - at -f job.sh «2330¦11:30pm¦11:30 PM¦«quote:23:30»»
+    - at «any:-f job.sh¦«2330¦11:30«¦ »«pm¦PM»¦«quote:23:30»»»
+    - at «2330¦11:30«¦ »«pm¦PM»¦«quote:23:30»» < job.sh
+    - at -f «quote:job.sh» 23:30
   sudo: true
   explanationEn: "`at` takes the time as its operand and reads the commands from standard input, or from the file given with `-f` (file). The contents are copied when the job is queued, so later edits have no effect."
   explanationJa: "`at` は引数に日時を取り、コマンドを標準入力または `-f`（file）で指定したファイルから読み込みます。内容は登録時にコピーされるため、後でファイルを編集しても反映されません。"
@@ -93,7 +103,7 @@
   answers:
     - at now« + ¦ +¦+»45« ¦»«minutes¦minute¦min»
   also:
-    - at «quote:now «+ ¦+»45 «minutes¦min»»
+    - at «quote:now« + ¦ +¦+»45« ¦»«minutes¦minute¦min»»
   sudo: true
   explanationEn: A relative time is a base, a plus sign, a count and a unit (`minutes`, `hours`, `days` or `weeks`). `at` then reads commands at the `at>` prompt until Ctrl+D.
   explanationJa: 相対時刻は、基準の時刻、プラス記号、数値、単位（`minutes`、`hours`、`days`、`weeks`）の順に書きます。続いて `at>` プロンプトでコマンドを入力し、Ctrl+D で終了します。
@@ -162,7 +172,9 @@
   answers:
     - systemctl list-timers
   also:
-    - systemctl «any:list-timers¦«--no-pager¦--state=active¦--state active»»
+    - systemctl «any:list-timers¦«--no-pager¦--state=active¦--state active¦-l¦--full¦--system»»
+    - systemctl «any:list-timers¦--no-pager¦«--state=active¦-l¦--full»»
+    - systemctl list-timers «quote:*.timer»
   sudo: true
   explanationEn: "`list-timers` shows each timer's next and last run and the unit that it activates. `--all` adds inactive timers. `list-units --type=timer` shows no times."
   explanationJa: "`list-timers` は、各タイマーの次回と前回の実行時刻、起動するユニットを表示します。`--all` を付けると停止中のタイマーも表示されます。`list-units --type=timer` では時刻は表示されません。"
@@ -170,10 +182,14 @@
 - id: 107.2-systemctl-enable-timer
   area: systemd .timer files
   command: systemctl
-  en: You have written `backup.service` and `backup.timer`. Make the schedule take effect at every boot, without starting anything now.
-  ja: "`backup.service` と `backup.timer` を作成しました。今は何も起動せず、システムの起動時に毎回スケジュールが有効になるようにしてください。"
+  en: You have written `backup.service` and `backup.timer`. With one command, make the schedule take effect at every boot, without starting anything now.
+  ja: "`backup.service` と `backup.timer` を作成しました。今は何も起動せず、システムの起動時に毎回スケジュールが有効になるよう、1つのコマンドで設定してください。"
   answers:
     - systemctl enable backup.timer
+  also:
+    - systemctl enable «quote:backup.timer»
+    - systemctl enable /etc/systemd/system/backup.timer
+    - systemctl «--system enable¦reenable» backup.timer
   sudo: true
   explanationEn: "`enable` links the timer into the target named by its `WantedBy=`, normally `timers.target`. The `.timer` suffix is required, because a bare name means the service."
   explanationJa: "`enable` は、`WantedBy=` で指定したターゲット（通常は `timers.target`）にタイマーをリンクします。拡張子を省略するとサービスと解釈されるため、`.timer` は省略できません。"
@@ -193,6 +209,10 @@
   also:
     - systemd-run --on-active«=¦ »«quote:«90 seconds¦90 sec¦1min 30s¦1m 30s»» /opt/purge
     - systemd-run --on-active=«90¦90s» -- /opt/purge
+    - systemd-run --on-active=«1.5m¦1.5min» /opt/purge
+    - systemd-run --system --on-active=«90¦90s» /opt/purge
+    - systemd-run --on-active=«quote?:«90¦90s¦90sec»» --timer-property=AccuracySec=«1s¦100ms» /opt/purge
+    - systemd-run --timer-property=AccuracySec=«1s¦100ms» --on-active=«90¦90s» /opt/purge
   sudo: true
   explanationEn: "`systemd-run` creates a transient service, and `--on-active=` adds a timer that counts from its own activation, which is now. A bare number means seconds. `--on-calendar=` takes a date and time instead."
   explanationJa: "`systemd-run` は一時的なサービスを作成します。`--on-active=` を付けると、タイマーが有効になった時点（現在）からの経過時間で実行されます。単位のない数値は秒です。日時で指定するには `--on-calendar=` を使います。"

@@ -24,6 +24,9 @@
       noteJa: "`LC_MESSAGES` はメッセージ用です。最後に設定しても優先されません。"
   explanationEn: For each category a program uses `LC_ALL` if it has a value, then the category's own variable, and then `LANG`. With none of them set it uses the `C` locale. The order of the assignments does not matter.
   explanationJa: 各カテゴリーのロケールは、`LC_ALL`、そのカテゴリーの変数、`LANG` の優先順で決まります。どれも設定されていなければ `C` ロケールになります。設定した順序は関係ありません。
+  run:
+    script: source "$LISTING" >/dev/null; date -d @0
+    assert: expect_output "$(env -i LANG="$KEY" date -d @0)"
 
 - id: 107.3-locale-output-quotes
   area: locales and their variables
@@ -57,6 +60,10 @@
       noteJa: タイムゾーンとロケールは互いに独立した設定です。
   explanationEn: "`locale` prints the effective value of every category. A value implied by `LANG` or `LC_ALL` is quoted, and one taken from the category's own variable is not."
   explanationJa: "`locale` は、各カテゴリーで実際に有効な値を表示します。`LANG` や `LC_ALL` から決まった値には引用符が付き、そのカテゴリーの変数で設定された値には付きません。"
+  run:
+    setup: export LANG=en_US.UTF-8 LC_TIME=ja_JP.UTF-8
+    script: locale | head -6
+    assert: expect_output "$(tail -n +2 "$LISTING")"
 
 - id: 107.3-locale-name-parts
   area: locales and their variables
@@ -213,8 +220,8 @@
 
 - id: 107.3-locale-not-generated
   area: locales and their variables
-  en: On this Debian server, `export LANG=de_DE.UTF-8` leads to "Cannot set LC_CTYPE to default locale" warnings. What makes the German setting work?
-  ja: この Debian サーバーで `export LANG=de_DE.UTF-8` を実行すると、「Cannot set LC_CTYPE to default locale」という警告が出るようになります。ドイツ語の設定を使えるようにする方法はどれですか。
+  en: On this Debian server, `locale` warns "Cannot set LC_CTYPE to default locale" after `export LANG=de_DE.UTF-8`. What makes the German setting work?
+  ja: この Debian サーバーで `export LANG=de_DE.UTF-8` を実行すると、`locale` が「Cannot set LC_CTYPE to default locale」という警告を出すようになります。ドイツ語の設定を使えるようにする方法はどれですか。
   listing: |
     $ locale -a
     C
@@ -263,7 +270,7 @@
       noteEn: Characters beyond ASCII, such as `é`, are encoded differently.
       noteJa: "`é` など ASCII 以外の文字は、符号化の方法が異なります。"
     - en: A file must start with a byte order mark
-      ja: ファイルの先頭にバイト順マークが必要である
+      ja: ファイルの先頭にバイトオーダーマーク（BOM）が必要である
       noteEn: UTF-8 has one byte order, and Linux files normally omit the mark.
       noteJa: UTF-8 にバイト順の違いはなく、Linux では通常このマークを付けません。
   explanationEn: UTF-8 is a variable-length encoding of all of Unicode. ASCII characters take one byte, most accented Latin letters two, and most Japanese characters three. Its compatibility with ASCII made it the default on Linux.

@@ -18,6 +18,8 @@
   ja: systemd のツールを使わずに、このシステムで利用できるすべてのロケールの名前を一覧表示してください。
   answers:
     - locale «-a¦--all-locales¦--all»
+  also:
+    - locale -a | «less¦sort»
   explanationEn: "`-a` (all locales) lists the installed locales, which are the valid values for `LANG` and `LC_*`. `C` and `POSIX` are always among them."
   explanationJa: "`-a`（all locales）はインストール済みのロケールを一覧表示します。これらが `LANG` や `LC_*` に指定できる値です。`C` と `POSIX` は必ず含まれます。"
   run:
@@ -33,10 +35,12 @@
   answers:
     - iconv «opts:-f,--from-code=ISO-8859-1¦-t,--to-code=UTF-8» old.txt
   also:
-    - iconv «any:-f «ISO-8859-1¦iso-8859-1¦latin1¦LATIN1»¦-t «UTF-8¦utf-8¦UTF8¦utf8»» old.txt
-    - iconv --from-code=iso-8859-1 --to-code=utf-8 old.txt
+    - iconv «any:-f «ISO-8859-1¦iso-8859-1¦ISO8859-1¦iso8859-1¦latin1¦LATIN1»¦-t «UTF-8¦utf-8¦UTF8¦utf8»» old.txt
+    - iconv --from-code=«ISO-8859-1¦iso-8859-1¦latin1¦LATIN1» --to-code=«UTF-8¦utf-8¦UTF8¦utf8» old.txt
+    - iconv --from-code «ISO-8859-1¦iso-8859-1¦latin1¦LATIN1» --to-code «UTF-8¦utf-8¦UTF8¦utf8» old.txt
+    - iconv «-f "ISO-8859-1" -t "UTF-8"¦-f 'ISO-8859-1' -t 'UTF-8'» old.txt
     - iconv old.txt «-f ISO-8859-1 -t UTF-8¦-f iso-8859-1 -t utf-8»
-    - iconv -f ISO-8859-1 -t UTF-8 ./old.txt
+    - iconv «-f ISO-8859-1 -t UTF-8¦-f iso-8859-1 -t utf-8» «./old.txt¦«quote:old.txt»»
   explanationEn: "`-f` (from) names the current encoding and `-t` (to) the new one. The file itself is not changed; save the result with a redirection or `-o` (output)."
   explanationJa: "`-f`（from）で変換元、`-t`（to）で変換先の文字コードを指定します。元のファイルは変更されないため、結果はリダイレクトか `-o`（output）で保存します。"
   run:
@@ -50,6 +54,8 @@
   ja: 標準の文字コード変換コマンドが扱えるすべての文字コードを一覧表示してください。
   answers:
     - iconv «-l¦--list»
+  also:
+    - iconv «-l¦--list» | less
   explanationEn: "`-l` (list) prints every name that `-f` and `-t` accept. Many are aliases: `LATIN1` and `ISO-8859-1` are the same encoding."
   explanationJa: "`-l`（list）は、`-f` と `-t` に指定できる名前をすべて表示します。別名も多く、たとえば `LATIN1` と `ISO-8859-1` は同じ文字コードです。"
   run:
@@ -65,6 +71,8 @@
   also:
     - env TZ=«quote?:Europe/London» date
     - «¦env »TZ=«quote?:«:¦/usr/share/zoneinfo/¦:/usr/share/zoneinfo/»Europe/London» date
+    - env «quote:TZ=Europe/London» date
+    - (export TZ=«quote?:Europe/London»«;¦ &&» date)
   explanationEn: "`TZ` (time zone) overrides the system's zone. An assignment in front of a command goes only into that command's environment."
   explanationJa: "`TZ`（time zone）はシステムのタイムゾーンより優先されます。コマンドの前に書いた代入は、そのコマンドの環境にだけ適用されます。"
   run:
@@ -83,6 +91,7 @@
     - TZ=«quote?:Asia/Seoul»«;¦ &&» export TZ
     - «declare¦typeset» -x TZ=«quote?:Asia/Seoul»
     - export TZ=«¦:»/usr/share/zoneinfo/Asia/Seoul
+    - export «quote:TZ=Asia/Seoul»
   explanationEn: "`TZ` takes a zone name relative to `/usr/share/zoneinfo/`, and `export` passes it on to child processes. Put the line in `~/.profile` to keep it across logins."
   explanationJa: "`TZ` には `/usr/share/zoneinfo/` からの相対パスに当たるタイムゾーン名を指定し、`export` で子プロセスに引き継ぎます。次回以降のログインでも使うには `~/.profile` に記述します。"
   run:
@@ -96,9 +105,10 @@
   answers:
     - «¦env »LC_ALL=«quote?:«C¦POSIX»» sort names.txt
   also:
-    - LC_ALL=«C.UTF-8¦C.utf8» sort names.txt
-    - LC_ALL=C sort «./¦< »names.txt
-    - cat names.txt | LC_ALL=C sort
+    - «¦env »LC_ALL=«C.UTF-8¦C.utf8» sort names.txt
+    - «¦env »LC_ALL=«C¦POSIX» sort «./¦< »names.txt
+    - cat names.txt | «¦env »LC_ALL=«C¦POSIX» sort
+    - (export LC_ALL=C«;¦ &&» sort names.txt)
   explanationEn: The `C` locale, also named `POSIX`, compares bytes. `LC_ALL` overrides both `LC_COLLATE` and `LANG`, so the order is the same in anyone's environment.
   explanationJa: "`C` ロケール（別名 `POSIX`）はバイト値で比較します。`LC_ALL` は `LC_COLLATE` と `LANG` のどちらよりも優先されるため、誰の環境でも同じ順序になります。"
   run:
@@ -119,6 +129,8 @@
   also:
     - LANG=«quote?:ja_JP.UTF-8»«;¦ &&» export LANG
     - «declare¦typeset» -x LANG=«quote?:ja_JP.UTF-8»
+    - export «quote:LANG=ja_JP.UTF-8»
+    - export LANG=«quote?:ja_JP.UTF8»
   explanationEn: "`LANG` supplies the locale for every category that has no `LC_*` variable of its own. `LC_ALL` would not do here, because it overrides the individual categories."
   explanationJa: "`LANG` は、対応する `LC_*` 変数が未設定のすべてのカテゴリーに使われます。`LC_ALL` はカテゴリーごとの設定より優先されてしまうため、この用途には使えません。"
   run:
@@ -136,6 +148,7 @@
     - timedatectl list-timezones
   also:
     - timedatectl «any:list-timezones¦--no-pager»
+    - timedatectl list-timezones | «cat¦less»
   sudo: true
   explanationEn: "`list-timezones` prints one zone name per line. Any of them can be passed to `timedatectl set-timezone` or used as the value of `TZ`."
   explanationJa: "`list-timezones` は、タイムゾーン名を1行に1つずつ表示します。表示された名前は、`timedatectl set-timezone` の引数や `TZ` の値に使えます。"
