@@ -20,6 +20,7 @@
     - date «¦-u¦--utc» «+%s¦«quote:+%s»¦+«quote:%s»»
   also:
     - date +%s «-u¦--utc»
+    - date «--universal¦-d «quote?:now»¦--date=«quote?:now»» +%s
   explanationEn: An operand that starts with `+` is an output format. `%s` (seconds) is the count since the Unix epoch, whereas a capital `%S` is the second within the minute.
   explanationJa: "`+` で始まる引数は出力の書式です。`%s`（seconds）は UNIX エポックからの秒数で、大文字の `%S` は時刻の「秒」の部分です。"
   run:
@@ -36,6 +37,10 @@
   ja: 今日の日付（ローカルタイム）を、`20250310` のように年、月、日の順の8桁で表示してください。
   answers:
     - date «+%Y%m%d¦«quote:+%Y%m%d»¦+«quote:%Y%m%d»»
+  also:
+    - date «-d ¦--date=»«today¦now» +%Y%m%d
+    - date «+%F¦-I» | tr -d «quote?:-»
+    - printf «quote:%(%Y%m%d)T\n» «¦-1»
   explanationEn: "`+` starts the format. `%Y` is the four-digit year, `%m` the month and `%d` the day of the month. A capital `%M` would give the minute."
   explanationJa: "`+` に続けて書式を指定します。`%Y`（year）は4桁の年、`%m`（month）は月、`%d`（day）は日です。大文字の `%M` は分になります。"
   run:
@@ -49,6 +54,8 @@
   ja: ログに UNIX タイムスタンプ `1700000000` が記録されています。クロックは変更せずに、GNU `date` の既定の書式でローカルの日時として表示してください。
   answers:
     - date «opts:-d,--date=«quote?:@1700000000»»
+  also:
+    - date -d @«quote:1700000000»
   explanationEn: "`-d` (date) displays the given time instead of the current one. A leading `@` marks the number as seconds since the epoch. `-s` would set the clock to it."
   explanationJa: "`-d`（date）は、現在時刻の代わりに指定した日時を表示します。先頭の `@` は、数値がエポックからの秒数であることを示します。`-s` を使うとクロックが変更されてしまいます。"
   run:
@@ -63,7 +70,7 @@
   answers:
     - date «opts:-s,--set=«quote:2025-03-10 14:30«:00¦»»»
   also:
-    - date -s 2025-03-10\ 14:30:00
+    - date «-s ¦--set ¦--set=»2025-03-10\ 14:30:00
   sudo: true
   explanationEn: "`date -s` (set) sets the system clock from a readable string, which needs quotes because it holds a space. The hardware clock is not changed."
   explanationJa: "`date -s`（set）は、文字列で指定した日時をシステムクロックに設定します。空白を含むため引用符で囲みます。ハードウェアクロックは変更されません。"
@@ -78,6 +85,7 @@
     - hwclock -w
   also:
     - hwclock «opts:-w,--systohc¦-u,--utc»
+    - hwclock «opts:-w,--systohc¦-v,--verbose»
   sudo: true
   explanationEn: "`--systohc` (system to hardware clock), or `-w` (write), saves the system time in the RTC so that it survives a power-off. `--hctosys` copies in the other direction."
   explanationJa: "`--systohc`（system to hardware clock）または `-w`（write）は、電源を切っても時刻が残るようにシステムクロックの時刻を RTC に保存します。逆方向のコピーは `--hctosys` です。"
@@ -85,8 +93,8 @@
 - id: 108.1-timedatectl-rtc-utc
   area: RTC kept in UTC
   command: timedatectl
-  en: The hardware clock is kept in local time. With systemd's tool, have it kept in UTC from now on.
-  ja: ハードウェアクロックがローカルタイムで管理されています。systemd のツールを使い、今後は UTC で管理されるようにしてください。
+  en: The hardware clock is kept in local time. With systemd's tool, have it kept in UTC from now on, leaving the system clock as it is.
+  ja: ハードウェアクロックがローカルタイムで管理されています。systemd のツールを使い、システムクロックは変更せずに、今後は UTC で管理されるようにしてください。
   answers:
     - timedatectl set-local-rtc «0¦false¦no¦off¦n¦f»
   sudo: true
@@ -112,7 +120,9 @@
   answers:
     - ln «opts:-s,--symbolic¦-f,--force¦/usr/share/zoneinfo/Europe/Paris¦/etc/localtime»
   also:
-    - ln -«snf¦sfn¦nsf¦nfs¦fsn¦fns¦sfv¦svf¦sfT» /usr/share/zoneinfo/Europe/Paris /etc/localtime
+    - ln «opts:-s¦-f¦-n» /usr/share/zoneinfo/Europe/Paris /etc/localtime
+    - ln -«sfv¦svf¦fsv¦vsf¦sfT¦sTf¦fsT¦snfv¦sfnv» /usr/share/zoneinfo/Europe/Paris /etc/localtime
+    - ln -sf «quote:/usr/share/zoneinfo/Europe/Paris» /etc/localtime
   sudo: true
   explanationEn: "`/etc/localtime` points to the zone's file under `/usr/share/zoneinfo/`. `-s` (symbolic) makes the link and `-f` (force) replaces the old one. The target comes first and the link name second."
   explanationJa: "`/etc/localtime` は、`/usr/share/zoneinfo/` 以下のタイムゾーンファイルを指します。`-s`（symbolic）でシンボリックリンクを作り、`-f`（force）で既存のリンクを置き換えます。リンク先、リンク名の順に指定します。"
@@ -128,6 +138,9 @@
   ja: "`chronyd` が問い合わせている時刻サーバーの一覧を、どれが選択されているかを示す記号付きで表示してください。"
   answers:
     - chronyc «¦-n¦-N» sources «¦-v¦-a¦-a -v¦-v -a»
+  also:
+    - chronyc «quote:sources«¦ -v»»
+    - chronyc «¦-n» selectdata «¦-v»
   sudo: true
   explanationEn: "`chronyc` is the command-line client of `chronyd`. `sources` prints one line per time source and marks the selected one with `*`; `-v` (verbose) adds a legend."
   explanationJa: "`chronyc` は `chronyd` を操作するコマンドです。`sources` は時刻ソースを1行ずつ表示し、選択中のものに `*` を付けます。`-v`（verbose）を付けると凡例も表示されます。"
@@ -143,6 +156,9 @@
   also:
     - ntpq «opts:-p,--peers¦-n,--numeric» «¦localhost¦127.0.0.1»
     - ntpq «-nc peers¦-c peers -n¦-c peers localhost¦--command=peers¦--command peers¦-pw¦-wp»
+    - ntpq «opts:-p¦«-4¦-w»»
+    - ntpq -«pnw¦npw¦wnp¦wpn¦4pn¦4np»
+    - ntpq «¦-n» -c «lpeers¦opeers¦apeers»
   sudo: true
   explanationEn: "`ntpq` (NTP query) asks a running `ntpd` for its state. `-p` (peers) prints its time sources with their stratum, reach and offset, and `-n` (numeric) skips name lookups."
   explanationJa: "`ntpq`（NTP query）は、動作中の `ntpd` に状態を問い合わせます。`-p`（peers）は時刻ソースを stratum、reach、offset とともに表示し、`-n`（numeric）は名前解決を省略します。"
@@ -155,7 +171,9 @@
   answers:
     - ntpdate -q pool.ntp.org
   also:
-    - ntpdate «opts:-q¦-u» pool.ntp.org
+    - ntpdate «opts:-q¦«-u¦-4¦-v»» pool.ntp.org
+    - ntpdate -q «quote:pool.ntp.org»
+    - /usr/sbin/ntpdate -q pool.ntp.org
   sudo: true
   explanationEn: "`ntpdate SERVER` sets the clock once. `-q` (query only) just prints the offset, so it needs no root rights and works while a time daemon is running."
   explanationJa: "`ntpdate サーバー名` は時刻を1回だけ合わせます。`-q`（query only）を付けるとずれを表示するだけなので、root 権限は不要で、時刻同期デーモンの動作中でも使えます。"

@@ -1,7 +1,7 @@
 - id: 108.2-selector-priority-threshold
   area: facility, priority, action rules
-  en: This rule is in `/etc/rsyslog.conf`. Which messages does it write to the file?
-  ja: "`/etc/rsyslog.conf` に次のルールがあります。このファイルに書き込まれるメッセージはどれですか。"
+  en: This rule is in `/etc/rsyslog.conf`. Which messages does it write to `/var/log/mail.warn`?
+  ja: "`/etc/rsyslog.conf` に次のルールがあります。`/var/log/mail.warn` に書き込まれるメッセージはどれですか。"
   listing: |
     mail.warning    /var/log/mail.warn
   options:
@@ -375,15 +375,16 @@
   en: Which `journalctl` option shows each entry with all of its fields, as in this excerpt?
   ja: 次の抜粋のように、各エントリーをすべてのフィールドとともに表示する `journalctl` のオプションはどれですか。
   listing: |
-    _HOSTNAME=web1
-    _COMM=logger
-    _TRANSPORT=syslog
-    PRIORITY=5
-    SYSLOG_FACILITY=1
-    SYSLOG_IDENTIFIER=backup
-    MESSAGE=backup done
-    _PID=2817
-    _UID=1000
+    Mon 2025-03-10 14:30:02.564693 UTC [s=b90a29f5...]
+        _UID=1000
+        _HOSTNAME=web1
+        _TRANSPORT=syslog
+        PRIORITY=5
+        SYSLOG_FACILITY=1
+        SYSLOG_IDENTIFIER=backup
+        MESSAGE=backup done
+        _PID=2817
+        _COMM=logger
   options:
     - en: "`-o verbose`"
       key: true
@@ -454,12 +455,12 @@
   ja: "`journalctl -p 3` が表示するエントリーはどれですか。"
   options:
     - en: Those of priority `err` or more severe
-      ja: プライオリティが `err` 以上の重要度のもの
+      ja: プライオリティが `err` か、それより重要度が高いもの
       key: true
       noteEn: Level 3 is `err`, and levels 0 to 2 are included with it.
       noteJa: 3 は `err` で、0 から 2 のレベルも含まれます。
     - en: Those of priority `err` or less severe
-      ja: プライオリティが `err` 以下の重要度のもの
+      ja: プライオリティが `err` か、それより重要度が低いもの
       noteEn: That is the range `-p 3..7`.
       noteJa: これは `-p 3..7` という範囲指定の結果です。
     - en: Those of priority `err` and no other
@@ -528,7 +529,7 @@
 - id: 108.2-journal-make-persistent
   area: journal persistence, size limits
   en: A host with `Storage=auto` in `/etc/systemd/journald.conf` loses its journal at every reboot. Which changes, each by itself, make the journal persistent from the next boot?
-  ja: "`/etc/systemd/journald.conf` が `Storage=auto` のホストで、再起動のたびにジャーナルが失われます。単独で行っても、次回の起動以降のジャーナルを永続化できる変更はどれですか。"
+  ja: "`/etc/systemd/journald.conf` が `Storage=auto` のホストで、再起動のたびにジャーナルが失われます。次回の起動以降のジャーナルを、それぞれ単独で永続化できる変更はどれですか。"
   options:
     - en: Create the directory `/var/log/journal/`
       ja: "`/var/log/journal/` ディレクトリを作成する"
@@ -587,7 +588,9 @@
     # journalctl --disk-usage
     Archived and active journals take up 96.0M in the file system.
     # journalctl --vacuum-size=20M
+    Vacuuming done, freed 0B of archived journals from /run/log/journal.
     Vacuuming done, freed 0B of archived journals from /var/log/journal.
+    Vacuuming done, freed 0B of archived journals from /var/log/journal/5f1c0de2a7b94c3e8d6a41b07e92c358.
   options:
     - en: All the data is in active files, which must be rotated first
       ja: データがすべて使用中のファイルにあり、先にローテーションが必要なため

@@ -6,7 +6,9 @@
   answers:
     - journalctl «opts:-u,--unit=nginx«¦.service»»
   also:
-    - journalctl «any:--no-pager¦-u nginx«¦.service»»
+    - journalctl «any:--no-pager¦«-u ¦--unit ¦--unit=»nginx«¦.service»»
+    - journalctl «-u ¦--unit=»«quote:nginx«¦.service»»
+    - journalctl «-xu¦-x -u» nginx«¦.service»
   sudo: true
   explanationEn: "`-u` (unit) selects what a unit logged, together with systemd's own messages about it. The `.service` suffix may be left out."
   explanationJa: "`-u`（unit）は、そのユニットが出力したログと、ユニットに関する systemd のメッセージを表示します。末尾の `.service` は省略できます。"
@@ -22,12 +24,14 @@
 - id: 108.2-journal-follow
   area: reading the journal
   command: journalctl
-  en: Watch the whole journal live, so that new entries are printed as they arrive.
-  ja: ジャーナル全体を監視し、新しいエントリーが追加されるたびに表示され続けるようにしてください。
+  en: Watch the whole journal live, so that new entries are printed as they arrive. Give no number of entries.
+  ja: ジャーナル全体を監視し、新しいエントリーが追加されるたびに表示され続けるようにしてください。表示件数は指定しません。
   answers:
     - journalctl «-f¦--follow»
   also:
     - journalctl «-ef¦-fe¦-xf¦-fx¦-xef¦-xfe¦-e -f¦-f -e»
+    - journalctl «any:-f¦-x»
+    - journalctl «any:--no-pager¦«-f¦--follow»»
   sudo: true
   explanationEn: "`-f` (follow) prints the latest entries and then waits for more, like `tail -f`. Press Ctrl+C to stop."
   explanationJa: "`-f`（follow）は、`tail -f` と同じように最新のエントリーを表示した後、追加されるエントリーを待ち続けます。終了するには Ctrl+C を押します。"
@@ -51,8 +55,9 @@
   answers:
     - journalctl «opts:-n,--lines=20»
   also:
-    - journalctl «any:--no-pager¦-n 20»
-    - journalctl «-r -n 20¦-n 20 -r¦-rn 20¦-rn20»
+    - journalctl «opts:-n,--lines=20¦«--no-pager¦-r,--reverse»»
+    - journalctl «-r -n 20¦-n 20 -r¦-rn 20» --no-pager
+    - journalctl «-e -n 20¦-n 20 -e¦-en 20»
   sudo: true
   explanationEn: "`-n` (number of lines) limits the output to the newest entries, 10 if no number is given. Add `-r` (reverse) to put the newest first."
   explanationJa: "`-n`（number）は、表示を最新のエントリーだけに絞ります。件数を省略すると10件です。`-r`（reverse）を加えると新しい順に表示されます。"
@@ -71,8 +76,9 @@
     - journalctl «opts:-p,--priority=warning»
     - journalctl «opts:-p,--priority=4»
   also:
-    - journalctl «-p ¦--priority=»«0..4¦4..0¦emerg..warning¦warning..emerg»
-    - journalctl -p «quote:warning»
+    - journalctl «-p ¦--priority ¦--priority=»«0..4¦4..0¦emerg..warning¦warning..emerg¦«quote:warning»»
+    - journalctl «opts:-p,--priority=«warning¦4»¦--no-pager»
+    - journalctl «any:--no-pager¦-p «0..4¦emerg..warning»»
   sudo: true
   explanationEn: "`-p` (priority) takes a level by name or number. `warning` is level 4, so this also keeps `err`, `crit`, `alert` and `emerg`. Add `-u` or `-b` to narrow the result further."
   explanationJa: "`-p`（priority）には、レベルを名前か数値で指定します。`warning` は 4 で、`err`、`crit`、`alert`、`emerg` も表示されます。`-u` や `-b` を加えると、さらに絞り込めます。"
@@ -93,8 +99,10 @@
     - journalctl «--since ¦--since=¦-S »«"1 hour ago"¦'1 hour ago'»
     - journalctl «--since ¦--since=¦-S »-1h
   also:
-    - journalctl «--since ¦--since=¦-S »«quote:1h ago¦-1h¦-1 hour¦60 minutes ago»
-    - journalctl --since «-1hour¦-60m¦-60min¦«quote:60 min ago¦1 hours ago¦1hour ago»»
+    - journalctl «--since ¦--since=¦-S »«quote:1h ago¦1hour ago¦1 hours ago¦-1h¦-1 hour¦60 minutes ago¦60 min ago¦60min ago»
+    - journalctl «--since ¦--since=¦-S »«-1hour¦-60m¦-60min»
+    - journalctl «any:--no-pager¦«--since ¦--since=¦-S »«-1h¦«quote:1 hour ago»»»
+    - journalctl --since «-1h¦«quote:1 hour ago»» --until now
     - journalctl -S-1h
   sudo: true
   explanationEn: "`--since` (`-S`) sets the start of the period. It takes a date, a word such as `today`, or a span followed by `ago` or preceded by `-`. A value with spaces needs quotes."
@@ -118,6 +126,8 @@
     - journalctl «--since "2024-03-02" --until "2024-03-03"¦--since '2024-03-02' --until '2024-03-03'»
     - journalctl «--since="2024-03-02" --until="2024-03-03"¦--since='2024-03-02' --until='2024-03-03'»
     - journalctl «-S "2024-03-02" -U "2024-03-03"¦-S '2024-03-02' -U '2024-03-03'¦-S2024-03-02 -U2024-03-03»
+    - journalctl «any:--no-pager¦«--since 2024-03-02 --until 2024-03-03¦--since=2024-03-02 --until=2024-03-03»»
+    - journalctl «any:--no-pager¦«--since "2024-03-02" --until "2024-03-03"¦-S 2024-03-02 -U 2024-03-03»»
   sudo: true
   explanationEn: "`--since` (`-S`) and `--until` (`-U`) set the two ends of the period. A date without a time means 00:00:00, so this shows exactly one day."
   explanationJa: "`--since`（`-S`）と `--until`（`-U`）で期間の開始と終了を指定します。時刻を省略すると 00:00:00 になるため、ちょうど1日分が表示されます。"
@@ -134,6 +144,9 @@
   ja: フィールドによる絞り込みを使い、ユーザー ID `1000` で動作したプロセスのジャーナルのエントリーを表示してください。
   answers:
     - journalctl «quote?:_UID=1000»
+  also:
+    - journalctl _UID=«quote:1000»
+    - journalctl «any:--no-pager¦«_UID=«quote?:1000»¦«quote:_UID=1000»»»
   sudo: true
   explanationEn: An operand of the form `FIELD=value` filters on that field. `_UID` (user ID) is in capitals and starts with an underscore, like the other fields that journald adds, such as `_PID`.
   explanationJa: "`フィールド=値` の形式の引数で、フィールドによる絞り込みができます。`_UID`（user ID）は、`_PID` など journald が付けるほかのフィールドと同じく、アンダースコアで始まり大文字で書きます。"
@@ -150,6 +163,8 @@
   ja: ジャーナル専用のツールで、ジャーナルファイル全体が使用している容量を表示してください。
   answers:
     - journalctl --disk-usage
+  also:
+    - journalctl «any:--no-pager¦--disk-usage»
   sudo: true
   explanationEn: "`--disk-usage` prints the total size of the active and archived journal files. Check it before and after vacuuming."
   explanationJa: "`--disk-usage` は、使用中のファイルとアーカイブ済みのファイルを合わせたジャーナルのサイズを表示します。vacuum の前後の確認に使います。"
@@ -160,10 +175,12 @@
 - id: 108.2-vacuum-by-size
   area: vacuuming the journal
   command: journalctl
-  en: Delete the oldest archived journal files until the journal takes up no more than `500M`.
-  ja: ジャーナルの使用量が `500M` 以下になるまで、アーカイブ済みのジャーナルファイルを古い順に削除してください。
+  en: With one option of the journal's own tool, delete the oldest archived journal files until the journal takes up no more than `500M`.
+  ja: ジャーナル専用のツールのオプションを1つ使い、ジャーナルの使用量が `500M` 以下になるまで、アーカイブ済みのジャーナルファイルを古い順に削除してください。
   answers:
     - journalctl «opts:--vacuum-size=500M»
+  also:
+    - journalctl «opts:--vacuum-size=«quote:500M»»
   sudo: true
   explanationEn: "`--vacuum-size` removes archived files, oldest first, until the total fits. It acts once; `SystemMaxUse` in `journald.conf` sets a lasting limit."
   explanationJa: "`--vacuum-size` は、合計が指定したサイズに収まるまで、アーカイブ済みのファイルを古い順に削除します。効果は1回限りで、恒久的な上限は `journald.conf` の `SystemMaxUse` で設定します。"
@@ -184,10 +201,12 @@
 - id: 108.2-vacuum-by-age
   area: vacuuming the journal
   command: journalctl
-  en: With the journal's own tool, delete the archived journal files that are older than `30` days.
-  ja: ジャーナル専用のツールで、`30` 日より古いアーカイブ済みのジャーナルファイルを削除してください。
+  en: With one option of the journal's own tool, delete the archived journal files that are older than `30` days.
+  ja: ジャーナル専用のツールのオプションを1つ使い、`30` 日より古いアーカイブ済みのジャーナルファイルを削除してください。
   answers:
     - journalctl «opts:--vacuum-time=«30d¦30days¦30day¦«quote:30 days¦30d¦30days»»»
+  also:
+    - journalctl «opts:--vacuum-time=720h»
   sudo: true
   explanationEn: "`--vacuum-time` removes archived files older than the given span. Write the unit, such as `d`, `weeks` or `months`, because a bare number means seconds."
   explanationJa: "`--vacuum-time` は、指定した期間より古いアーカイブ済みのファイルを削除します。数値だけでは秒と解釈されるため、`d`、`weeks`、`months` などの単位を付けます。"
@@ -205,6 +224,9 @@
   ja: 故障したサーバーのジャーナルファイルを `/srv/rescue` にコピーしました。このディレクトリを指定して、エントリーを表示してください。
   answers:
     - journalctl «opts:-D,--directory=/srv/rescue«¦/»»
+  also:
+    - journalctl «any:--no-pager¦«-D ¦--directory ¦--directory=»/srv/rescue«¦/»»
+    - journalctl «-D ¦--directory ¦--directory=»«quote:/srv/rescue»
   sudo: true
   explanationEn: "`-D` (directory) reads the journal files in the given directory instead of the running system's own. `--file` does the same for single files."
   explanationJa: "`-D`（directory）は、稼働中のシステムのジャーナルの代わりに、指定したディレクトリのジャーナルファイルを読み込みます。個々のファイルを指定するには `--file` を使います。"
@@ -222,8 +244,12 @@
   answers:
     - logger «opts:-p,--priority=local3.err¦«quote?:test»»
   also:
-    - logger -p local3.error «quote?:test»
-    - echo «test¦"test"» | logger -p local3.err
+    - logger «-p ¦--priority ¦--priority=»local3.error «quote?:test»
+    - logger -p «"local3.err" «test¦"test"»¦'local3.err' «test¦'test'»»
+    - logger -p local3.err -- test
+    - echo «quote?:test» | logger -p local3.«err¦error»
+    - echo test | logger --priority« ¦=»local3.err
+  sudo: true
   explanationEn: "`logger` sends its operands to the system log. `-p` (priority) takes `facility.priority`, written as in a selector; the default is `user.notice`."
   explanationJa: "`logger` は引数の文字列をシステムログに送ります。`-p`（priority）には、セレクターと同じ `ファシリティ.プライオリティ` の形式で指定します。既定値は `user.notice` です。"
   run:
@@ -243,8 +269,11 @@
   answers:
     - logger «opts:-t,--tag=backup¦«quote?:finished»»
   also:
-    - logger -t «"backup" "finished"¦'backup' 'finished'»
-    - echo «finished¦"finished"» | logger -t backup
+    - logger «-t ¦--tag ¦--tag=»«"backup" «finished¦"finished"»¦'backup' «finished¦'finished'»»
+    - logger -t backup -- finished
+    - echo «quote?:finished» | logger -t backup
+    - echo finished | logger --tag« ¦=»backup
+  sudo: true
   explanationEn: "`-t` (tag) sets the name that precedes the message in the log, in place of your user name. `journalctl -t backup` finds such entries later."
   explanationJa: "`-t`（tag）は、ログでメッセージの前に付く名前を指定します。省略時はユーザー名です。記録したエントリーは `journalctl -t backup` で検索できます。"
   run:
@@ -266,8 +295,9 @@
     - uptime | systemd-cat
   also:
     - sudo systemd-cat uptime
-    - systemd-cat /usr/bin/uptime
-    - uptime 2>&1 | systemd-cat
+    - systemd-cat «/usr¦»/bin/uptime
+    - uptime «2>&1 |¦|&» systemd-cat
+    - uptime | sudo systemd-cat
   explanationEn: "`systemd-cat COMMAND` runs the command with its standard output and standard error connected to the journal. At the end of a pipe, it logs whatever it reads."
   explanationJa: "`systemd-cat コマンド` は、標準出力と標準エラー出力をジャーナルにつないでコマンドを実行します。パイプの後ろに置いた場合は、受け取った内容を記録します。"
   run:
@@ -288,7 +318,8 @@
   answers:
     - logrotate «opts:-f,--force¦/etc/logrotate.conf»
   also:
-    - logrotate «-vf¦-fv¦-v -f¦-f -v¦--force --verbose¦--verbose --force» /etc/logrotate.conf
+    - logrotate «opts:-f,--force¦-v,--verbose» /etc/logrotate.conf
+    - /usr/sbin/logrotate «-f¦--force» /etc/logrotate.conf
   sudo: true
   explanationEn: "`-f` (force) rotates regardless of the interval or size conditions. The operand is a configuration file, not a log file."
   explanationJa: "`-f`（force）は、周期やサイズの条件に関係なくローテーションを行います。引数に指定するのは、ログファイルではなく設定ファイルです。"
@@ -307,7 +338,8 @@
   answers:
     - logrotate «opts:-d,--debug¦/etc/logrotate.d/shop»
   also:
-    - logrotate «-vd¦-dv¦-v -d¦-d -v¦--debug --verbose» /etc/logrotate.d/shop
+    - logrotate «opts:-d,--debug¦-v,--verbose» /etc/logrotate.d/shop
+    - /usr/sbin/logrotate «-d¦--debug» /etc/logrotate.d/shop
   sudo: true
   explanationEn: "`-d` (debug) is a dry run that explains each decision and changes nothing. `-v` (verbose) prints similar messages, but really rotates."
   explanationJa: "`-d`（debug）は判定の内容を表示するだけで、何も変更しません。`-v`（verbose）も同様のメッセージを表示しますが、実際にローテーションを行います。"

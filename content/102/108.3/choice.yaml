@@ -88,8 +88,8 @@
     - en: "`source /etc/aliases`"
       noteEn: It runs the file as a shell script; mail aliases are not shell aliases.
       noteJa: ファイルをシェルスクリプトとして実行します。メールのエイリアスはシェルとは無関係です。
-  explanationEn: The MTA looks names up in an indexed database, not in the text of `/etc/aliases`. The timestamps show that the database is older than the last edit. Run `newaliases` after every change; no restart is needed.
-  explanationJa: MTA が参照するのは `/etc/aliases` のテキストではなく、インデックス化されたデータベースです。タイムスタンプから、データベースが最後の編集より古いことがわかります。変更のたびに `newaliases` を実行します。MTA の再起動は不要です。
+  explanationEn: Postfix and Sendmail look names up in an indexed database, not in the text of `/etc/aliases`. The timestamps show that the database is older than the last edit. Run `newaliases` after every change; no restart is needed.
+  explanationJa: Postfix や Sendmail が参照するのは `/etc/aliases` のテキストではなく、インデックス化されたデータベースです。タイムスタンプから、データベースが最後の編集より古いことがわかります。変更のたびに `newaliases` を実行します。MTA の再起動は不要です。
 
 - id: 108.3-newaliases-equivalent
   area: defining mail aliases
@@ -345,8 +345,8 @@
     - en: "`sudo newaliases`"
       noteEn: It rebuilds the system aliases and never reads `.forward` files.
       noteJa: システムのエイリアスを再構築するだけで、`.forward` は読みません。
-  explanationEn: Anyone who can write to a `.forward` file can steal the user's mail or run commands as that user. MTAs therefore ignore the file when it is world-writable or belongs to another user, and log a warning.
-  explanationJa: "`.forward` に書き込める人は、そのユーザーのメールを盗んだり、そのユーザーの権限でコマンドを実行したりできます。そのため MTA は、誰でも書き込める場合や所有者がほかのユーザーの場合にはファイルを無視し、警告をログに記録します。"
+  explanationEn: Anyone who can write to a `.forward` file can steal the user's mail or run commands as that user. Postfix therefore ignores the file when it is world-writable or belongs to neither the user nor root, and logs a warning.
+  explanationJa: "`.forward` に書き込める人は、そのユーザーのメールを盗んだり、そのユーザーの権限でコマンドを実行したりできます。そのため Postfix は、誰でも書き込める場合や、所有者が本人でも root でもない場合にはファイルを無視し、警告をログに記録します。"
   run:
     setup: |
       source /fixtures/helpers.sh

@@ -7,6 +7,10 @@
     - newaliases
     - sendmail «-bi¦-I»
     - postalias «¦hash:»/etc/aliases
+  also:
+    - /usr/bin/newaliases
+    - /usr/sbin/sendmail -bi
+    - /usr/sbin/postalias /etc/aliases
   sudo: true
   explanationEn: "`newaliases` (new aliases) compiles `/etc/aliases` into the indexed file that the MTA reads. It is the same as `sendmail -bi`; `postalias` is Postfix's native tool."
   explanationJa: "`newaliases`（new aliases）は、`/etc/aliases` を MTA が参照するデータベースに変換します。`sendmail -bi` と同じ動作です。`postalias` は Postfix 独自のコマンドです。"
@@ -26,6 +30,8 @@
     - "echo «'sales: alice'¦\"sales: alice\"¦sales: alice» >> /etc/aliases"
   also:
     - echo «quote?:sales:alice» >> /etc/aliases
+    - echo -e «quote:sales:\talice» >> /etc/aliases
+    - "sudo «sh¦bash» -c «'echo \"sales: alice\" >> /etc/aliases'¦\"echo 'sales: alice' >> /etc/aliases\"»"
   explanationEn: "An alias is written `name: destination`. `>>` appends the line, whereas `>` would erase the existing aliases. It takes effect after `newaliases`."
   explanationJa: "エイリアスは `名前: 配送先` の形式で書きます。`>>` は行を追記します。`>` では既存のエイリアスが消えてしまいます。反映するには `newaliases` を実行します。"
   run:
@@ -44,6 +50,8 @@
   ja: 一般ユーザーとしてホームディレクトリで作業しています。`echo` とリダイレクトを使い、自分宛てのメールをすべて `me@example.net` に転送するためのファイルを作成してください。
   answers:
     - echo «quote?:me@example.net» «>¦>>» «~/¦¦./¦$HOME/».forward
+  also:
+    - echo «quote?:me@example.net» «>¦>>» «"$HOME/.forward"¦"$HOME"/.forward¦${HOME}/.forward»
   explanationEn: "`~/.forward` lists the destinations that replace your own mailbox. The MTA reads it at each delivery, so no further command is needed."
   explanationJa: "`~/.forward` には、自分のメールボックスの代わりに配送する宛先を書きます。MTA が配送のたびに読み込むため、ほかのコマンドを実行する必要はありません。"
   run:
@@ -59,6 +67,8 @@
     - mailq
     - sendmail -bp
     - postqueue -p
+  also:
+    - /usr/sbin/«sendmail -bp¦postqueue -p»
   sudo: true
   explanationEn: "`mailq` (mail queue) shows each undelivered message with its ID, sender, recipients and the reason for the delay. It equals `sendmail -bp` and works with the other common MTAs too."
   explanationJa: "`mailq`（mail queue）は、未配送のメールの ID、送信者、宛先、遅延の理由を表示します。`sendmail -bp` と同じ動作で、ほかの主要な MTA でも使えます。"
@@ -80,6 +90,9 @@
     - sendmail -q
     - postqueue -f
     - postfix flush
+  also:
+    - /usr/sbin/«sendmail -q¦postqueue -f»
+    - mailq -q
   sudo: true
   explanationEn: "`sendmail -q` (queue) processes the queue at once instead of waiting for the next retry, with any of the common MTAs. `postqueue -f` (flush) is Postfix's native form."
   explanationJa: "`sendmail -q`（queue）は、次の再送を待たずにキューをすぐ処理します。主要な MTA で共通に使えます。`postqueue -f`（flush）は Postfix 独自のコマンドです。"
@@ -108,6 +121,8 @@
   also:
     - mail «--subject=Report¦--subject="Report"¦--subject Report¦-sReport» alice < report.txt
     - mail alice -s «quote?:Report» < report.txt
+    - mail -s «quote?:Report» «alice@localhost < ¦alice < ./»report.txt
+    - cat report.txt | mail «--subject=«quote?:Report» alice¦alice -s «quote?:Report»»
   explanationEn: "`mail` takes the subject from `-s` (subject) and the recipient as an operand. It reads the body from standard input, which `<` connects to the file."
   explanationJa: "`mail` では、件名を `-s`（subject）で、宛先を引数で指定します。本文は標準入力から読み込まれるため、`<` でファイルを渡します。"
   run:
@@ -131,6 +146,10 @@
   also:
     - mail «--subject=Outage¦--subject="Outage"¦--subject Outage¦-sOutage» «alice bob¦alice,bob»
     - mail «alice bob¦alice,bob» -s «quote?:Outage»
+    - mail -s «quote?:Outage» «quote:alice,«¦ »bob»
+    - mail -s «quote?:Outage» alice@localhost« ¦,»bob@localhost
+    - mail --subject«='Outage'¦ «quote:Outage»» «alice bob¦alice,bob»
+    - mailx -s «quote?:Outage» «alice bob¦alice,bob»
   explanationEn: Every operand of `mail` is a recipient, and `-s` (subject) sets the subject. With no redirection you type the body, then press Ctrl+D at the start of a line to send it.
   explanationJa: "`mail` の引数はすべて宛先になり、件名は `-s`（subject）で指定します。リダイレクトしない場合は続けて本文を入力し、行頭で Ctrl+D を押すと送信されます。"
   run:
@@ -171,7 +190,11 @@
     - «¦/usr/sbin/»sendmail -t < msg.txt
     - cat msg.txt | «¦/usr/sbin/»sendmail -t
   also:
-    - sendmail «-t -i¦-i -t¦-ti¦-it¦-oi -t¦-t -oi» < msg.txt
+    - «¦/usr/sbin/»sendmail «-t -i¦-i -t¦-ti¦-it¦-oi -t¦-t -oi» < msg.txt
+    - cat msg.txt | «¦/usr/sbin/»sendmail «-t -i¦-i -t¦-ti¦-it¦-oi -t¦-t -oi»
+    - sendmail «opts:-t¦-v» < msg.txt
+    - sendmail -t < ./msg.txt
+    - sudo sendmail -t < msg.txt
   explanationEn: "`sendmail` reads a message from standard input. `-t` (to) takes the recipients from its `To:`, `Cc:` and `Bcc:` headers. Postfix and Exim provide the same command."
   explanationJa: "`sendmail` は標準入力からメールを読み込みます。`-t`（to）を付けると、`To:`、`Cc:`、`Bcc:` ヘッダーから宛先を取得します。Postfix と Exim にも同じコマンドがあります。"
   run:

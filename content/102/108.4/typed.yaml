@@ -8,6 +8,8 @@
   also:
     - lpr «opts:-P=office» < report.pdf
     - cat report.pdf | lpr «opts:-P=office»
+    - lpr -P «quote?:office» «quote?:report.pdf»
+  sudo: true
   explanationEn: "`lpr` (line printer) submits a file as a print job. A capital `-P` (printer) names the queue. The System V equivalent is `lp -d`."
   explanationJa: "`lpr`（line printer）は、ファイルを印刷ジョブとして送信します。大文字の `-P`（printer）でキューを指定します。System V 系では `lp -d` に当たります。"
 
@@ -19,6 +21,11 @@
   answers:
     - lpr «any:«-#3¦-# 3»¦memo.txt»
     - lp «opts:-n=3¦memo.txt»
+  also:
+    - «lpr -#¦lp -n»«3¦ 3» «./memo.txt¦«quote:memo.txt»¦< memo.txt»
+    - cat memo.txt | «lpr -#¦lp -n»«3¦ 3»
+    - lpr «quote:-#3» memo.txt
+    - «lp¦lpr» -o copies=3 memo.txt
   undocumented: ["-#"]
   explanationEn: "`lpr` takes the number of copies with `-#`, and `lp` with `-n` (number). With no printer named, the job goes to the default destination."
   explanationJa: 部数は、`lpr` では `-#`、`lp` では `-n`（number）で指定します。プリンターを指定しなければ、既定の出力先に送られます。
@@ -32,6 +39,7 @@
     - lpq «opts:-P=office»
   also:
     - lpq «opts:-l¦-P=office»
+    - lpq -P «quote:office»
   sudo: true
   explanationEn: "`lpq` (line printer queue) lists each job's rank, owner and ID. `-P` (printer) selects the queue, and `-a` (all) would show every printer's jobs."
   explanationJa: "`lpq`（line printer queue）は、各ジョブの順位、所有者、ID を表示します。`-P`（printer）でキューを指定し、`-a`（all）ならすべてのプリンターのジョブを表示します。"
@@ -43,6 +51,8 @@
   ja: root として、CUPS の BSD 系のコマンドで、プリンター `office` のすべてのジョブを取り消してください。
   answers:
     - lprm «opts:-P=office» -
+  also:
+    - lprm -P «quote:office» -
   sudo: true
   explanationEn: "`lprm` (line printer remove) cancels jobs. `-P` (printer) selects the queue, and a lone `-` after it stands for all jobs. The System V equivalent is `cancel -a office`."
   explanationJa: "`lprm`（line printer remove）はジョブを取り消します。`-P`（printer）でキューを指定し、その後の `-` だけの引数がすべてのジョブを表します。System V 系では `cancel -a office` に当たります。"
@@ -54,6 +64,9 @@
   ja: CUPS のキュー `office` で、ジョブの受け付けは続けたまま、印刷を今すぐ停止してください。理由の文字列は指定しません。
   answers:
     - cupsdisable office
+  also:
+    - cupsdisable «quote:office»
+    - /usr/sbin/cupsdisable office
   sudo: true
   explanationEn: "`cupsdisable` stops output to the printer, and jobs wait until `cupsenable`. To refuse new jobs instead, use `cupsreject`."
   explanationJa: "`cupsdisable` はプリンターへの出力を停止し、ジョブは `cupsenable` を実行するまで待機します。新しいジョブを拒否するには `cupsreject` を使います。"
@@ -65,6 +78,9 @@
   ja: キューの作成や削除にも使う CUPS のコマンドで、`office` をサーバーの既定のプリンターに設定してください。
   answers:
     - lpadmin «opts:-d=office»
+  also:
+    - lpadmin -d «quote:office»
+    - /usr/sbin/lpadmin -d office
   sudo: true
   explanationEn: "`lpadmin -d` (default) sets the destination for jobs that name no printer. `-p` adds or changes a queue and `-x` deletes one. `lpstat -d` shows the result."
   explanationJa: "`lpadmin -d`（default）は、プリンターの指定がないジョブの出力先を設定します。`-p` はキューの追加や変更、`-x` は削除です。設定は `lpstat -d` で確認できます。"
