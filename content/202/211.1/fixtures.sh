@@ -1,0 +1,79 @@
+# Prepares a Postfix that listens on loopback, delivers locally and defers all remote mail.
+
+cat >/fixtures/helpers.sh <<'HELPERS'
+wait_until() {
+  local deadline=$((SECONDS + 30))
+  until "$@"; do
+    ((SECONDS < deadline)) || fail_assertion "timeout after 30 s: $*"
+    sleep 0.02
+  done
+}
+
+configure_mail_host() { tar -xpf /fixtures/mail-host.tar -C /; }
+
+# Postfix commands wait for a file whose modification time is too recent.
+backdate_config() { find /etc/postfix -maxdepth 1 -type f -exec touch -d '1 hour ago' {} +; }
+
+append_main_cf() {
+  cat "$1" >>/etc/postfix/main.cf
+  backdate_config
+}
+
+get_parameter() {
+  backdate_config
+  postconf -h "$1"
+}
+
+start_postfix() { /usr/lib/postfix/sbin/master -w; }
+
+# Installs 4F2A1C and 7B3D9E in the deferred queue and 9C5E2B in the hold queue.
+populate_queue() { tar -xpf /fixtures/queue.tar -C /var/spool/postfix; }
+
+list_queue_ids() { find "/var/spool/postfix/$1" -type f -printf '%f\n' | sort | xargs; }
+
+has_queued_message() { [[ -n $(list_queue_ids "$1") ]]; }
+HELPERS
+source /fixtures/helpers.sh
+
+useradd aya
+useradd ken
+useradd info
+echo 'hosts: files' >/etc/nsswitch.conf
+cat >/etc/postfix/main.cf <<'CONFIG'
+compatibility_level = 3.6
+myhostname = mail.example.com
+mydestination = $myhostname, example.com
+alias_maps = hash:/etc/aliases
+inet_interfaces = loopback-only
+defer_transports = smtp
+in_flow_delay = 0
+maillog_file = /var/log/mail.log
+smtpd_peername_lookup = no
+smtpd_tls_security_level = may
+smtpd_tls_cert_file = /etc/ssl/certs/ssl-cert-snakeoil.pem
+smtpd_tls_key_file = /etc/ssl/private/ssl-cert-snakeoil.key
+CONFIG
+echo 'info@example.org aya' >/etc/postfix/virtual
+backdate_config
+postconf -F '*/*/chroot=n'
+backdate_config
+newaliases
+tar -cf /fixtures/mail-host.tar -C / etc/passwd etc/group etc/nsswitch.conf etc/aliases.db \
+  etc/postfix/main.cf etc/postfix/master.cf etc/postfix/virtual
+
+# Queue IDs vary, so each deferred message is moved to the fixed path that the drills name.
+create_queue_file() {
+  local destination=/tmp/queue/$1 subject=$2
+  printf 'Subject: %s\n\ntest body\n' "$subject" | sendmail rin@example.net
+  wait_until has_queued_message deferred
+  mkdir -p "$(dirname "$destination")"
+  mv /var/spool/postfix/deferred/*/* "$destination"
+  touch -d '1 hour ago' "$destination"
+}
+
+start_postfix
+create_queue_file deferred/4/4F2A1C Invoice
+create_queue_file deferred/7/7B3D9E Minutes
+create_queue_file hold/9C5E2B Newsletter
+chown -R postfix /tmp/queue
+tar -cf /fixtures/queue.tar -C /tmp/queue deferred hold
