@@ -1,19 +1,24 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { OPTION_COUNT, SESSION_FILTERS } from "@/constants/study";
+import type { ScopeEntry } from "@/types/progress";
 import { ATTEMPT_COLUMNS, BACKUP_FORMAT, SESSION_COLUMNS } from "./backup-format";
 
-const MAX_DATE_MS = 8.64e15;
+// Later instants have no four-digit year.
+const MAX_INSTANT = Date.UTC(9999, 0);
 
-const id = z.string().check(z.minLength(1));
-const count = z.int().check(z.nonnegative());
-const instant = count.check(z.maximum(MAX_DATE_MS));
-const day = z.iso.date();
+const id = z.string().min(1);
+const count = z.number().int().nonnegative().safe();
+const instant = count.max(MAX_INSTANT);
+const day = z.string().date();
 const mode = z.enum(["lesson", "command", "mock"]);
-const optionOrder = z.string().check(
-  z.regex(/^([0-3]{4})?$/),
-  z.refine((order) => order === "" || new Set(order).size === OPTION_COUNT),
-);
+const scopeEntry = z
+  .string()
+  .refine((entry): entry is ScopeEntry => /^(exam|topic|subtopic):/.test(entry));
+const optionOrder = z
+  .string()
+  .regex(/^([0-3]{4})?$/)
+  .refine((order) => order === "" || new Set(order).size === OPTION_COUNT);
 
 const attemptSchema = z.object({
   id,
@@ -37,9 +42,7 @@ const sessionSchema = z.object({
   mode,
   filter: z.enum(SESSION_FILTERS),
   streakMin: z.nullable(count),
-  scope: z.array(
-    z.templateLiteral([z.enum(["exam", "topic", "subtopic"]), ":", z.string()]),
-  ),
+  scope: z.array(scopeEntry),
   questionIds: z.array(id),
   optionOrders: z.array(optionOrder),
   currentIndex: count,
@@ -51,19 +54,17 @@ const sessionSchema = z.object({
 });
 
 /** Reads a row of values as the record that has those columns. */
-function createRowSchema<Row>(
+function createRowSchema<RecordSchema extends z.ZodTypeAny>(
   columns: readonly string[],
-  recordSchema: z.ZodMiniType<Row>,
-): z.ZodMiniType<Row> {
-  const convertToRecord = z.transform((values: unknown[]): unknown => {
-    const record: Record<string, unknown> = {};
-    columns.forEach((column, index) => (record[column] = values[index]));
-    return record;
-  });
-  return z.pipe(
-    z.pipe(z.array(z.unknown()).check(z.length(columns.length)), convertToRecord),
-    recordSchema,
-  );
+  recordSchema: RecordSchema,
+): z.ZodPipeline<z.ZodTypeAny, RecordSchema> {
+  return z
+    .array(z.unknown())
+    .length(columns.length)
+    .transform((values) =>
+      Object.fromEntries(columns.map((column, index) => [column, values[index]])),
+    )
+    .pipe(recordSchema);
 }
 
 export const backupHeaderSchema = z.object({

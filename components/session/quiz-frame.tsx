@@ -1,0 +1,60 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { navigateBack } from "@/lib/navigation";
+
+/** Shrinks with the keyboard, so that the pinned footer stays above it. */
+export function QuizFrame({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Screen>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {children}
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+type QuizHeaderProps = PropsWithChildren<{
+  questionNumber: number;
+  answeredCount: number;
+  questionCount: number;
+}>;
+
+export function QuizHeader({
+  questionNumber,
+  answeredCount,
+  questionCount,
+  children,
+}: QuizHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 px-4 py-1.5">
+      <IconButton icon="close" label={t("session.quit")} onPress={navigateBack} />
+      <View className="min-w-6 flex-1">
+        <ProgressBar fraction={answeredCount / questionCount} />
+      </View>
+      <Text variant="strong" headingLevel={1}>
+        {`${questionNumber} / ${questionCount}`}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+export function QuizBody({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-4 px-4 pb-4 pt-2"
+    >
+      {children}
+    </ScrollView>
+  );
+}

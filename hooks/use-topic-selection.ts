@@ -1,0 +1,34 @@
+import { useState } from "react";
+
+import { chooseExam, listUnlockedExams } from "@/lib/study/context";
+import type { ScopeEntry } from "@/types/progress";
+import { useStudyContext } from "./use-study-context";
+import { useToggledIds } from "./use-toggled-ids";
+
+export interface TopicSelection {
+  /** The exam whose topics are listed. Checked topics of other exams stay checked. */
+  examId: string;
+  topicIds: string[];
+  topicScope: ScopeEntry[];
+  selectExam(examId: string): void;
+  toggleTopic(topicId: string): void;
+}
+
+export function useTopicSelection(): TopicSelection {
+  const context = useStudyContext();
+  const [preferredExamId, setPreferredExamId] = useState<string>();
+  const [checkedIds, toggleTopic] = useToggledIds();
+  const unlockedExamIds = listUnlockedExams(context).map(({ id }) => id);
+  const topicIds = context.catalog.topics
+    .filter(
+      ({ id, examId }) => checkedIds.includes(id) && unlockedExamIds.includes(examId),
+    )
+    .map(({ id }) => id);
+  return {
+    examId: chooseExam(context, preferredExamId).id,
+    topicIds,
+    topicScope: topicIds.map((id) => `topic:${id}` as const),
+    selectExam: setPreferredExamId,
+    toggleTopic,
+  };
+}

@@ -1,5 +1,0 @@
-export interface LicenseNotice {
-  name: string;
-  license: string;
-  text: string;
-}
