@@ -1,13 +1,12 @@
 /** Checks that the schema cannot express: languages, wording, marks and duplicates. */
 import type { ChoiceQuestion, Question, StudyNote, TypedQuestion } from "@/types/content";
+import { findDuplicates } from "./duplicates";
 import { listEntries } from "./load";
-import type { ContentSource, SourceEntry } from "./load";
+import type { ContentSource } from "./load";
 
 const JAPANESE_PATTERN = /[\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Han}]/u;
 const POSITIONAL_PATTERN =
   /\b(?:of the above|[Tt]he above|(?:[Oo]ption|[Cc]hoice|[Aa]nswer)s? [A-D]\b|(?:first|second|third|fourth|last|previous|next) (?:choice|answer)\b)|上記の(?:すべて|全て|いずれ|どれ)|選択肢\s*[A-D1-4１-４]|(?:最初|最後|番目|[上下前])の選択肢/;
-const NEAR_DUPLICATE_SIMILARITY = 0.85;
-const SAME_ANSWER_SIMILARITY = 0.6;
 
 function stripCode(text: string): string {
   return text.replace(/```\n[\s\S]*?\n```|``.+?``|`[^`\n]+`/g, "");
@@ -79,50 +78,6 @@ function lintNote({ ideas, table, traps }: StudyNote): string[] {
   return [...ideas, ...table, ...traps].flatMap(({ en, ja }) => lintTextPair(en, ja));
 }
 
-function getAnswerText(question: Question): string {
-  if (question.kind === "command") return question.acceptedAnswers[0];
-  return question.correctIdx
-    .map((index) => question.options[index])
-    .sort()
-    .join(" ");
-}
-
-function getJaccardSimilarity(left: Set<string>, right: Set<string>): number {
-  let sharedCount = 0;
-  for (const word of left) if (right.has(word)) sharedCount += 1;
-  return sharedCount / (left.size + right.size - sharedCount);
-}
-
-function findDuplicates(entries: SourceEntry[]): string[] {
-  const fingerprints = entries.map(({ file, question }) => {
-    const answer = getAnswerText(question);
-    const words = new Set(
-      `${question.promptEn} ${answer}`.toLowerCase().match(/[^\s`,?]+/g),
-    );
-    return { file, id: question.id, kind: question.kind, answer, words };
-  });
-  return fingerprints.flatMap((current, index) =>
-    fingerprints.slice(0, index).flatMap((earlier) => {
-      const location = `${current.file}: ${current.id}`;
-      if (earlier.id === current.id)
-        return [`${location}: id already used in ${earlier.file}`];
-      if (earlier.kind !== current.kind) return [];
-      const limit =
-        earlier.answer === current.answer
-          ? SAME_ANSWER_SIMILARITY
-          : NEAR_DUPLICATE_SIMILARITY;
-      const isSameDrill =
-        current.kind === "command" &&
-        earlier.answer === current.answer &&
-        earlier.file.split("/")[1][0] !== current.file.split("/")[1][0] &&
-        current.answer.length > 3;
-      return isSameDrill || getJaccardSimilarity(earlier.words, current.words) >= limit
-        ? [`${location}: near-duplicate of ${earlier.id} in ${earlier.file}`]
-        : [];
-    }),
-  );
-}
-
 export function lintContent({ objectives, errors }: ContentSource): string[] {
   const objectiveErrors = objectives.flatMap((objective) => [
     ...listEntries([objective]).flatMap(({ file, item, question }) =>
@@ -137,5 +92,5 @@ export function lintContent({ objectives, errors }: ContentSource): string[] {
       (cause) => `content/${objective.examId}/${objective.id}/note.yaml: ${cause}`,
     ),
   ]);
-  return [...errors, ...objectiveErrors, ...findDuplicates(listEntries(objectives))];
+  return [...errors, ...objectiveErrors, ...findDuplicates(objectives)];
 }

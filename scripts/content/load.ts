@@ -18,6 +18,7 @@ export type TypedEntry = Entry<TypedItem, TypedQuestion>;
 export type SourceEntry = ChoiceEntry | TypedEntry;
 
 export interface ObjectiveSource extends Objective {
+  level: string;
   examId: string;
   topicId: string;
   choice: ChoiceEntry[];
@@ -102,6 +103,7 @@ export function loadContent(
       exam.topics.flatMap((topic) =>
         topic.objectives.map((objective) => ({
           ...objective,
+          level: exam.level,
           examId: exam.id,
           topicId: topic.id,
         })),

@@ -92,6 +92,29 @@ function isVerbDocumented(
   return [...manualWords].some((word) => word.startsWith(verb));
 }
 
+/** Whether the manual shows the option with a value: `-t, --type=`, `-f device` or `-p PORT`. */
+function takesValue(option: string, manual: string): boolean {
+  return (
+    /^[\w-]+$/.test(option) &&
+    new RegExp(
+      `(^ +|\\[|[,|] ?)${option}( ?[,|] ?--[\\w-]+)?(\\[?=| [<{[]?\\w)`,
+      "m",
+    ).test(manual)
+  );
+}
+
+function listVerbs(program: string, words: string[], manual: string): string[] {
+  const isOption = (word = ""): boolean => word.startsWith("-");
+  return words
+    .filter(
+      (word, index) =>
+        !isOption(word) &&
+        !(isOption(words[index - 1]) && takesValue(words[index - 1], manual)),
+    )
+    .slice(0, VERB_COUNTS[program] ?? 0)
+    .filter((word) => /^[a-z][a-zA-Z-]*$/.test(word));
+}
+
 export interface ManualResult {
   /** False when no variant's program has a manual page. */
   hasManual: boolean;
@@ -115,23 +138,13 @@ export async function checkAgainstManual(
       ([name]) => path.basename(name) === program,
     )) {
       const options = words.filter((word) => word.startsWith("-"));
-      const operands = words.filter(
-        (word, index) =>
-          !word.startsWith("-") &&
-          !(
-            words[index - 1]?.startsWith("-") &&
-            index < words.length - 1 &&
-            !manualWords.has(word)
-          ),
-      );
-      const verbs = operands
-        .slice(0, VERB_COUNTS[program] ?? 0)
-        .filter((word) => /^[a-z][a-zA-Z-]*$/.test(word));
       const undocumentedWords = [
         ...options.filter(
           (option) => !isOptionDocumented(option, manualWords, separateWords),
         ),
-        ...verbs.filter((verb) => !isVerbDocumented(program, verb, manualWords)),
+        ...listVerbs(program, words, manual).filter(
+          (verb) => !isVerbDocumented(program, verb, manualWords),
+        ),
       ];
       for (const word of undocumentedWords)
         failures.add(`"${word}" is not in the manual of ${program}`);
