@@ -5,6 +5,9 @@
   ja: "`fdisk` で、対話モードに入らずに `/dev/sdb` のパーティションテーブルを表示してください。"
   answers:
     - fdisk «opts:-l,--list¦/dev/sdb»
+  also:
+    - «/sbin¦/usr/sbin»/fdisk -l /dev/sdb
+    - fdisk «-lu¦-l -u¦-u -l» /dev/sdb
   sudo: true
   explanationEn: "`-l` (list) prints the partition table and exits. Name the whole disk, not a partition; with no device, `fdisk` lists every disk. `gdisk -l` does the same for one GPT disk."
   explanationJa: "`-l`（list）はパーティションテーブルを表示して終了します。パーティションではなくディスク全体を指定し、省略するとすべてのディスクが対象になります。GPT のディスクは `gdisk -l` でも表示できます。"
@@ -21,6 +24,8 @@
   ja: GPT 用に作られ、`fdisk` と同様の1文字のコマンドで操作する対話型パーティション編集ツールで、`/dev/sdc` を開いてください。
   answers:
     - gdisk /dev/sdc
+  also:
+    - «/sbin¦/usr/sbin»/gdisk /dev/sdc
   sudo: true
   explanationEn: "`gdisk` (GPT fdisk) takes the whole disk as its argument. As in `fdisk`, `p` prints, `n` creates, `d` deletes, `t` sets the type and `w` writes. Current versions of `fdisk` can edit GPT too."
   explanationJa: "`gdisk`（GPT fdisk）の引数にはディスク全体を指定します。`fdisk` と同じく、`p` で表示、`n` で作成、`d` で削除、`t` でタイプの変更、`w` で保存します。現在の `fdisk` も GPT を編集できます。"
@@ -40,9 +45,12 @@
   answers:
     - parted «¦-s¦--script» /dev/sdb «mklabel¦mktable» gpt
   also:
-    - parted /dev/sdb «-s¦--script¦--» mklabel gpt
-    - parted /dev/sdb mklabel gpt «-s¦--script»
-    - parted -s /dev/sdb -- mklabel gpt
+    - parted /dev/sdb «¦-s¦--script» «¦--» «mklabel¦mktable» gpt
+    - parted /dev/sdb «mklabel¦mktable» gpt «-s¦--script»
+    - parted «-s¦--script» «/dev/sdb --¦-- /dev/sdb» «mklabel¦mktable» gpt
+    - parted «¦-s¦--script» /dev/sdb ««quote:mklabel gpt»¦mklabel «quote:gpt»¦mklabel GPT»
+    - parted «any:«¦-s¦--script»¦-a «optimal¦opt»» /dev/sdb mklabel gpt
+    - «/sbin¦/usr/sbin»/parted «¦-s» /dev/sdb mklabel gpt
   sudo: true
   explanationEn: "`parted` takes the disk first and then a command. `mklabel` (make disk label) writes a new partition table: `gpt` for GPT, or `msdos` for MBR. `-s` (script) suppresses any questions."
   explanationJa: "`parted` には、ディスク、サブコマンドの順に指定します。`mklabel`（make disk label）は新しいパーティションテーブルを作成し、GPT なら `gpt`、MBR なら `msdos` を指定します。`-s`（script）を付けると確認が省略されます。"
@@ -59,6 +67,9 @@
     - mkfs «opts:-t,--type=ext4» /dev/sdb1
     - mkfs.ext4 /dev/sdb1
     - mke2fs «opts:-t=ext4¦/dev/sdb1»
+  also:
+    - «mkfs.ext4¦mkfs -t ext4¦mke2fs -t ext4» «-F¦-v¦-q¦-j» /dev/sdb1
+    - «/sbin¦/usr/sbin»/«mkfs.ext4¦mkfs -t ext4¦mke2fs -t ext4» /dev/sdb1
   sudo: true
   explanationEn: "`mkfs` (make filesystem) with `-t` (type) runs `mkfs.ext4`, which is another name for `mke2fs`. All three forms give the same result and erase what the partition held."
   explanationJa: "`mkfs`（make filesystem）に `-t`（type）を指定すると `mkfs.ext4` が呼び出され、その実体は `mke2fs` です。3つの形式の結果は同じで、パーティションの既存の内容は失われます。"
@@ -74,6 +85,8 @@
   answers:
     - mkfs.xfs «opts:-f¦/dev/sdb2»
     - mkfs «opts:-t,--type=xfs» -f /dev/sdb2
+  also:
+    - «/sbin¦/usr/sbin»/mkfs.xfs -f /dev/sdb2
   sudo: true
   explanationEn: "`mkfs.xfs` creates an XFS filesystem, but refuses a device on which it finds an existing one. `-f` (force) overwrites it. With the `mkfs` front end, `-f` goes after `-t xfs`."
   explanationJa: "`mkfs.xfs` は XFS を作成しますが、既存のファイルシステムを検出すると中止します。`-f`（force）を付けると上書きします。フロントエンドの `mkfs` では、`-f` を `-t xfs` の後に書きます。"
@@ -92,8 +105,10 @@
     - mkfs.vfat «opts:-F=32¦/dev/sdc1»
     - mkfs -t «vfat¦fat¦msdos» -F 32 /dev/sdc1
   also:
-    - «mkfs.fat¦mkfs.msdos¦mkdosfs» «opts:-F=32» /dev/sdc1
-    - mkfs.fat /dev/sdc1 «opts:-F=32»
+    - «mkfs.fat¦mkfs.msdos¦mkdosfs» «opts:-F=32¦/dev/sdc1»
+    - mkfs «opts:-t,--type=«vfat¦fat¦msdos»» -F 32 /dev/sdc1
+    - «mkfs.vfat¦mkfs.fat» «opts:-v¦-F=32» /dev/sdc1
+    - «/sbin¦/usr/sbin»/«mkfs.vfat¦mkfs.fat» -F 32 /dev/sdc1
   sudo: true
   explanationEn: "`mkfs.vfat`, also named `mkfs.fat`, creates FAT filesystems. `-F` (FAT size) selects 12, 16 or 32 bits; without it the tool chooses by the size of the partition."
   explanationJa: "`mkfs.vfat`（別名 `mkfs.fat`）は FAT ファイルシステムを作成します。`-F`（FAT size）で12、16、32ビットのいずれかを選びます。省略すると、パーティションの大きさに応じて自動的に決まります。"
@@ -109,7 +124,9 @@
   answers:
     - mkswap «opts:-L,--label=swap1¦/dev/sdb3»
   also:
-    - mkswap -L «quote:swap1» /dev/sdb3
+    - mkswap «opts:-L,--label=«quote:swap1»¦/dev/sdb3»
+    - mkswap «opts:-f¦-L=swap1» /dev/sdb3
+    - «/sbin¦/usr/sbin»/mkswap -L swap1 /dev/sdb3
   sudo: true
   explanationEn: "`mkswap` (make swap) writes a swap header to a partition or file, and `-L` (label) names it. `swapon` then activates the space, by device or by label."
   explanationJa: "`mkswap`（make swap）はパーティションやファイルにスワップのヘッダーを書き込み、`-L`（label）でラベルを付けます。その後、`swapon` にデバイス名かラベルを指定して有効にします。"
@@ -128,7 +145,8 @@
     - mkfs.btrfs «¦-f» «any:/dev/sdb1¦/dev/sdc1»
     - mkfs «-t btrfs¦--type btrfs¦--type=btrfs» «any:/dev/sdb1¦/dev/sdc1»
   also:
-    - mkfs.btrfs «/dev/sd[bc]1¦/dev/sd{b,c}1»
+    - «mkfs.btrfs¦mkfs.btrfs -f¦mkfs -t btrfs» «/dev/sd[bc]1¦/dev/sd{b,c}1¦/dev/sd{b1,c1}¦/dev/{sdb1,sdc1}»
+    - «mkfs.btrfs --force¦mkfs -t btrfs -f¦«/sbin¦/usr/sbin»/mkfs.btrfs» /dev/sdb1 /dev/sdc1
   sudo: true
   explanationEn: "`mkfs.btrfs` joins every device that you list into one filesystem, with no need for LVM or `mdadm`. `-d` (data) and `-m` (metadata) would select profiles such as `raid0` or `raid1`."
   explanationJa: "`mkfs.btrfs` は、列挙したすべてのデバイスを1つのファイルシステムにまとめます。LVM や `mdadm` は不要です。`raid0` や `raid1` などのプロファイルは、`-d`（data）と `-m`（metadata）で指定できます。"
@@ -143,6 +161,9 @@
   ja: Btrfs ファイルシステムが `/data` にマウントされています。空のサブボリューム `/data/www` を新しく作成してください。
   answers:
     - btrfs «subvolume¦subvol¦sub¦su» «create¦cr» /data/www«¦/»
+  also:
+    - btrfs subv create /data/www«¦/»
+    - btrfs «subvolume¦subvol¦sub¦su» c /data/www
   sudo: true
   explanationEn: "`btrfs subvolume create` takes a path inside the mounted filesystem, and no size. The same command group has `list`, `snapshot` and `delete`."
   explanationJa: "`btrfs subvolume create` には、マウント済みのファイルシステム内のパスを指定します。サイズの指定は不要です。同じコマンド群に `list`、`snapshot`、`delete` があります。"

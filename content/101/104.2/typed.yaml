@@ -7,7 +7,8 @@
     - df «opts:-h,--human-readable¦/var«¦/»»
   also:
     - df «opts:-h¦-T¦/var«¦/»»
-    - df «-kh¦-Ph¦-hP» /var«¦/»
+    - df «-kh¦-Ph¦-hP¦-P -h¦-h -P¦-PTh¦-hPT¦-hTP» /var«¦/»
+    - df «any:--human-readable¦--print-type» /var«¦/»
   sudo: true
   explanationEn: "`df` (disk free) reports on whole filesystems, and a path selects the one that holds it. `-h` (human-readable) prints K, M and G in powers of 1024, while `-H` uses powers of 1000. To measure the directory's own contents, use `du`."
   explanationJa: "`df`（disk free）はファイルシステム単位で容量を表示し、パスを指定するとそれを含むファイルシステムだけが対象になります。`-h`（human-readable）は1024の累乗、`-H` は1000の累乗で K、M、G を表示します。ディレクトリの中身の使用量は `du` で調べます。"
@@ -26,7 +27,9 @@
     - du «opts:-s,--summarize¦-h,--human-readable¦/var«¦/»»
   also:
     - du «opts:-h¦-d,--max-depth=0» /var«¦/»
-    - du «-shx¦-sxh¦-xsh¦-hsx» /var«¦/»
+    - du -h /var«¦/» «-d 0¦-d0¦--max-depth=0»
+    - du «-shx¦-sxh¦-xsh¦-hsx¦-xhs¦-hxs» /var«¦/»
+    - du «-sh¦-hs¦-s -h» /var«¦/» 2>/dev/null
   sudo: true
   explanationEn: "`du` (disk usage) walks a directory and adds up its files. `-s` (summarize) prints only the total instead of a line for every subdirectory, and `-h` (human-readable) adds units. `df` would report the whole filesystem instead."
   explanationJa: "`du`（disk usage）はディレクトリをたどってファイルの使用量を合計します。`-s`（summarize）はサブディレクトリごとの行を省いて合計だけを表示し、`-h`（human-readable）は単位を付けます。`df` ではファイルシステム全体の値になります。"
@@ -48,7 +51,8 @@
   answers:
     - df «opts:-i,--inodes¦/home«¦/»»
   also:
-    - df «opts:-i,--inodes¦-h» /home«¦/»
+    - df «opts:-i,--inodes¦-h,--human-readable¦/home«¦/»»
+    - df ««opts:-i¦-T»¦-iP¦-Pi¦-ihT¦-iTh¦-hiT¦-hTi¦-Thi¦-Tih» /home«¦/»
   sudo: true
   explanationEn: "`-i` (inodes) makes `df` count inodes instead of blocks. When `IUse%` reaches 100%, no new file can be created, however much space is free."
   explanationJa: "`-i`（inodes）を付けると、`df` はブロックではなく inode の数を表示します。`IUse%` が100%になると、空き容量があっても新しいファイルを作成できません。"
@@ -56,7 +60,7 @@
     setup: mount -t tmpfs -o nr_inodes=900 /dev/sda4 /home
     assert: |
       expect_match IFree
-      expect_match '^/dev/sda4 +900 .* /home$'
+      expect_match '^/dev/sda4 +(tmpfs +)?900 .* /home$'
       expect_equal "$(wc -l <"$OUT")" 2
 
 - id: 104.2-du-depth
@@ -67,13 +71,19 @@
   answers:
     - du -h -d 1 /srv
   also:
-    - du «opts:-h,--human-readable¦-d,--max-depth=1¦/srv«¦/»»
+    - du «opts:-h,--human-readable¦-d,--max-depth=1» /srv«¦/»
+    - du «any:-h¦--max-depth«=¦ »1» /srv«¦/»
+    - du /srv«¦/» ««opts:-h¦-d=1»¦«any:-h¦--max-depth«=¦ »1»»
     - du -h /srv«¦/» «opts:-d,--max-depth=1»
+    - du «-xh¦-hx» «-d 1¦-d1¦--max-depth=1» /srv«¦/»
+    - du «-xhd¦-hxd»«1¦ 1» /srv
+    - du «-h -d 1¦-h -d1¦-hd1¦-hd 1¦-h --max-depth=1¦--max-depth=1 -h» /srv 2>/dev/null
   sudo: true
   explanationEn: "`-d 1` (`--max-depth=1`) limits the lines that `du` prints to one level below the argument; deeper files still count toward the totals. `-h` (human-readable) adds units. `-d 0` is the same as `-s`."
   explanationJa: "`-d 1`（`--max-depth=1`）は、`du` の表示を引数の1階層下までに制限します。より深いファイルも合計には含まれます。`-h`（human-readable）は単位を付け、`-d 0` は `-s` と同じ意味です。"
   run:
     setup: |
+      mount -t tmpfs /dev/sda5 /srv
       mkdir -p /srv/www/img
       head -c 2M /dev/urandom >/srv/www/img/logo.png
     assert: |
@@ -90,8 +100,12 @@
     - e2fsck «opts:-y¦/dev/sdb1»
   also:
     - fsck.ext4 «opts:-y¦/dev/sdb1»
-    - «fsck¦e2fsck¦fsck.ext4» «opts:-f¦-y» /dev/sdb1
-    - fsck «any:-t ext4¦-y» /dev/sdb1
+    - «fsck¦e2fsck¦fsck.ext4» «opts:«-f¦-v»¦-y» /dev/sdb1
+    - «fsck¦e2fsck¦fsck.ext4» «-fvy¦-fyv¦-vfy¦-vyf¦-yfv¦-yvf¦-f -v -y¦-f -y -v¦-y -f -v¦-v -f -y» /dev/sdb1
+    - «fsck¦e2fsck¦fsck.ext4» /dev/sdb1 «opts:-f¦-y»
+    - fsck «any:-t ext4¦«-y¦«opts:-f¦-y»»» /dev/sdb1
+    - fsck -t ext4 /dev/sdb1 -y
+    - «/sbin¦/usr/sbin»/«fsck¦e2fsck¦fsck.ext4» -y /dev/sdb1
   sudo: true
   explanationEn: "`fsck` (filesystem check) detects the type and runs the matching checker, which is `e2fsck` for ext4. `-y` (yes) answers yes to every question. `-p` would make only the safe repairs, and `-n` none."
   explanationJa: "`fsck`（filesystem check）は種類を判別して対応するプログラムを呼び出し、ext4 では `e2fsck` が動きます。`-y`（yes）はすべての問い合わせに yes と答えます。`-p` は安全な修復だけを行い、`-n` は何も修復しません。"
@@ -115,10 +129,14 @@
   also:
     - fsck.ext4 «opts:-f¦/dev/sdb2»
     - fsck «any:-t ext4¦-f» /dev/sdb2
-    - «e2fsck¦fsck.ext4» «opts:-f¦-v» /dev/sdb2
+    - fsck -t ext4 /dev/sdb2 -f
+    - fsck «¦-t ext4» /dev/sdb2 -- -f
+    - «e2fsck¦fsck¦fsck.ext4» «opts:-f¦-v» /dev/sdb2
+    - «e2fsck¦fsck.ext4» «opts:-f¦«-C=0¦-r»» /dev/sdb2
+    - «/sbin¦/usr/sbin»/«e2fsck¦fsck¦fsck.ext4» -f /dev/sdb2
   sudo: true
   explanationEn: "`e2fsck` checks ext2, ext3 and ext4, but normally skips a filesystem that is marked clean. `-f` (force) makes it run all five passes anyway. `fsck` hands the option on to `e2fsck`."
-  explanationJa: "`e2fsck` は ext2/ext3/ext4 をチェックしますが、clean と記録されていれば通常は省略します。`-f`（force）を付けると、5つのパスをすべて実行します。`fsck` に指定した場合も `e2fsck` に渡されます。"
+  explanationJa: "`e2fsck` は ext2/ext3/ext4 をチェックしますが、clean と記録されていれば通常は省略します。`-f`（force）を付けると、5段階の検査（Pass 1〜5）をすべて実行します。`fsck` に指定した場合も `e2fsck` に渡されます。"
   run:
     setup: |
       # Without this variable, e2fsck requires a terminal for interactive mode.
@@ -136,6 +154,9 @@
   answers:
     - tune2fs «opts:-l¦/dev/sda2»
     - dumpe2fs «opts:-h¦/dev/sda2»
+  also:
+    - «/sbin¦/usr/sbin»/«tune2fs -l¦dumpe2fs -h» /dev/sda2
+    - debugfs -R «quote:«stats¦show_super_stats» -h» /dev/sda2
   sudo: true
   explanationEn: "`tune2fs -l` (list) prints the superblock and changes nothing; uppercase `-L` would set the label. `dumpe2fs -h` (header) prints the same information."
   explanationJa: "`tune2fs -l`（list）はスーパーブロックの内容を表示するだけで、何も変更しません。大文字の `-L` はラベルの設定です。`dumpe2fs -h`（header）でも同じ情報を表示できます。"
@@ -154,6 +175,8 @@
   ja: "`/dev/sdb1` の ext4 ファイルシステムが、`30` 回マウントされるごとにチェックされるように設定してください。"
   answers:
     - tune2fs «opts:-c=30¦/dev/sdb1»
+  also:
+    - «/sbin¦/usr/sbin»/tune2fs -c 30 /dev/sdb1
   sudo: true
   explanationEn: "`tune2fs -c` (count) sets the maximum number of mounts between checks, and 0 or -1 turns that off. Uppercase `-C` sets the current count, and `-i` (interval) schedules checks by time."
   explanationJa: "`tune2fs -c`（count）はチェックまでの最大マウント回数を設定し、0または-1で無効になります。大文字の `-C` は現在のマウント回数を、`-i`（interval）は時間による間隔を設定します。"
@@ -173,7 +196,8 @@
     - tune2fs «opts:-j¦/dev/sdb3»
     - tune2fs «opts:-O=has_journal¦/dev/sdb3»
   also:
-    - tune2fs -O +has_journal /dev/sdb3
+    - tune2fs «any:-O «+has_journal¦«quote:has_journal»»¦/dev/sdb3»
+    - «/sbin¦/usr/sbin»/tune2fs -j /dev/sdb3
   sudo: true
   explanationEn: "ext3 is ext2 with a journal, which makes recovery after a crash quick. `tune2fs -j` (journal) adds one to the existing filesystem. `mke2fs -j` would create a new, empty ext3 filesystem instead."
   explanationJa: ext3 は ext2 にジャーナルを加えたもので、クラッシュ後の復旧が速くなります。`tune2fs -j`（journal）は既存のファイルシステムにジャーナルを追加します。`mke2fs -j` では空の ext3 が新しく作成されてしまいます。
@@ -196,6 +220,7 @@
     - xfs_repair «opts:-n¦/dev/sdc1»
   also:
     - xfs_repair «opts:-n¦-v» /dev/sdc1
+    - «/sbin¦/usr/sbin»/xfs_repair -n /dev/sdc1
   sudo: true
   explanationEn: "`xfs_repair -n` (no modify) scans the filesystem and only reports what it would repair. It replaces `xfs_check`, which has been removed. `fsck` does not check XFS."
   explanationJa: "`xfs_repair -n`（no modify）はファイルシステムを検査し、修復が必要な箇所の報告だけを行います。廃止された `xfs_check` の代わりに使います。`fsck` では XFS はチェックされません。"

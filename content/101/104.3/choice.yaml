@@ -224,7 +224,7 @@
 - id: 104.3-nofail-external-disk
   area: boot-time fstab entries
   en: A systemd server drops into emergency mode whenever it boots without its external backup disk. Which `/etc/fstab` option lets it boot normally, yet still mounts the disk at boot when it is connected?
-  ja: systemd のサーバーが、バックアップ用の外付けディスクを外して起動すると緊急モードに入ってしまいます。ディスクがなくても正常に起動し、接続されていれば起動時にマウントされるようにする `/etc/fstab` のオプションはどれですか。
+  ja: systemd を使うサーバーを、バックアップ用の外付けディスクを外した状態で起動すると、緊急モードに入ってしまいます。ディスクがなくても正常に起動し、接続されていれば起動時にマウントされるようにする `/etc/fstab` のオプションはどれですか。
   options:
     - en: "`nofail`"
       key: true
@@ -419,7 +419,7 @@
   ja: このファイルシステムを指定するために、`/etc/fstab` の第1フィールドに記述できるものはどれですか。
   listing: |
     # blkid /dev/sdc1
-    /dev/sdc1: LABEL_FATBOOT="USB" LABEL="USB" UUID="C6CD-D3D2" BLOCK_SIZE="512" TYPE="vfat"
+    /dev/sdc1: LABEL_FATBOOT="USB" LABEL="USB" UUID="C6CD-D3D2" BLOCK_SIZE="512" TYPE="vfat" PARTUUID="5e2a91c4-01"
   options:
     - en: "`LABEL=USB`"
       key: true

@@ -7,7 +7,9 @@
   answers:
     - mount «¦-t auto¦-v» /dev/sdb1 /mnt«¦/»
   also:
-    - mount --source /dev/sdb1 --target /mnt
+    - mount --source«=¦ »/dev/sdb1 --target«=¦ »/mnt«¦/»
+    - mount «--verbose¦--types auto¦--types=auto¦-o defaults¦-o rw» /dev/sdb1 /mnt«¦/»
+    - mount /dev/sdb1 /mnt«¦/» «-t auto¦-v»
   sudo: true
   explanationEn: "`mount` takes the device first and the mount point second. The directory must already exist, and the type is normally detected. The mount lasts until you unmount it or reboot."
   explanationJa: "`mount` には、デバイス、マウントポイントの順に指定します。ディレクトリはあらかじめ存在している必要があり、種類は通常自動的に判別されます。マウントは、アンマウントか再起動まで有効です。"
@@ -21,6 +23,9 @@
     - mount «opts:-t,--types=vfat¦/dev/sdc1¦/media/usb«¦/»»
   also:
     - mount /dev/sdc1 -t vfat /media/usb«¦/»
+    - mount «opts:-v¦-t=vfat» /dev/sdc1 /media/usb«¦/»
+    - mount -t «quote:vfat» /dev/sdc1 /media/usb
+    - mount «-t¦--types» vfat --source /dev/sdc1 --target /media/usb
   sudo: true
   explanationEn: "`-t` (type) names the filesystem instead of leaving it to detection. `vfat` covers FAT12, FAT16 and FAT32 with long file names. Removable media is mounted under `/media/` by convention."
   explanationJa: "`-t`（type）は、自動判別に任せずファイルシステムの種類を指定します。`vfat` は、長いファイル名に対応した FAT12、FAT16、FAT32 を扱います。リムーバブルメディアは、慣例として `/media/` 配下にマウントします。"
@@ -33,7 +38,7 @@
   answers:
     - mount «-a¦--all»
   also:
-    - mount «opts:-a¦-v»
+    - mount «opts:-a,--all¦-v,--verbose»
   sudo: true
   explanationEn: "`-a` (all) mounts every `/etc/fstab` entry that is not marked `noauto` and is not mounted already. It is the usual way to find a mistake in the file before it breaks the next boot."
   explanationJa: "`-a`（all）は、`/etc/fstab` のうち `noauto` の指定がなく、まだマウントされていないエントリをすべてマウントします。次回の起動で問題になる前に、記述の誤りを見つける方法としてよく使われます。"
@@ -53,7 +58,8 @@
   answers:
     - mount «¦-v¦--target» /backup«¦/»
   also:
-    - mount --target=/backup
+    - mount --target=/backup«¦/»
+    - mount «opts:-v,--verbose¦/backup«¦/»»
   sudo: true
   explanationEn: Given a single argument, `mount` looks it up in `/etc/fstab` and takes the device, type and options from the entry. The argument may be the mount point or the device.
   explanationJa: 引数が1つだけの場合、`mount` はそれを `/etc/fstab` から検索し、デバイス、種類、オプションをエントリから補います。引数はマウントポイントでもデバイス名でもかまいません。
@@ -71,6 +77,10 @@
   answers:
     - mount «opts:-o,--options=ro¦/data«¦/»»
     - mount «opts:-r,--read-only¦/data«¦/»»
+  also:
+    - mount «opts:-v¦«-o=ro¦-r»» /data«¦/»
+    - mount «any:«-o ro¦-r¦--read-only»¦--target /data»
+    - mount -o «quote:ro» /data
   sudo: true
   explanationEn: "`-o` (options) passes mount options, which override those in `/etc/fstab`, and `ro` means read-only. `-r` is a short form of `-o ro`."
   explanationJa: "`-o`（options）で指定したマウントオプションは `/etc/fstab` の設定より優先され、`ro`（read-only）は読み取り専用を意味します。`-r` は `-o ro` の短縮形です。"
@@ -86,9 +96,12 @@
   answers:
     - mount «opts:-o,--options=«remount,rw¦rw,remount»¦/srv»
   also:
-    - mount «any:-o «remount,rw¦rw,remount»¦/srv/»
-    - mount «any:-o remount¦«-w¦--rw¦-o rw»» /srv
-    - mount -wo remount /srv
+    - mount «opts:-o,--options=«remount,rw¦rw,remount»¦/srv/»
+    - mount «any:-o remount¦«-w¦--rw¦--read-write¦-o rw»» /srv«¦/»
+    - mount -wo remount /srv«¦/»
+    - mount «opts:-v¦-o=«remount,rw¦rw,remount»» /srv
+    - mount -o «quote:«remount,rw¦rw,remount»» /srv
+    - mount -o «remount,rw¦rw,remount» --target /srv
   sudo: true
   explanationEn: "The `remount` option changes the options of a filesystem while it stays mounted, and `rw` means read-write. Options after `-o` are joined with commas and no spaces. In rescue work the same command is used on `/`."
   explanationJa: "`remount` はマウントしたままオプションを変更する指定で、`rw`（read-write）は読み書き可能を意味します。`-o` の後のオプションは、空白を入れずにカンマでつなぎます。レスキュー作業では `/` に対してよく使います。"
@@ -105,6 +118,8 @@
   ja: "`/media/usb` にマウントされているファイルシステムをアンマウントしてください。使用中のプロセスはありません。"
   answers:
     - umount «¦-v» /media/usb«¦/»
+  also:
+    - umount «opts:-v,--verbose¦/media/usb«¦/»»
   sudo: true
   explanationEn: The command is spelled `umount`, with no "n" after the "u". It takes either the mount point or the device, and writes out cached data before it detaches the filesystem.
   explanationJa: コマンド名は unmount ではなく `umount` です。マウントポイントとデバイス名のどちらでも指定でき、キャッシュ上のデータを書き出してからファイルシステムを切り離します。
@@ -123,9 +138,11 @@
     - umount -a -t nfs
   also:
     - umount «opts:-a,--all¦-t,--types=nfs»
+    - umount «opts:-a¦-v¦-t=nfs»
+    - umount «-a -t¦-at» «quote:nfs»
   sudo: true
-  explanationEn: "`-a` (all) selects the mounted filesystems, and `-t` (type) narrows them to one type. `mount -a -t nfs` is the counterpart, which mounts the matching entries of `/etc/fstab`."
-  explanationJa: "`-a`（all）はマウント中のファイルシステムすべてを対象にし、`-t`（type）で種類を絞り込みます。逆に `mount -a -t nfs` は、`/etc/fstab` のうち該当するエントリをマウントします。"
+  explanationEn: "`-a` (all) selects the mounted filesystems, and `-t` (type) narrows them to one type. NFS version 4 mounts have the separate type `nfs4`. `mount -a -t nfs` is the counterpart, which mounts the matching entries of `/etc/fstab`."
+  explanationJa: "`-a`（all）はマウント中のファイルシステムすべてを対象にし、`-t`（type）で種類を絞り込みます。NFS バージョン4のマウントは、`nfs4` という別の種類になります。対になる `mount -a -t nfs` は、`/etc/fstab` のうち該当するエントリをマウントします。"
 
 - id: 104.3-mount-by-label
   area: mounting by label/UUID
@@ -136,8 +153,12 @@
     - mount «opts:-L,--label=backup¦/mnt«¦/»»
     - mount LABEL=«quote?:backup» /mnt«¦/»
   also:
-    - mount -L «quote:backup» /mnt«¦/»
+    - mount «-L ¦--label ¦--label=»«quote:backup» /mnt«¦/»
+    - mount «quote:LABEL=backup» /mnt«¦/»
+    - mount «-v -L backup¦-vL backup¦-v LABEL=backup» /mnt«¦/»
+    - mount --source LABEL=backup --target /mnt
     - mount /dev/disk/by-label/backup /mnt«¦/»
+    - mount «$(«blkid -L backup¦findfs LABEL=backup»)¦"$(«blkid -L backup¦findfs LABEL=backup»)"» /mnt
   sudo: true
   explanationEn: "`-L` (label) makes `mount` search for the device that carries the label. The `LABEL=` form is the one that `/etc/fstab` uses. For a UUID, write `-U` or `UUID=`."
   explanationJa: "`-L`（label）を指定すると、`mount` はそのラベルを持つデバイスを探します。`LABEL=` は `/etc/fstab` でも使う書式です。UUID で指定する場合は `-U` または `UUID=` を使います。"
@@ -150,7 +171,10 @@
   answers:
     - blkid «¦-p¦-o full» /dev/sdb1
   also:
-    - blkid -s UUID -s LABEL -s TYPE /dev/sdb1
+    - blkid «any:-s UUID¦-s LABEL¦-s TYPE» /dev/sdb1
+    - blkid /dev/sdb1 «-s UUID -s LABEL -s TYPE¦-p¦-o full»
+    - blkid «--probe¦--output full¦--output=full¦-c /dev/null» /dev/sdb1
+    - «/sbin¦/usr/sbin»/blkid /dev/sdb1
   sudo: true
   explanationEn: "`blkid` (block device ID) reads the identifiers from the device, whether it is mounted or not. Without an argument it lists every device that it recognizes."
   explanationJa: "`blkid`（block device ID）は、マウントの有無にかかわらずデバイスから識別情報を読み取ります。引数を省略すると、認識できるすべてのデバイスを表示します。"
@@ -167,6 +191,8 @@
   ja: ブロックデバイスをツリー形式で表示してください。列名は指定せず、ファイルシステムの種類、ラベル、UUID を表示するオプションを1つ使います。
   answers:
     - lsblk «-f¦--fs»
+  also:
+    - «/bin¦/usr/bin»/lsblk -f
   sudo: true
   explanationEn: "`lsblk` (list block devices) draws disks and their partitions as a tree. `-f` (filesystems) shows the type, label, UUID and mount point, which is what you need to write an `/etc/fstab` entry."
   explanationJa: "`lsblk`（list block devices）は、ディスクとパーティションをツリー形式で表示します。`-f`（filesystems）を付けると、`/etc/fstab` の記述に必要な種類、ラベル、UUID、マウントポイントを確認できます。"

@@ -324,28 +324,30 @@
 
 - id: 104.5-suid-script-ignored
   area: SUID, SGID, sticky bit
-  en: A Bash script is owned by root and has mode 4755. On Linux, with whose rights does it run when the ordinary user bob starts it?
-  ja: 所有者が root でパーミッションが4755の Bash スクリプトがあります。Linux で一般ユーザー bob が実行すると、誰の権限で動作しますか。
+  en: "`backup` is a Bash script, and the other three files are compiled programs. On Linux, which one runs with root as its effective user when the ordinary user bob starts it?"
+  ja: "`backup` は Bash スクリプトで、他の3つはコンパイル済みのプログラムです。Linux で一般ユーザー bob が実行したとき、実効ユーザーが root になるものはどれですか。"
+  listing: |
+    $ stat -c '%A %U:%G %n' *
+    -rwsr-xr-x root:root backup
+    -rwxr-sr-x root:root notify
+    -rwsr-xr-x root:staff report
+    -rwsr-xr-x alice:root upload
   options:
-    - en: With bob's own rights
-      ja: 実行した bob の権限
+    - en: "`report`"
       key: true
-      noteEn: The kernel ignores SUID on interpreted scripts.
-      noteJa: カーネルは、スクリプトの SUID を無視します。
-    - en: With root's rights
-      ja: root の権限
-      noteEn: That would be true of a compiled program with this mode.
-      noteJa: 同じパーミッションのバイナリプログラムであれば、そうなります。
-    - en: With the rights of `nobody`
-      ja: "`nobody` の権限"
-      noteEn: That unprivileged account plays no part here.
-      noteJa: 権限を持たないこのアカウントは関係しません。
-    - en: It is refused and does not run
-      ja: 実行が拒否されて動作しない
-      noteEn: Others have `r-x`, so the script runs normally.
-      noteJa: その他のユーザーに `r-x` があるため、通常どおり実行されます。
-  explanationEn: Linux honors SUID and SGID only on binary executables, because privileged scripts are too easy to subvert. The bit can be set on a script but has no effect. Use `sudo` to let a user run a script as root.
-  explanationJa: 特権付きのスクリプトは悪用されやすいため、Linux で SUID や SGID が有効になるのはバイナリの実行ファイルだけです。スクリプトにも設定はできますが、効果はありません。スクリプトを root として実行させるには `sudo` を使います。
+      noteEn: A binary with SUID whose owner is root; its group does not matter.
+      noteJa: 所有者が root の SUID 付きバイナリです。所有グループは関係しません。
+    - en: "`backup`"
+      noteEn: The kernel ignores SUID on interpreted scripts, so it runs as bob.
+      noteJa: カーネルはスクリプトの SUID を無視するため、bob の権限で動作します。
+    - en: "`notify`"
+      noteEn: Its `s` is SGID, which changes only the effective group.
+      noteJa: この `s` は SGID で、変わるのは実効グループだけです。
+    - en: "`upload`"
+      noteEn: SUID makes it run as its owner, alice.
+      noteJa: SUID により、所有者である alice の権限で動作します。
+  explanationEn: SUID, an `s` in the owner's execute position, makes the file's owner the effective user. Linux honors SUID and SGID only on binary executables, so on a script the bits have no effect. Use `sudo` to let a user run a script as root.
+  explanationJa: SUID（所有者の実行権の位置の `s`）は、ファイルの所有者を実効ユーザーにします。Linux で SUID や SGID が有効になるのはバイナリの実行ファイルだけで、スクリプトに設定しても効果はありません。スクリプトを root として実行させるには `sudo` を使います。
 
 - id: 104.5-umask-file-and-directory
   area: setting the umask
@@ -560,7 +562,7 @@
 - id: 104.5-team-directory-mode
   area: group-based file sharing
   en: A directory belongs to `root:dev`. Members of `dev` must be able to create files that inherit the group, but not to delete each other's files, and other users get no access. Which mode does that?
-  ja: 所有者とグループが `root:dev` のディレクトリがあります。`dev` のメンバーはグループを継承したファイルを作成できるが互いのファイルは削除できず、その他のユーザーはアクセスできないようにします。適切なモードはどれですか。
+  ja: 所有者とグループが `root:dev` のディレクトリがあります。`dev` のメンバーには、所有グループを継承するファイルの作成を許可し、互いのファイルの削除は禁止します。その他のユーザーにはアクセスさせません。適切なモードはどれですか。
   options:
     - en: "`3770`"
       key: true

@@ -5,6 +5,9 @@
   ja: 数値モードで、`secret.key` を所有者だけが読み書きできるようにし、それ以外の権限はすべて外してください。
   answers:
     - chmod «600¦0600» «¦./»secret.key
+  also:
+    - chmod «-v¦-c¦--verbose» «600¦0600» «¦./»secret.key
+    - chmod «600¦0600» «quote:secret.key»
   sudo: true
   explanationEn: "`chmod` (change mode) takes one digit each for the owner, the group and others. Read (4) plus write (2) is 6, and 0 grants nothing."
   explanationJa: "`chmod`（change mode）には、所有者、グループ、その他の順に1桁ずつ指定します。読み取り（4）と書き込み（2）の合計が6で、0は権限なしです。"
@@ -19,6 +22,9 @@
   ja: 8進数を使って、`backup.sh` のパーミッションを `rwxr-x---` に設定してください。
   answers:
     - chmod «750¦0750» «¦./»backup.sh
+  also:
+    - chmod «-v¦-c¦--verbose» «750¦0750» «¦./»backup.sh
+    - chmod «750¦0750» «quote:backup.sh»
   sudo: true
   explanationEn: Add 4 for `r` (read), 2 for `w` (write) and 1 for `x` (execute) in each set of three. `rwx` is 7, `r-x` is 5 and `---` is 0.
   explanationJa: 3文字ごとに、`r`（read）を4、`w`（write）を2、`x`（execute）を1として合計します。`rwx` は7、`r-x` は5、`---` は0です。
@@ -33,6 +39,9 @@
   ja: 他の権限は変えずに、`run.sh` の所有者にだけ実行権を追加してください。
   answers:
     - chmod u+x «¦./»run.sh
+  also:
+    - chmod «-v¦-c¦--verbose» u+x «¦./»run.sh
+    - chmod «u+x «quote:run.sh»¦«quote:u+x» run.sh»
   sudo: true
   explanationEn: "`u` (user) is the owner, `+` adds and `x` is execute. `o` means others, not owner. A bare `+x` would apply to all three classes, as far as the umask allows."
   explanationJa: "`u`（user）は所有者、`+` は追加、`x` は実行権です。`o` は owner ではなく others（その他）を表します。対象を省略した `+x` は、umask が許す範囲で全員に適用されます。"
@@ -47,6 +56,10 @@
   ja: 他の権限は変えずに、`data.csv` のグループとその他のユーザーから書き込み権を外してください。
   answers:
     - chmod «go-w¦og-w¦g-w,o-w¦o-w,g-w» «¦./»data.csv
+  also:
+    - chmod «-v¦-c¦--verbose» «go-w¦og-w¦g-w,o-w» «¦./»data.csv
+    - chmod «go-w «quote:data.csv»¦«quote:go-w» data.csv»
+    - chmod -022 data.csv
   sudo: true
   explanationEn: "`g` (group) and `o` (others) can share one clause, and `-w` removes write permission. Separate clauses are joined with a comma and no space, as in `g-w,o-w`."
   explanationJa: "`g`（group）と `o`（others）はまとめて指定でき、`-w` で書き込み権を外します。別々に指定する場合は、`g-w,o-w` のように空白を入れずカンマでつなぎます。"
@@ -63,6 +76,8 @@
     - chmod «opts:-R,--recursive¦g+w¦/srv/team«¦/»»
   also:
     - chmod g+w «-R¦--recursive» /srv/team«¦/»
+    - chmod «opts:-R¦«-v¦-c»» g+w /srv/team«¦/»
+    - chmod -R «quote:g+w» /srv/team
   sudo: true
   explanationEn: "`-R` (recursive) descends through the tree, and `g+w` adds group write. The option must be uppercase, because `chmod` reads `-r` as \"remove read permission\"."
   explanationJa: "`-R`（recursive）は配下を再帰的に処理し、`g+w` はグループに書き込み権を追加します。小文字の `-r` は「読み取り権を外す」と解釈されるため、必ず大文字にします。"
@@ -79,6 +94,8 @@
   ja: 1つの数値モードで、プログラム `/opt/probe` のパーミッションを `rwxr-xr-x` にし、さらに所有者の権限で実行されるようにしてください。
   answers:
     - chmod «4755¦04755» /opt/probe
+  also:
+    - chmod «-v¦-c¦--verbose» «4755¦04755» /opt/probe
   sudo: true
   explanationEn: A leading 4 is SUID (set user ID), and 755 is `rwxr-xr-x`. `ls -l` then shows `rwsr-xr-x`. The symbolic way to add the bit is `u+s`.
   explanationJa: 先頭の4が SUID（set user ID）、755が `rwxr-xr-x` です。`ls -l` では `rwsr-xr-x` と表示されます。シンボリックモードでは `u+s` で追加します。
@@ -93,6 +110,9 @@
   ja: シンボリックモードで、ディレクトリ `/srv/share` に作成されるファイルがその所有グループを継承するようにしてください。他の権限は変えません。
   answers:
     - chmod g+s /srv/share«¦/»
+  also:
+    - chmod «-v¦-c¦--verbose» g+s /srv/share«¦/»
+    - chmod «quote:g+s» /srv/share
   sudo: true
   explanationEn: "`g+s` sets SGID (set group ID). On a directory it gives new files the directory's group instead of their creator's primary group. Files that are already there do not change."
   explanationJa: "`g+s` は SGID（set group ID）を設定します。ディレクトリに設定すると、新しいファイルのグループは作成者のプライマリグループではなく、ディレクトリの所有グループになります。既存のファイルは変わりません。"
@@ -111,6 +131,9 @@
   answers:
     - chmod «o+t¦+t¦a+t» /srv/drop«¦/»
     - chmod «1777¦01777» /srv/drop«¦/»
+  also:
+    - chmod «-v¦-c¦--verbose» «o+t¦+t¦1777» /srv/drop«¦/»
+    - chmod «a+rwxt¦a=rwxt¦a=rwx,o+t¦a+rwx,o+t¦o=rwxt» /srv/drop«¦/»
   sudo: true
   explanationEn: "`t` is the sticky bit, a leading 1 in numeric mode. Only a file's owner, the directory's owner and root can then delete or rename the file. `/tmp` has this mode, shown as `drwxrwxrwt`."
   explanationJa: "`t` はスティッキービットで、数値モードでは先頭の1です。設定すると、削除や名前の変更はファイルの所有者、ディレクトリの所有者、root に限られます。`/tmp` も同じ設定で、`drwxrwxrwt` と表示されます。"
@@ -155,6 +178,9 @@
   ja: 所有グループは変えずに、`report.txt` の所有者をユーザー `bob` に変更してください。
   answers:
     - chown bob «¦./»report.txt
+  also:
+    - chown «-v¦-c¦--verbose» bob «¦./»report.txt
+    - chown «bob «quote:report.txt»¦«quote:bob» report.txt»
   sudo: true
   explanationEn: "`chown` (change owner) takes the new owner and then the files, and needs root. Leave out the colon: `bob:` would also change the group to bob's login group."
   explanationJa: "`chown`（change owner）には新しい所有者、ファイルの順に指定し、実行には root 権限が必要です。`bob:` のようにコロンを付けると、グループも bob のログイングループに変わります。"
@@ -172,8 +198,9 @@
   answers:
     - chown «opts:-R,--recursive¦alice:dev¦/srv/app«¦/»»
   also:
-    - chown alice:dev -R /srv/app«¦/»
-    - chown -R alice.dev /srv/app«¦/»
+    - chown alice:dev «-R¦--recursive» /srv/app«¦/»
+    - chown -R «alice.dev¦«quote:alice:dev»» /srv/app«¦/»
+    - chown «opts:-R¦«-v¦-c¦-h»» alice:dev /srv/app«¦/»
   sudo: true
   explanationEn: "`OWNER:GROUP` changes both at once, and `-R` (recursive) covers the whole tree. The older spelling with a dot, `alice.dev`, still works but is discouraged."
   explanationJa: "`所有者:グループ` の形式で両方を同時に変更でき、`-R`（recursive）で配下すべてが対象になります。ドットで区切る古い書式の `alice.dev` も動作しますが、推奨されません。"
@@ -194,6 +221,11 @@
   answers:
     - chgrp staff «¦./»budget.ods
     - chown «:¦.»staff «¦./»budget.ods
+  also:
+    - chgrp «-v¦-c¦--verbose» staff «¦./»budget.ods
+    - chown «-v¦-c¦--verbose» :staff «¦./»budget.ods
+    - chgrp «staff «quote:budget.ods»¦«quote:staff» budget.ods»
+    - chown «quote::staff» budget.ods
   sudo: true
   explanationEn: "`chgrp` (change group) takes the group and then the files; `chown` does the same when the name follows a colon. An ordinary user must own the file and belong to the new group."
   explanationJa: "`chgrp`（change group）にはグループ、ファイルの順に指定します。`chown` でも、コロンの後にグループ名を書けば同じ結果になります。一般ユーザーの場合は、ファイルの所有者であり、変更先のグループに属している必要があります。"

@@ -251,7 +251,7 @@
 - id: 104.6-cp-keeps-symlink
   area: copies compared with links
   en: "`latest` is a symbolic link to a regular file. With GNU `cp`, which commands make `/backup/latest` a symbolic link too, instead of copying the file's data?"
-  ja: "`latest` は通常のファイルへのシンボリックリンクです。GNU の `cp` で、ファイルのデータを複製するのではなく、`/backup/latest` もシンボリックリンクになるコマンドはどれですか。"
+  ja: "`latest` は通常のファイルへのシンボリックリンクです。GNU の `cp` で、ファイルのデータを複製せずに、`/backup/latest` もシンボリックリンクとして作成するコマンドはどれですか。"
   options:
     - en: "`cp -d latest /backup/`"
       key: true
@@ -341,7 +341,7 @@
       noteEn: Seven separate copies would use that much.
       noteJa: 7つの独立したコピーがある場合の容量です。
     - en: None, as the data is gone
-      ja: データが失われるため0
+      ja: データが失われるため 0 GiB
       noteEn: That would happen if the newer directories held symbolic links.
       noteJa: 新しいディレクトリの側がシンボリックリンクだった場合の結果です。
   explanationEn: A hard link costs only a directory entry, so each daily directory looks complete while the data is stored once. The first name has no special status, and deleting it just lowers the link count.

@@ -6,8 +6,11 @@
   answers:
     - ln «¦-v» data.txt data.bak
   also:
-    - ln «./data.txt ./data.bak¦data.txt ./data.bak¦./data.txt data.bak»
-    - «link¦cp -l¦cp --link» data.txt data.bak
+    - ln «¦-v» «¦./»data.txt «¦./»data.bak
+    - ln «--verbose¦-T¦-P¦-f» data.txt data.bak
+    - ln «'data.txt' 'data.bak'¦"data.txt" "data.bak"»
+    - «link¦cp -l¦cp --link¦cp -al¦cp -la» data.txt data.bak
+  sudo: true
   explanationEn: "`ln` (link) makes a hard link unless you ask for a symbolic one. As with `cp`, the existing file comes first and the new name second. Both names then share one inode."
   explanationJa: "`ln`（link）は、オプションなしではハードリンクを作成します。`cp` と同じく、既存のファイル、新しい名前の順に指定します。2つの名前は同じ inode を共有します。"
   run:
@@ -22,7 +25,8 @@
   answers:
     - ln «opts:-s,--symbolic¦/opt/app-2.1«¦/»¦/opt/app»
   also:
-    - ln «-sf¦-sfn¦-snf¦-sn¦-sv¦-sT» /opt/app-2.1 /opt/app
+    - ln «opts:-s¦«-f¦-n¦-v¦-T»» /opt/app-2.1«¦/» /opt/app
+    - ln «-sfn¦-snf¦-nsf¦-nfs¦-fsn¦-fns¦-s -f -n¦-sfv¦-svf¦-sfT¦-sTf¦-sfnv¦-snfv» /opt/app-2.1«¦/» /opt/app
   sudo: true
   explanationEn: "`-s` (symbolic) makes a link that stores a path. The target comes first and the link's name second, the reverse of how `ls -l` shows them (`app -> /opt/app-2.1`)."
   explanationJa: "`-s`（symbolic）は、パスを保持するリンクを作成します。引数はリンク先、リンク名の順で、`ls -l` の表示（`app -> /opt/app-2.1`）とは逆です。"
@@ -39,8 +43,10 @@
     - ln «opts:-s,--symbolic¦-f,--force¦prod.conf¦app.conf»
   also:
     - ln «opts:-s¦-f¦-n» prod.conf app.conf
-    - ln «-sfT¦-sfv¦-svf¦-sfr¦-srf» prod.conf app.conf
-    - ln «-sf¦-fs¦-sfn» ./prod.conf «¦./»app.conf
+    - ln «-sfT¦-sTf¦-Tsf¦-Tfs¦-fsT¦-sfv¦-svf¦-vsf¦-fsv¦-sfr¦-srf¦-rsf¦-sfnv¦-snfv» «¦./»prod.conf app.conf
+    - ln «-sf¦-fs¦-s -f¦-sfn¦-snf¦-nsf» «¦./»prod.conf «¦./»app.conf
+    - ln «-sf -T¦-sf -v¦--symbolic --force --no-dereference» prod.conf app.conf
+  sudo: true
   explanationEn: "`ln` refuses to overwrite an existing name, so add `-f` (force) to `-s` (symbolic). When the old link points to a directory, `-n` (no dereference) is needed as well."
   explanationJa: "`ln` は既存の名前を上書きしないため、`-s`（symbolic）に `-f`（force）を加えます。既存のリンクがディレクトリを指している場合は、さらに `-n`（no dereference）が必要です。"
   run:
@@ -60,7 +66,12 @@
   answers:
     - ln «-s¦--symbolic¦-sf¦-sv» /opt/go/bin/go /usr/local/bin«/¦¦/go¦/.»
   also:
-    - ln «-s -t¦-st» /usr/local/bin«¦/» /opt/go/bin/go
+    - ln «-fs¦-vs¦-s -f¦-s -v¦-sfn¦-snf¦-sfv¦-svf» /opt/go/bin/go /usr/local/bin«/¦¦/go»
+    - ln «-sT¦-sfT¦-sn» /opt/go/bin/go /usr/local/bin/go
+    - ln /opt/go/bin/go /usr/local/bin«/¦¦/go» -s
+    - ln «-s -t ¦-st ¦«-s¦--symbolic» --target-directory«=¦ »»/usr/local/bin«¦/» /opt/go/bin/go
+    - ln -s /opt/go/bin/go -t /usr/local/bin«¦/»
+    - cp -s /opt/go/bin/go /usr/local/bin«/¦¦/go»
   sudo: true
   explanationEn: When the last operand is a directory, `ln -s` creates the link inside it under the target's own name. This puts a program on the search path without copying it or changing `PATH`.
   explanationJa: 最後の引数がディレクトリの場合、`ln -s` はその中にリンク先と同じ名前でリンクを作成します。コピーや `PATH` の変更をせずに、プログラムをコマンド検索パス上に置けます。
@@ -76,8 +87,10 @@
   answers:
     - ls «opts:-i,--inode¦«¦./»data.txt»
   also:
-    - ls «opts:-l¦-i,--inode» data.txt
-    - ls «-lai¦-lia¦-ali¦-lih¦-lhi¦-1i¦-i1¦-di¦-id» data.txt
+    - ls «opts:-l¦-i,--inode¦«¦./»data.txt»
+    - ls «opts:-i¦«-a¦-d¦-1¦-h»» data.txt
+    - ls «-lai¦-lia¦-ali¦-ail¦-ila¦-ial¦-lih¦-lhi¦-ilh¦-hil¦-lid¦-ldi¦-ild¦-lahi¦-liah¦-laih¦-alhi¦-ilah¦-lisa» data.txt
+    - ls «-i¦-li» «quote:data.txt»
   explanationEn: "`-i` (inode) prints the inode number before each name. Names on one filesystem that have the same number are hard links to one file. Add `-l` to see the link count too."
   explanationJa: "`-i`（inode）は、名前の前に inode 番号を表示します。同じファイルシステム上で番号が一致する名前は、同じファイルのハードリンクです。`-l` を加えるとリンク数も確認できます。"
   run:
@@ -92,8 +105,8 @@
   answers:
     - ls «opts:-l¦/opt/app»
   also:
-    - ls «opts:-l¦-d,--directory» /opt/app
-    - ls «-la¦-al¦-lh¦-lah¦-alh¦-li¦-lad¦-ald¦-ldh¦-lhd» /opt/app
+    - ls «opts:-l¦-d,--directory¦/opt/app»
+    - ls «-la¦-al¦-lh¦-hl¦-lah¦-alh¦-lha¦-li¦-il¦-lad¦-lda¦-ald¦-dla¦-ldh¦-lhd¦-dlh¦-lid¦-ldi¦-lahd¦-ladh¦-l -a¦-l -h» /opt/app
   explanationEn: "`-l` (long) shows a symbolic link with the type `l` and an arrow to its target. Leave off the trailing slash: with `/opt/app/`, `ls` follows the link and lists the directory."
   explanationJa: "`-l`（long）では、シンボリックリンクは種類 `l` とリンク先への矢印付きで表示されます。`/opt/app/` のように末尾にスラッシュを付けると、`ls` はリンクをたどってディレクトリの中身を表示してしまいます。"
   run:
@@ -112,6 +125,9 @@
   answers:
     - rm «¦-f¦-v¦--» /opt/app
     - unlink /opt/app
+  also:
+    - rm «-fv¦-vf¦--force¦--verbose¦-r¦-rf¦-fr» /opt/app
+    - rm /opt/app «-f¦-v»
   sudo: true
   explanationEn: A symbolic link is a file even when it points to a directory, so plain `rm` or `unlink` removes it. Do not add a trailing slash, which refers to the directory; `rm -r /opt/app/` would delete its contents.
   explanationJa: シンボリックリンクは、ディレクトリを指していても1つのファイルなので、オプションなしの `rm` や `unlink` で削除できます。末尾にスラッシュを付けるとリンク先のディレクトリを意味し、`rm -r /opt/app/` ではその中身が削除されてしまいます。
@@ -128,6 +144,10 @@
   ja: パイプを使わない1つのコマンドで、`/srv` 配下のすべての階層にあるシンボリックリンクのパスを表示してください。
   answers:
     - find /srv«¦/» -type l«¦ -print¦ -ls»
+  also:
+    - find /srv«¦/» -type l«¦ -print¦ -ls» 2>/dev/null
+    - find -P /srv«¦/» -type l«¦ -print»
+    - find /srv«¦/» -type l -printf «quote:%p\n»
   sudo: true
   explanationEn: "`-type l` (link) matches symbolic links, which `find` does not follow by default. Hard links have no type of their own; find them with `-samefile` or `-inum`."
   explanationJa: "`-type l`（link）はシンボリックリンクに一致します。`find` はデフォルトではリンクをたどりません。ハードリンクには専用の種類がないため、`-samefile` や `-inum` で検索します。"

@@ -161,7 +161,7 @@
 - id: 104.7-find-unquoted-pattern
   area: locating files and commands
   en: Starting in an empty directory, what does the `find` command print in Bash?
-  ja: Bash で空のディレクトリから次のコマンドを実行すると、`find` は何を出力しますか。
+  ja: 空のディレクトリで次のコマンドを Bash から実行すると、`find` は何を出力しますか。
   listing: |
     mkdir etc
     touch a.conf etc/b.conf
@@ -226,7 +226,7 @@
       noteEn: Lock files; on current systems it leads into `/run`.
       noteJa: ロックファイル用で、現在のシステムでは `/run` 配下へのリンクです。
   explanationEn: Both `/tmp` and `/var/tmp` are writable by everyone. Programs must not expect files in `/tmp` to last, whereas `/var/tmp` must not be cleared at boot and is cleaned less often.
-  explanationJa: "`/tmp` と `/var/tmp` は、どちらも全ユーザーが書き込めます。`/tmp` のファイルは残ることを前提にできませんが、`/var/tmp` は起動時に消去してはならないと定められており、掃除の間隔も長めです。"
+  explanationJa: "`/tmp` と `/var/tmp` は、どちらも全ユーザーが書き込めます。`/tmp` のファイルは残ることを前提にできませんが、`/var/tmp` は起動時に消去してはならないと定められており、古いファイルを削除する間隔も長めです。"
 
 - id: 104.7-usr-read-only
   area: key FHS directory purposes

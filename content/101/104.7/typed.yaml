@@ -6,7 +6,9 @@
   answers:
     - «locate¦plocate» «quote?:invoice»
   also:
-    - locate «quote:*invoice*»
+    - «locate¦plocate» «quote:*invoice*»
+    - locate \*invoice\*
+    - locate «-r¦--regex¦--regexp¦-w» «quote?:invoice»
   sudo: true
   explanationEn: "`locate` searches the database that `updatedb` builds. A pattern without wildcards matches anywhere in the path, as if it were `*invoice*`."
   explanationJa: "`locate` は、`updatedb` が作成したデータベースを検索します。ワイルドカードを含まないパターンは、`*invoice*` と同様にパスのどの部分にも一致します。"
@@ -22,8 +24,8 @@
   answers:
     - locate «opts:-i,--ignore-case¦«quote?:readme»»
   also:
-    - plocate «-i¦--ignore-case» readme
-    - locate -i «README¦«quote:*readme*»»
+    - plocate «opts:-i,--ignore-case¦«quote?:readme»»
+    - «locate¦plocate» «-i¦--ignore-case» ««quote?:README»¦«quote:*readme*»»
   sudo: true
   explanationEn: "`locate` is case-sensitive by default. `-i` (ignore case) makes it find `README.md` as well as `readme.txt`."
   explanationJa: "`locate` は、デフォルトでは大文字と小文字を区別します。`-i`（ignore case）を付けると、`readme.txt` だけでなく `README.md` も見つかります。"
@@ -38,6 +40,8 @@
   ja: 索引を作成するプログラムを直接実行して、`locate` が検索するデータベースを今すぐ更新してください。
   answers:
     - updatedb«¦ -v¦ --verbose»
+  also:
+    - «/usr/bin/updatedb¦/bin/updatedb¦updatedb.plocate¦/usr/sbin/updatedb.plocate»
   sudo: true
   explanationEn: "`updatedb` (update database) scans the filesystems and records every path, except what `/etc/updatedb.conf` excludes. It needs root to read all directories and to write the system's database."
   explanationJa: "`updatedb`（update database）はファイルシステムを走査し、`/etc/updatedb.conf` で除外されたもの以外のパスを記録します。すべてのディレクトリを読み、システムのデータベースに書き込むため、root 権限が必要です。"
@@ -54,6 +58,10 @@
   ja: 1つのコマンドで、`crontab` のバイナリ、ソース、マニュアルページの場所をまとめて表示してください。
   answers:
     - whereis «¦-bms¦-bsm¦-b -m -s¦-b -s -m» crontab
+  also:
+    - whereis «opts:-b¦-m¦-s» crontab
+    - whereis «quote:crontab»
+    - /usr/bin/whereis crontab
   explanationEn: "`whereis` searches the standard directories for all three kinds of file and prints those that exist on one line. `which` would show only the executable."
   explanationJa: "`whereis` は標準的なディレクトリから3種類のファイルを探し、見つかったものを1行で表示します。`which` で表示されるのは実行ファイルだけです。"
   run:
@@ -66,6 +74,9 @@
   ja: "`whereis` で、`passwd` のマニュアルページの場所だけを表示してください。"
   answers:
     - whereis -m passwd
+  also:
+    - whereis -m «quote:passwd»
+    - /usr/bin/whereis -m passwd
   explanationEn: "`-m` (manuals) limits the search to manual pages, as `-b` does to binaries and `-s` to sources. The option applies to the names after it, so it must come first."
   explanationJa: "`-m`（manuals）は検索対象をマニュアルページに限定します。同様に、`-b` はバイナリ、`-s` はソースに限定します。オプションはその後に続く名前に適用されるため、名前より前に書きます。"
   run:
@@ -76,13 +87,16 @@
 - id: 104.7-which-all
   area: locating files and commands
   command: which
-  en: Several directories in `PATH` hold an executable named `java`. Print the paths of all of them, not only the first, searching nothing but `PATH`.
-  ja: "`PATH` 上の複数のディレクトリに、`java` という実行ファイルがあります。`PATH` だけを検索し、最初の1つではなくすべてのパスを表示してください。"
+  en: On Debian, several directories in `PATH` hold an executable named `java`. Print the paths of all of them, not only the first, without searching directories outside `PATH`.
+  ja: Debian で、`PATH` 上の複数のディレクトリに `java` という実行ファイルがあります。`PATH` にないディレクトリは検索せずに、最初の1つだけでなくすべてのパスを表示してください。
   answers:
     - which -a java
     - type «-a¦«opts:-a¦-p,-P»» java
-  explanationEn: "`which` normally stops at the first match in `PATH`, which is the one that runs. `-a` (all) prints every match in order, and so reveals a version that is hidden by an earlier one."
-  explanationJa: "`which` は通常、実際に実行される最初の1つだけを表示します。`-a`（all）を付けると `PATH` の順にすべて表示されるため、手前のものに隠れているバージョンも確認できます。"
+  also:
+    - «which¦type» -a «quote:java»
+    - /usr/bin/which -a java
+  explanationEn: "`which` normally stops at the first match in `PATH`, which is the one that runs. `-a` (all) prints every match in order, and so reveals a version that is hidden by an earlier one. Debian's `which` has no long options."
+  explanationJa: "`which` は通常、実際に実行される最初の1つだけを表示します。`-a`（all）を付けると `PATH` の順にすべて表示されるため、手前のものに隠れているバージョンも確認できます。Debian の `which` にロングオプションはありません。"
   run:
     setup: |
       install /dev/null /usr/local/bin/java
@@ -98,6 +112,9 @@
   ja: Bash で、`echo` という名前に該当するものを、`PATH` 上のファイルだけでなくエイリアス、関数、組み込みコマンドも含めてすべて表示してください。
   answers:
     - type -a echo
+  also:
+    - type -a «quote:echo»
+    - builtin type -a echo
   explanationEn: "`type` tells how the shell would interpret a name, and `-a` (all) lists every candidate in order of precedence. The builtin `echo` comes first, so `/usr/bin/echo` is not the one that normally runs."
   explanationJa: "`type` はシェルが名前をどう解釈するかを表示し、`-a`（all）は該当するものを優先順にすべて表示します。組み込みの `echo` が優先されるため、通常 `/usr/bin/echo` は実行されません。"
   run:
@@ -108,12 +125,13 @@
 - id: 104.7-find-exact-name
   area: locating files and commands
   command: find
-  en: Without a database or a pipe, search the whole tree under `/usr/local` for anything named exactly `php.ini`.
-  ja: データベースやパイプを使わずに、`/usr/local` 配下のすべての階層から、名前が `php.ini` と完全に一致するものを検索してください。
+  en: Without a database or a pipe, search the whole tree under `/usr/local` for files named exactly `php.ini`.
+  ja: データベースやパイプを使わずに、`/usr/local` 配下のすべての階層から、名前が `php.ini` と完全に一致するファイルを検索してください。
   answers:
     - find /usr/local«¦/» -name «quote?:php.ini»«¦ -print»
   also:
-    - find /usr/local«¦/» «any:-type f¦-name «quote?:php.ini»»
+    - find /usr/local«¦/» «any:-type f¦-name «quote?:php.ini»»«¦ -print»
+    - find /usr/local«¦/» «¦-type f» -name «quote?:php.ini» 2>/dev/null
   sudo: true
   explanationEn: "`find` takes the starting directory and then the tests. `-name` compares the whole file name, whereas `locate` matches any part of a path. It reads the live filesystem, so it also finds files that were just created."
   explanationJa: "`find` には、開始ディレクトリ、検索条件の順に指定します。パスの一部に一致する `locate` と異なり、`-name` はファイル名全体と比較します。実際のファイルシステムを調べるため、作成直後のファイルも見つかります。"
