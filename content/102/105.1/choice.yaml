@@ -32,8 +32,8 @@
 
 - id: 105.1-profile-drop-in-name
   area: variables in startup files
-  en: Debian's `/etc/profile` ends with these lines. In which file do you export a proxy variable so that they load it at every user's login?
-  ja: Debian の `/etc/profile` の末尾は次のとおりです。全ユーザーのログイン時にこの処理で読み込まれるようにするには、プロキシの変数をどのファイルでエクスポートしますか。
+  en: On Debian 12, `/etc/profile` ends with these lines. In which file do you export a proxy variable so that they load it at every user's login?
+  ja: Debian 12 の `/etc/profile` の末尾は次のとおりです。全ユーザーのログイン時にこの処理で読み込まれるようにするには、プロキシの変数をどのファイルでエクスポートしますか。
   listing: |
     if [ -d /etc/profile.d ]; then
       for i in /etc/profile.d/*.sh; do
@@ -544,7 +544,7 @@
 - id: 105.1-wrapper-recursion
   area: defining shell functions
   en: This function should add an option to the `df` program, but it calls itself endlessly. Which body fixes it, and returns you to the prompt afterwards?
-  ja: この関数は `df` プログラムにオプションを追加するためのものですが、自分自身を無限に呼び出してしまいます。正しく動作し、実行後にプロンプトへ戻る本体はどれですか。
+  ja: この関数は `df` プログラムにオプションを追加するためのものですが、自分自身を無限に呼び出してしまいます。正しく動作し、実行後にプロンプトへ戻るようにするには、関数の本体をどれに書き換えますか。
   listing: |
     df() {
         df -h "$@"

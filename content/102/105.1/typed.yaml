@@ -7,7 +7,7 @@
     - source ~/.bashrc
     - . ~/.bashrc
   also:
-    - «source¦.» «$HOME/.bashrc¦"$HOME/.bashrc"¦"$HOME"/.bashrc¦${HOME}/.bashrc¦"${HOME}/.bashrc"»
+    - «source¦.» «$HOME/.bashrc¦"$HOME/.bashrc"¦"$HOME"/.bashrc¦${HOME}/.bashrc¦"${HOME}/.bashrc"¦"${HOME}"/.bashrc»
   explanationEn: "`source`, or its POSIX name `.`, runs a file's commands in the current shell, so its variables, aliases and functions take effect at once."
   explanationJa: "`source`（POSIX では `.`）は、ファイル内のコマンドを現在のシェルで実行します。変数、エイリアス、関数の定義がすぐに反映されます。"
   run:
@@ -69,6 +69,7 @@
     - function up { cd ..; }
   also:
     - function up«¦ »()« ¦»{ cd ..; }
+    - «up()¦function up» { cd «../¦«quote:..»»; }
   explanationEn: Write `NAME()` or `function NAME`, then the body in braces. On one line, `{` needs a space after it and `}` needs a semicolon before it.
   explanationJa: "`NAME()` または `function NAME` に続けて、本体を波括弧で囲みます。1行で書く場合は、`{` の後に空白が、`}` の前にセミコロンが必要です。"
   run:
@@ -104,6 +105,7 @@
     - export -f log_info
   also:
     - «declare¦typeset» «opts:-f¦-x» log_info
+    - export -f «quote:log_info»
   explanationEn: "`export -f` (function) puts a function's definition in the environment, where child Bash processes pick it up. Without `-f`, the name is taken as a variable's."
   explanationJa: "`export -f`（function）は関数の定義を環境に入れ、子プロセスの Bash に引き継ぎます。`-f` がないと、変数名として扱われます。"
   run:
@@ -121,6 +123,7 @@
   also:
     - «declare¦typeset» «opts:-p¦-f» mkcd
     - command -V mkcd
+    - «declare -f¦typeset -f¦type» «quote:mkcd»
   explanationEn: "`declare -f` (function) prints the named function, or all of them when no name is given, while `-F` prints only names. `type` also shows the code when the name is a function."
   explanationJa: "`declare -f`（function）は指定した関数の定義を表示し、名前を省略するとすべての関数を表示します。`-F` では名前だけが表示されます。`type` も、名前が関数であればその定義を表示します。"
   run:
@@ -137,6 +140,8 @@
   answers:
     - export -n DEBUG
     - «declare¦typeset» +x DEBUG
+  also:
+    - «export -n¦declare +x» «quote:DEBUG»
   explanationEn: "`export -n` (not exported) removes the export attribute and leaves a plain shell variable, as does `declare +x`. `unset` would delete the value too."
   explanationJa: "`export -n`（not exported）はエクスポート属性を外し、通常のシェル変数に戻します。`declare +x` も同じ動作です。`unset` では値も削除されてしまいます。"
   run:
@@ -155,8 +160,9 @@
     - printenv
     - export« -p¦»
   also:
-    - «declare¦typeset» «-x¦-px¦-xp»
-    - /usr/bin/«env¦printenv»
+    - «declare¦typeset» «-x¦«opts:-p¦-x»»
+    - «/usr/bin¦/bin»/«env¦printenv»
+    - «env¦printenv» | «sort¦less¦more»
   explanationEn: "`env` (environment) and `printenv` print the environment that they inherit, and `export -p` (print) lists the exported names. `set` would add unexported variables and functions."
   explanationJa: "`env`（environment）と `printenv` は引き継いだ環境変数を表示し、`export -p`（print）はエクスポート済みの変数を表示します。`set` では、エクスポートされていない変数や関数も表示されます。"
   run:
@@ -191,8 +197,9 @@
     - «export ¦»PATH=/opt/tools«¦/»:«$PATH¦${PATH}¦"$PATH"¦"${PATH}"»
   also:
     - «export ¦»PATH="/opt/tools«¦/»:«$PATH¦${PATH}»"
-    - PATH=«/opt/tools:$PATH¦"/opt/tools:$PATH"»«;¦ &&» export PATH
-    - declare -x PATH=«/opt/tools:$PATH¦"/opt/tools:$PATH"»
+    - «export ¦»PATH=«quote:/opt/tools»:«$PATH¦"$PATH"»
+    - PATH=«/opt/tools«¦/»:«$PATH¦${PATH}¦"$PATH"»¦"/opt/tools«¦/»:«$PATH¦${PATH}»"»«;¦ &&» export PATH
+    - «declare¦typeset» -x PATH=«/opt/tools:«$PATH¦${PATH}»¦"/opt/tools:«$PATH¦${PATH}»"»
   explanationEn: "`PATH` is searched from left to right, so the new directory goes first, then a colon and the old value `$PATH`. `export` is optional, because `PATH` is already exported."
   explanationJa: "`PATH` は左から順に検索されるため、新しいディレクトリ、コロン、元の値 `$PATH` の順に並べます。`PATH` はエクスポート済みなので、`export` は省略できます。"
   run:
@@ -206,6 +213,10 @@
   ja: root として `cp` を使い、今後作成されるすべてのホームディレクトリに既定でコピーされる場所へ、`/root/.vimrc` を配置してください。
   answers:
     - cp «¦-p ¦-a ¦-v »«/root¦~»/.vimrc /etc/skel«/¦¦/.vimrc¦/.»
+  also:
+    - cp «-av¦-pv¦-vp¦-i¦-f» «/root¦~»/.vimrc /etc/skel«/¦¦/.vimrc»
+    - cp «$HOME/.vimrc¦"$HOME/.vimrc"» /etc/skel«/¦¦/.vimrc»
+    - cp «any:«-t ¦--target-directory=»/etc/skel«¦/»¦/root/.vimrc»
   sudo: true
   explanationEn: "`/etc/skel` (skeleton) is the template for new home directories. `useradd -m` copies its contents, and existing users are not affected."
   explanationJa: "`/etc/skel`（skeleton）は新しいホームディレクトリのひな形です。その内容は `useradd -m` の実行時にコピーされ、既存のユーザーには影響しません。"

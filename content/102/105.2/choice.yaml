@@ -150,7 +150,7 @@
 - id: 105.2-numeric-comparison-forms
   area: loops and conditionals
   en: The variable `usage` holds an integer from 0 to 100. Which conditions succeed exactly when it is greater than 90?
-  ja: 変数 `usage` には0から100までの整数が入っています。値が90より大きい場合にだけ、必ず真になる条件はどれですか。
+  ja: 変数 `usage` には0から100までの整数が入っています。値が90より大きければ真、それ以外では偽になる条件はどれですか。
   options:
     - en: '`[ "$usage" -gt 90 ]`'
       key: true
@@ -254,7 +254,7 @@
       noteEn: "`-d` is true only for a directory or a link to one."
       noteJa: "`-d` が真になるのは、ディレクトリかディレクトリへのリンクだけです。"
   explanationEn: An `if` statement runs only the first branch whose condition succeeds. File tests follow symbolic links, except for `-L` and its synonym `-h`. To tell links apart, test `-L` first.
-  explanationJa: "`if` 文では、最初に条件が真になった分岐だけが実行されます。ファイルの判定は、`-L` と同義の `-h` を除き、シンボリックリンクのリンク先を調べます。リンクを区別するには、`-L` を最初に判定します。"
+  explanationJa: "`if` 文では、最初に条件が真になった分岐だけが実行されます。ファイルの判定は、`-L` とその同義の `-h` の2つを除き、シンボリックリンクのリンク先を調べます。リンクを区別するには、`-L` を最初に判定します。"
   run: {}
 
 - id: 105.2-case-first-pattern

@@ -1,10 +1,12 @@
 - id: 105.2-seq-step
   area: loops and conditionals
   command: seq
-  en: With the coreutils program for number sequences, print every fifth number from `10` through `50`, one per line.
+  en: With the coreutils program for number sequences, print the numbers from `10` through `50` in steps of 5, one per line.
   ja: 連続した数値を生成する coreutils のコマンドで、`10` から `50` までの数を5刻みで1行に1つずつ表示してください。
   answers:
     - seq 10 5 50
+  also:
+    - «/usr/bin¦/bin»/seq 10 5 50
   explanationEn: "`seq` (sequence) takes the first value, the increment and the last value. With two operands the increment is 1, and with one the sequence also starts at 1."
   explanationJa: "`seq`（sequence）には、開始値、増分、終了値の順に指定します。引数が2つの場合は増分が1になり、1つの場合は開始値も1になります。"
   run:
@@ -43,19 +45,17 @@
 - id: 105.2-test-empty-string
   area: loops and conditionals
   command: test
-  en: With a unary operator and no negation, evaluate a condition that succeeds only if the variable `name` is empty or unset. Print nothing, and leave out `if`.
-  ja: 否定を使わず単項演算子で、変数 `name` が空または未定義の場合にだけ真になる条件式を評価してください。何も出力せず、`if` も付けません。
+  en: With a unary operator and no negation, evaluate a condition that succeeds only if the variable `name` is empty or unset. A value of only spaces is not empty. Print nothing, and leave out `if`.
+  ja: 否定を使わず単項演算子で、変数 `name` が空または未定義の場合にだけ真になる条件式を評価してください。空白だけの値は空とみなしません。何も出力せず、`if` も付けません。
   answers:
     - test -z "«$name¦${name}¦${name:-}¦${name-}»"
     - '[ -z "«$name¦${name}¦${name:-}¦${name-}»" ]'
   also:
-    - '[[ -z «$name¦${name}¦${name:-}¦"$name"¦"${name}"¦"${name:-}"» ]]'
-    - test -z «$name¦${name}»
-    - "[ -z «$name¦${name}» ]"
-  explanationEn: "`-z` (zero length) is true for an empty string, and `-n` (non-zero length) is its opposite. Quote the variable so that a value with spaces stays one argument."
-  explanationJa: "`-z`（zero length）は文字列が空の場合に真になり、`-n`（non-zero length）はその逆です。空白を含む値も1つの引数になるよう、変数はクォートします。"
+    - '[[ -z «$name¦${name}¦${name:-}¦${name-}¦"$name"¦"${name}"¦"${name:-}"¦"${name-}"» ]]'
+  explanationEn: "`-z` (zero length) is true for an empty string, and `-n` (non-zero length) is its opposite. With `test` and `[`, quote the variable: unquoted, a value of only spaces counts as empty, and one of several words is split."
+  explanationJa: "`-z`（zero length）は文字列が空の場合に真になり、`-n`（non-zero length）はその逆です。`test` と `[` では変数をクォートします。クォートしないと、空白だけの値は空と判定され、複数の単語からなる値は分割されます。"
   run:
-    setup: name=mika
+    setup: name=' '
     assert: expect_equal "$STATUS" 1
 
 - id: 105.2-read-silently
@@ -66,7 +66,8 @@
   answers:
     - read -s pin
   also:
-    - «¦IFS= »read «opts:-r¦-s» pin
+    - «¦IFS= ¦IFS='' ¦IFS="" »read «-s¦«opts:-r¦-s»» pin
+    - read -s «quote:pin»
   explanationEn: "`read` stores a line of input in the named variable, which is written without `$`. `-s` (silent) turns off terminal echo, and `-p` (prompt) would show a message first."
   explanationJa: "`read` は、入力された1行を指定した変数に格納します。変数名に `$` は付けません。`-s`（silent）は入力文字の表示を止めます。先にメッセージを表示するには `-p`（prompt）を使います。"
   run:
@@ -81,6 +82,8 @@
   answers:
     - kernel=«$(uname -r)¦"$(uname -r)"¦$( uname -r )¦"$( uname -r )"»
     - kernel=«`uname -r`¦"`uname -r`"»
+  also:
+    - kernel=«$(uname --kernel-release)¦"$(uname --kernel-release)"»
   explanationEn: "`$( )` is command substitution: it runs the command and is replaced by its standard output. Backquotes are the older form. No spaces are allowed around `=`."
   explanationJa: "`$( )` はコマンド置換で、コマンドを実行してその標準出力に置き換えられます。バッククォートは古い書式です。`=` の前後に空白は入れられません。"
   run:
@@ -94,7 +97,8 @@
   answers:
     - echo «$?¦"$?"¦${?}¦"${?}"»
   also:
-    - printf «quote:%«d¦s»\n» «$?¦"$?"»
+    - printf «quote:%«d¦s¦i»\n» «$?¦"$?"»
+    - printf "$?\n"
   explanationEn: "`$?` expands to the last exit status: 0 for success, and 1 to 255 for failure. The shell uses 126 for a file that cannot be executed and 127 for a command that is not found."
   explanationJa: "`$?` は直前の終了ステータスに展開されます。0は成功、1〜255は失敗です。シェルは、ファイルを実行できない場合に126、コマンドが見つからない場合に127を返します。"
   run:
@@ -127,7 +131,8 @@
     - ./backup || mail -s «quote?:Failed» root < err.log
   also:
     - ./backup || cat err.log | mail -s «quote?:Failed» root
-    - ./backup || mail --subject=Failed root < err.log
+    - ./backup || mail --subject«=Failed¦="Failed"¦ Failed» root < err.log
+    - ./backup || mail -s «Failed¦"Failed"» root@localhost < err.log
   explanationEn: "`||` (OR) runs the command on its right only after a non-zero exit status. `mail` takes the subject from `-s` (subject) and the body from standard input."
   explanationJa: "`||`（OR）は、左側の終了ステータスが0以外の場合にだけ、右側のコマンドを実行します。`mail` の件名は `-s`（subject）で指定し、本文は標準入力から渡します。"
   run:
@@ -162,6 +167,8 @@
     - «¦/bin/»bash «-x¦-o xtrace» «¦./»job.sh
   also:
     - bash «opts:-x¦-v» «¦./»job.sh
+    - /usr/bin/bash -x «¦./»job.sh
+    - bash -x «quote:job.sh»
   explanationEn: "`-x` (xtrace) prints each expanded command to standard error, prefixed with `+`. `-v` (verbose) prints lines as they are read, before expansion. Inside a script, `set -x` starts the trace."
   explanationJa: "`-x`（xtrace）は、展開後の各コマンドに `+` を付けて標準エラー出力に表示します。`-v`（verbose）は、読み込んだ行を展開前の形で表示します。スクリプトの中では `set -x` でトレースを開始できます。"
   run:
@@ -179,6 +186,8 @@
     - «¦/bin/»bash «-n¦-o noexec» «¦./»deploy.sh
   also:
     - bash «opts:-n¦-v» «¦./»deploy.sh
+    - /usr/bin/bash -n «¦./»deploy.sh
+    - bash -n ««quote:deploy.sh»¦< deploy.sh»
   explanationEn: "`-n` (noexec) reads and parses the script but executes nothing. It finds a missing `fi` or `done`, though not a mistyped command name."
   explanationJa: "`-n`（noexec）は、スクリプトを読み込んで構文を解析するだけで、実行はしません。`fi` や `done` の不足は検出できますが、コマンド名の誤りは検出できません。"
   run:
