@@ -202,7 +202,7 @@
     - en: Answering every query with `SERVFAIL` until it is fixed
       ja: 修正されるまで、すべての問い合わせに `SERVFAIL` を返す
       noteEn: The zones already in memory stay loaded and are answered normally.
-      noteJa: メモリー上のゾーンは保持され、通常どおり応答します。
+      noteJa: メモリ上のゾーンは保持され、通常どおり応答します。
     - en: Nothing, because it exited after logging the error
       ja: エラーをログに記録して終了している
       noteEn: "`named` exits on a syntax error only at start-up."
@@ -421,7 +421,7 @@
       noteEn: That would need `type master`; hints give no authority.
       noteJa: それには `type master` が必要です。ヒントでは権威を持ちません。
     - en: A root zone slave
-      ja: ルートサーバーのスレーブサーバー
+      ja: ルートゾーンのスレーブサーバー
       noteEn: That would need `type slave` and a `masters` list.
       noteJa: それには `type slave` と `masters` のリストが必要です。
     - en: A forwarding-only server
@@ -429,7 +429,7 @@
       noteEn: That would need `forwarders` and `forward only`.
       noteJa: それには `forwarders` と `forward only` が必要です。
   explanationEn: A caching-only server hosts no domain. It resolves names for its clients by following referrals from the root, and keeps each answer in memory until its TTL runs out.
-  explanationJa: キャッシュ専用サーバーは、自身ではドメインを管理しません。ルートから委任をたどってクライアントの代わりに名前を解決し、その結果を TTL が切れるまでメモリーに保持します。
+  explanationJa: キャッシュ専用サーバーは、自身ではドメインを管理しません。ルートから委任をたどってクライアントの代わりに名前を解決し、その結果を TTL が切れるまでメモリに保持します。
   config:
     checker: named
 
@@ -639,6 +639,6 @@
       noteJa: "`flush` の引数はドメイン名ではなくビューの名前です。"
     - en: "`rndc refresh example.net`"
       noteEn: Schedules a serial check for a slave zone, and does not touch the cache.
-      noteJa: スレーブゾーンのシリアル番号の確認を予定するもので、キャッシュには影響しません。
+      noteJa: スレーブゾーンのシリアル番号をマスターに確認させるもので、キャッシュには影響しません。
   explanationEn: "A resolver keeps using a cached record until its TTL runs out. `rndc` can discard cached data at three scopes: `flushname` for one name, `flushtree` for a name and its subdomains, and `flush` for everything."
   explanationJa: "リゾルバーは、TTL が切れるまでキャッシュしたレコードを使い続けます。`rndc` では、1つの名前なら `flushname`、名前とその配下なら `flushtree`、全体なら `flush` でキャッシュを破棄できます。"

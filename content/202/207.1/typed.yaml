@@ -5,11 +5,15 @@
   ja: BIND の設定ファイルの下書き `/tmp/named.conf` について、構文だけを検査してください。
   answers:
     - named-checkconf /tmp/named.conf
+  also:
+    - /usr/«bin¦sbin»/named-checkconf /tmp/named.conf
   sudo: true
   explanationEn: "`named-checkconf` (check configuration) takes the file as an operand, and reads the default `named.conf` without one. It prints nothing when the syntax is valid."
   explanationJa: "`named-checkconf`（check configuration）は引数のファイルを検査し、省略するとデフォルトの `named.conf` を読み込みます。構文に問題がなければ何も表示しません。"
   run:
-    setup: echo 'options { recursion no };' > /tmp/named.conf
+    setup: |
+      ln -s /usr/bin/named-checkconf /usr/sbin/
+      echo 'options { recursion no };' > /tmp/named.conf
     assert: expect_match "^/tmp/named.conf:1. missing ';'"
 
 - id: 207.1-checkconf-load-zones
@@ -19,11 +23,16 @@
   ja: 1つのコマンドで、BIND のデフォルトの設定ファイルを検査し、そこで宣言されているすべてのマスターゾーンの読み込みもテストしてください。
   answers:
     - named-checkconf -z «¦/etc/named.conf¦/etc/bind/named.conf»
+  also:
+    - named-checkconf «opts:-z¦-j»
+    - /usr/«bin¦sbin»/named-checkconf -z «¦/etc/named.conf¦/etc/bind/named.conf»
   sudo: true
   explanationEn: "`-z` (zones) makes `named-checkconf` load each master zone from its `file`. That reveals wrong paths and broken records, which the syntax check alone misses."
   explanationJa: "`-z`（zones）を付けると、`named-checkconf` は各マスターゾーンを `file` から読み込みます。構文の検査だけでは見つからないパスの誤りや不正なレコードを検出できます。"
   run:
-    setup: source /fixtures/named.sh
+    setup: |
+      source /fixtures/named.sh
+      ln -s /usr/bin/named-checkconf /usr/sbin/
     assert: expect_match '^zone example.com/IN. loaded serial 2025031001'
 
 - id: 207.1-rndc-reload-one-zone
@@ -33,6 +42,9 @@
   ja: 静的なマスターゾーン `example.com` のファイルを編集しました。稼働中の BIND サーバーに、このゾーンだけを読み直させてください。
   answers:
     - rndc reload example.com«¦.¦ IN»
+  also:
+    - rndc reload «example.com in¦example.com. IN¦«quote:example.com»»
+    - «/usr/sbin/rndc¦rndc -s «127.0.0.1¦localhost»» reload example.com
   sudo: true
   explanationEn: "`rndc reload` with a zone name rereads that zone's file only. Without a name it rereads the configuration and all zones."
   explanationJa: "`rndc reload` にゾーン名を付けると、そのゾーンのファイルだけを読み直します。ゾーン名を省略すると、設定とすべてのゾーンを読み直します。"
@@ -53,6 +65,8 @@
   ja: 稼働中の BIND サーバーに、既存のゾーンのファイルは読み直させずに、`named.conf` と新しく追加したゾーンを読み込ませてください。
   answers:
     - rndc reconfig
+  also:
+    - «/usr/sbin/rndc¦rndc -s «127.0.0.1¦localhost»» reconfig
   sudo: true
   explanationEn: "`reconfig` (reconfigure) rereads the configuration and loads only new zones. On a server with thousands of zones it is faster than `reload`."
   explanationJa: "`reconfig`（reconfigure）は設定を読み直し、新しいゾーンだけを読み込みます。多数のゾーンを持つサーバーでは `reload` より高速です。"
@@ -72,6 +86,8 @@
   ja: 稼働中の BIND サーバーに問い合わせて、バージョン、ゾーン数、デバッグレベルなどの概要を表示してください。
   answers:
     - rndc status
+  also:
+    - «/usr/sbin/rndc¦rndc -s «127.0.0.1¦localhost»» status
   sudo: true
   explanationEn: "`rndc` (remote name daemon control) sends commands to `named`, and `status` prints its state. The similar `stats` appends counters to a file instead."
   explanationJa: "`rndc`（remote name daemon control）は `named` にコマンドを送るツールで、`status` は状態を表示します。名前の似た `stats` は、統計情報をファイルに追記します。"
@@ -90,6 +106,7 @@
     - rndc flush
   also:
     - rndc flushtree .
+    - «/usr/sbin/rndc¦rndc -s «127.0.0.1¦localhost»» flush
   sudo: true
   explanationEn: "`flush` discards all cached records, in every view. The zones for which the server is authoritative are not affected."
   explanationJa: "`flush` は、すべてのビューのキャッシュを破棄します。サーバーが権威を持つゾーンには影響しません。"
@@ -104,6 +121,9 @@
   ja: 稼働中の BIND のリゾルバーのキャッシュから、配下の名前は残して `www.example.net` という名前だけを削除してください。
   answers:
     - rndc flushname www.example.net«¦.»
+  also:
+    - rndc flushname «quote:www.example.net»
+    - «/usr/sbin/rndc¦rndc -s «127.0.0.1¦localhost»» flushname www.example.net
   sudo: true
   explanationEn: "`flushname` discards the cached records of one name, so the next query fetches them again. `flushtree` would also discard the names below it."
   explanationJa: "`flushname` は1つの名前のキャッシュを破棄し、次の問い合わせで取得し直させます。`flushtree` では配下の名前も破棄されます。"
@@ -118,6 +138,8 @@
   ja: 調査のため、稼働中の BIND のリゾルバーに、ゾーンは含めずキャッシュの内容をファイルへ書き出させてください。
   answers:
     - rndc dumpdb «-cache¦»
+  also:
+    - «/usr/sbin/rndc¦rndc -s «127.0.0.1¦localhost»» dumpdb «-cache¦»
   sudo: true
   explanationEn: "`dumpdb` (dump database) writes to the file set by `dump-file`, by default `named_dump.db` in the working directory. `-cache` is the default; `-zones` dumps the authoritative zones."
   explanationJa: "`dumpdb`（dump database）は `dump-file` で指定したファイル（デフォルトは作業ディレクトリの `named_dump.db`）に書き出します。`-cache` は省略でき、`-zones` では権威を持つゾーンを出力します。"
@@ -136,6 +158,9 @@
   ja: 稼働中の BIND サーバーは、受信した問い合わせをログに記録していません。ファイルを編集せずに、この記録を有効にしてください。
   answers:
     - rndc querylog «on¦¦yes»
+  also:
+    - rndc querylog «true¦enable»
+    - «/usr/sbin/rndc¦rndc -s «127.0.0.1¦localhost»» querylog «on¦»
   sudo: true
   explanationEn: "`querylog on` starts logging each query in the `queries` category, and `querylog off` stops it. With no argument the command toggles the state."
   explanationJa: "`querylog on` は各問い合わせを `queries` カテゴリーに記録し始め、`querylog off` で停止します。引数を省略すると、有効と無効が切り替わります。"
@@ -150,6 +175,8 @@
   ja: BIND の制御チャネル用の鍵を新しく生成し、ツール自身にデフォルトの `rndc.key` へ書き込ませてください。そのほかはデフォルトのままにします。
   answers:
     - rndc-confgen -a
+  also:
+    - /usr/sbin/rndc-confgen -a
   sudo: true
   explanationEn: "`rndc-confgen` (configuration generator) with `-a` (automatic) writes `rndc.key`, which both `rndc` and `named` read. Without `-a` it prints a sample `rndc.conf`."
   explanationJa: "`rndc-confgen`（configuration generator）に `-a`（automatic）を付けると、`rndc` と `named` の両方が読む `rndc.key` を作成します。`-a` がなければ `rndc.conf` のひな形を表示します。"
@@ -164,6 +191,9 @@
   ja: "`dig` で、デフォルトのリゾルバーに名前解決をさせずに、`www.example.net` がキャッシュされているかを確認してください。レコードタイプは指定せず、出力も省略しません。"
   answers:
     - dig «any:«+norecurse¦+norec¦+norecur¦+nordflag»¦www.example.net«¦.»»
+  also:
+    - dig «any:«+nord¦+norecurs»¦www.example.net»
+    - dig «any:«+norecurse¦+norec»¦-q www.example.net»
   explanationEn: "`+norecurse` clears the `rd` (recursion desired) flag, so the server answers only from its cache and its own zones. It is often shortened to `+norec`."
   explanationJa: "`+norecurse` は `rd`（recursion desired）フラグを外すため、サーバーはキャッシュと自身のゾーンだけから応答します。`+norec` と略すこともできます。"
   run:

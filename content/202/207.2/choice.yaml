@@ -32,7 +32,7 @@
 - id: 207.2-soa-expire-time
   area: zone file structure, placement
   en: The master of this zone fails just after a slave has checked it. For how long does the slave keep answering for the zone?
-  ja: スレーブが確認を終えた直後に、このゾーンのマスターが停止しました。スレーブはどのくらいの間、このゾーンについて応答し続けますか。
+  ja: スレーブが更新の有無を確認した直後に、このゾーンのマスターが停止しました。スレーブはどのくらいの間、このゾーンについて応答し続けますか。
   listing: |
     $TTL 1d
     @   IN SOA ns1 hostmaster (
@@ -341,7 +341,7 @@
   ja: "`www.example.com` にアドレス `2001:db8::80` を割り当てます。正引きと逆引きの両方を可能にするレコードはどれですか。"
   options:
     - en: An AAAA record in `example.com`
-      ja: "`example.com` の AAAA レコード"
+      ja: "`example.com` ゾーンの AAAA レコード"
       key: true
       noteEn: Maps the name to the IPv6 address.
       noteJa: 名前を IPv6 アドレスに対応付けます。
@@ -355,7 +355,7 @@
       noteEn: That tree holds IPv4 addresses only.
       noteJa: このツリーは IPv4 アドレス専用です。
     - en: An A record in `example.com`
-      ja: "`example.com` の A レコード"
+      ja: "`example.com` ゾーンの A レコード"
       noteEn: An A record can hold only a 32-bit IPv4 address.
       noteJa: A レコードに書けるのは32ビットの IPv4 アドレスだけです。
   explanationEn: Forward and reverse data are in separate zones, and BIND derives neither from the other. An IPv6 reverse name has all 32 hexadecimal digits in reverse order, separated by dots, followed by `ip6.arpa`.
@@ -422,6 +422,15 @@
       noteJa: 別名であれば、ANSWER セクションに CNAME レコードが現れます。
   explanationEn: A parent server is not authoritative below a delegation, and does not know whether `pc1` exists. It returns the child's NS records and glue, and a resolver repeats the query there.
   explanationJa: 親ゾーンのサーバーは委任した範囲の権威を持たず、`pc1` が存在するかどうかも知りません。子ゾーンの NS レコードとグルーレコードを返し、リゾルバーはそのサーバーに改めて問い合わせます。
+  run:
+    setup: |
+      source /fixtures/named.sh
+      printf 'lab IN NS ns1.lab\nns1.lab IN A 192.0.2.54\n' >> /var/named/db.example
+      start_named
+    script: dig @127.0.0.1 +norecurse pc1.lab.example.com
+    assert: |
+      expect_match 'flags: qr; QUERY: 1, ANSWER: 0, AUTHORITY: 1, ADDITIONAL: 2'
+      expect_match '^lab.example.com.\s+3600\s+IN\s+NS\s+ns1.lab.example.com.$'
 
 - id: 207.2-root-hints-purpose
   area: delegation and root hints
@@ -451,6 +460,10 @@
       noteJa: NOTIFY の送り先は、ゾーン自身のネームサーバーと `also-notify` のサーバーです。
   explanationEn: 'The file is declared as `zone "." { type hint; file "named.ca"; };`. A resolver asks one of the listed servers for the current root name servers and works down from there. BIND 9 falls back on built-in hints when no hint zone is declared.'
   explanationJa: 'このファイルは `zone "." { type hint; file "named.ca"; };` と宣言します。リゾルバーは記載されたサーバーの1つから最新のルートサーバーの一覧を取得し、そこから順に名前を解決します。ヒントゾーンの宣言がなければ、BIND 9 は内蔵のヒントを使います。'
+  run:
+    setup: echo "zone \".\" { type hint; file \"$LISTING\"; };" > named.conf
+    script: named-checkconf -z named.conf
+    assert: expect_equal "$STATUS" 0
 
 - id: 207.2-slave-zone-source
   area: zone declarations and tools
@@ -484,7 +497,7 @@
 - id: 207.2-slave-file-raw-format
   area: zone file structure, placement
   en: A BIND 9.18 slave answers correctly, but the zone file that it saved looks like binary data. Which actions give you the zone as readable text?
-  ja: BIND 9.18 のスレーブは正しく応答していますが、保存されたゾーンファイルはバイナリーデータのように見えます。ゾーンを読めるテキストとして得る方法はどれですか。
+  ja: BIND 9.18 のスレーブは正しく応答していますが、保存されたゾーンファイルはバイナリデータのように見えます。ゾーンを読めるテキストとして得る方法はどれですか。
   options:
     - en: Convert the file with `named-compilezone -f raw -F text`
       ja: "`named-compilezone -f raw -F text` でファイルを変換する"
@@ -499,13 +512,13 @@
     - en: Convert the file with `named-compilezone -f text -F raw`
       ja: "`named-compilezone -f text -F raw` でファイルを変換する"
       noteEn: The opposite direction, which fails on binary input.
-      noteJa: 変換の向きが逆で、バイナリーの入力ではエラーになります。
+      noteJa: 変換の向きが逆で、バイナリの入力ではエラーになります。
     - en: Set `masterfile-style full;` and transfer the zone again
       ja: "`masterfile-style full;` を設定してゾーンを転送し直す"
       noteEn: Chooses the layout of a file that is already in text format.
       noteJa: すでにテキスト形式になっているファイルの体裁を選ぶ設定です。
   explanationEn: Since BIND 9.9, slave zones are saved in the binary `raw` format by default, because it loads faster. `masterfile-format` selects the format globally or for one zone, and `named-compilezone` converts existing files.
-  explanationJa: BIND 9.9 以降、スレーブゾーンは読み込みの速いバイナリーの `raw` 形式で保存されるのがデフォルトです。形式は `masterfile-format` で全体またはゾーンごとに指定でき、既存のファイルは `named-compilezone` で変換できます。
+  explanationJa: BIND 9.9 以降、スレーブゾーンは読み込みの速いバイナリの `raw` 形式で保存されるのがデフォルトです。形式は `masterfile-format` で全体またはゾーンごとに指定でき、既存のファイルは `named-compilezone` で変換できます。
 
 - id: 207.2-slave-file-directory
   area: zone file structure, placement

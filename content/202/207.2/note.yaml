@@ -31,7 +31,7 @@ table:
     ja: ゾーンファイルを検査する
   - code: named-compilezone -f raw -o OUT ZONE FILE
     en: Convert a binary zone file to text
-    ja: バイナリーのゾーンファイルをテキストに変換する
+    ja: バイナリのゾーンファイルをテキストに変換する
   - code: masterfile-format text;
     en: Save slave zones as text instead of `raw`
     ja: スレーブゾーンを `raw` ではなくテキストで保存する

@@ -1,7 +1,7 @@
 - id: 207.3-acl-first-match
   area: named.conf security settings
   en: Of the hosts `10.0.0.5` and `10.0.0.66`, which may transfer this zone?
-  ja: ホスト `10.0.0.5` と `10.0.0.66` のうち、このゾーンを転送できるのはどれですか。
+  ja: ホスト `10.0.0.5` と `10.0.0.66` のうち、このゾーンをゾーン転送で取得できるのはどれですか。
   listing: |
     acl "slaves" { 10.0.0.0/24; !10.0.0.66; };
     options {
@@ -27,7 +27,7 @@
       noteEn: "`!` denies an address; it does not single one out for access."
       noteJa: "`!` はアドレスを拒否する記号で、そのアドレスだけを許可するものではありません。"
     - en: Neither host
-      ja: どちらも転送できない
+      ja: どちらも取得できない
       noteEn: The global `none` applies only to zones without their own `allow-transfer`.
       noteJa: 全体設定の `none` は、個別の `allow-transfer` がないゾーンにだけ適用されます。
   explanationEn: An address match list is read from left to right and the first matching element decides, so exceptions must come before the wider network. A setting in a `zone` statement replaces the one in `options`.
@@ -361,13 +361,13 @@
     - en: "`NSEC3`"
       key: true
       noteEn: Chains hashes of the names instead of the names themselves.
-      noteJa: 名前そのものではなく、名前のハッシュ値を連結します。
+      noteJa: 名前そのものではなく、名前のハッシュ値を順につなぎます。
     - en: "`DS`"
       noteEn: Holds a digest of a child zone's key in the parent zone.
       noteJa: 子ゾーンの鍵のダイジェストを親ゾーンに保持します。
     - en: "`DNSKEY`"
       noteEn: Publishes a public key of the zone.
-      noteJa: ゾーンの公開鍵を公開します。
+      noteJa: ゾーンの公開鍵を格納します。
     - en: "`NSEC`"
       noteEn: Names the next existing name, so the whole zone can be listed by following the chain.
       noteJa: 次に実在する名前を示すため、順にたどるとゾーン全体を列挙できます。

@@ -28,13 +28,16 @@
   answers:
     - tsig-keygen «¦-a hmac-sha256¦-a HMAC-SHA256» xfer
   also:
-    - ddns-confgen -q -k xfer
+    - tsig-keygen «¦-a hmac-sha256» «quote:xfer»
+    - /usr/sbin/tsig-keygen xfer
+    - tsig-keygen xfer.
+    - ddns-confgen «any:-q¦-k xfer»
   sudo: true
   explanationEn: "`tsig-keygen` (transaction signature key generator) prints a `key` statement to copy to both servers, with HMAC-SHA256 by default. Before BIND 9.13 such keys were also made with `dnssec-keygen -a HMAC-SHA256 -b 256 -n HOST xfer`."
   explanationJa: "`tsig-keygen`（transaction signature key generator）は、両方のサーバーにコピーする `key` ステートメントを出力します。デフォルトは HMAC-SHA256 です。BIND 9.13 より前は、`dnssec-keygen -a HMAC-SHA256 -b 256 -n HOST xfer` でも作成できました。"
   run:
     assert: |
-      expect_match '^key "xfer"'
+      expect_match '^key "xfer\.?"'
       expect_match 'algorithm hmac-sha256;'
 
 - id: 207.3-keygen-key-signing-key
@@ -45,8 +48,10 @@
   answers:
     - dnssec-keygen «any:-a «ED25519¦ed25519»¦-f «KSK¦ksk»» example.com«¦.»
   also:
-    - dnssec-keygen «any:-a ED25519¦«-fk¦-fK¦-fKSK»» example.com
-    - dnssec-keygen «any:-a ED25519¦-f KSK¦-n ZONE» example.com
+    - dnssec-keygen «any:-a «ED25519¦ed25519»¦«-fk¦-fK¦-fKSK»» example.com«¦.»
+    - dnssec-keygen «any:-a 15¦-f KSK» example.com
+    - dnssec-keygen -aED25519 -fKSK example.com
+    - dnssec-keygen «any:-a ED25519¦-f KSK¦-n «ZONE¦zone»» example.com
   sudo: true
   explanationEn: "`-a` (algorithm) selects the algorithm, and `-f KSK` (flag) marks a key-signing key; without it you get a zone-signing key. RSA keys also take a size with `-b` (bits)."
   explanationJa: "`-a`（algorithm）でアルゴリズムを選び、`-f KSK`（flag）で鍵署名鍵にします。`-f` がなければゾーン署名鍵になります。RSA の鍵では、`-b`（bits）で鍵長も指定します。"
@@ -61,8 +66,11 @@
   answers:
     - dnssec-signzone -o example.com«¦.» «¦./»db.example
   also:
-    - dnssec-signzone «any:-S¦-o example.com«¦.»» db.example
-    - dnssec-signzone «any:-K .¦-o example.com» db.example
+    - dnssec-signzone «any:«-S¦-K .¦-K ./»¦-o example.com«¦.»» «¦./»db.example
+    - dnssec-signzone «any:-S¦-K .¦-o example.com» db.example
+    - dnssec-signzone «any:«-t¦-N «INCREMENT¦increment»»¦-o example.com» db.example
+    - dnssec-signzone -o example.com -f db.example.signed db.example
+    - dnssec-signzone -o example.com db.example K«¦example.com¦example.com.»*.«key¦private»
   sudo: true
   explanationEn: "`-o` (origin) gives the zone's name, which otherwise is taken from the file name. The tool finds the private keys that match the DNSKEY records and writes `db.example.signed`."
   explanationJa: "`-o`（origin）でゾーン名を指定します。省略するとファイル名がゾーン名と見なされます。DNSKEY レコードに対応する秘密鍵が自動的に使われ、`db.example.signed` が出力されます。"
@@ -78,7 +86,10 @@
   answers:
     - dig «any:«+dnssec¦+do»¦www.example.com«¦.»»
   also:
-    - dig «any:+dnssec¦www.example.com¦«A¦a»»
+    - dig «any:+dnssec¦www.example.com«¦.»¦«A¦a»»
+    - dig «any:+dnssec¦www.example.com¦-t A»
+    - dig «any:+do¦www.example.com¦A»
+    - dig «any:+dnssec¦www.example.com IN A»
   explanationEn: "`+dnssec` sets the DO (DNSSEC OK) bit, so the server adds the signatures. If a resolver has validated the answer, the header also shows the `ad` (authenticated data) flag."
   explanationJa: "`+dnssec` は DO（DNSSEC OK）ビットを立て、サーバーに署名を付けて応答させます。リゾルバーが応答を検証済みであれば、ヘッダーに `ad`（authenticated data）フラグも表示されます。"
   run:
@@ -97,8 +108,11 @@
   answers:
     - dig «any:-k xfer.key¦example.com¦«AXFR¦axfr»»
   also:
-    - dig «any:-k ./xfer.key¦example.com «AXFR¦axfr»»
-    - dig -k xfer.key «any:-t AXFR¦example.com»
+    - dig «any:-k ./xfer.key¦example.com¦«AXFR¦axfr»»
+    - dig «any:-k xfer.key¦example.com¦-t «AXFR¦axfr»»
+    - dig «any:-k xfer.key¦example.com. «AXFR¦axfr»»
+    - dig -kxfer.key example.com AXFR
+    - sudo dig «any:-k «¦./»xfer.key¦example.com «AXFR¦axfr»»
   explanationEn: "`-k` (key file) reads a `key` statement and signs the query with it. `-y` takes the secret on the command line instead, where other users and the shell history can see it."
   explanationJa: "`-k`（key file）は `key` ステートメントを読み込み、その鍵で問い合わせに署名します。`-y` では鍵の値をコマンドラインに書くため、ほかのユーザーやシェルの履歴から見えてしまいます。"
   run:
@@ -114,6 +128,8 @@
   ja: TSIG 鍵 `xfer` で署名された要求にだけゾーンの複製を許可する、BIND の `zone` ステートメント内の1行を、末尾の記号まで書いてください。
   answers:
     - allow-transfer« ¦»{« ¦»key «xfer¦"xfer"¦xfer.¦"xfer."»;« ¦»};
+  also:
+    - allow-transfer { key «xfer¦"xfer"» ; }«¦ »;
   explanationEn: "`allow-transfer` takes an address match list, in which `key xfer` matches requests signed with that key. Adding an address to the list would admit that address without the key."
   explanationJa: "`allow-transfer` にはアドレスマッチリストを指定し、`key xfer` はその鍵で署名された要求に一致します。リストにアドレスを並べると、そのアドレスには鍵なしでも許可されます。"
   config:
@@ -126,6 +142,9 @@
   ja: 自分では応答できない問い合わせをリゾルバー `192.0.2.53` に転送する、BIND の `options` ステートメント内の1行を、末尾の記号まで書いてください。
   answers:
     - forwarders« ¦»{« ¦»192.0.2.53;« ¦»};
+  also:
+    - forwarders { 192.0.2.53 ; }«¦ »;
+    - forwarders «{ 192.0.2.53 port 53; }¦port 53 { 192.0.2.53; }»;
   explanationEn: "`forwarders` lists the upstream resolvers. The server still answers from its own zones and cache first. In a zone of `type forward`, the same line applies to one domain only."
   explanationJa: "`forwarders` には上位のリゾルバーを列挙します。自身のゾーンやキャッシュにある名前には、これまでどおり自分で応答します。`type forward` のゾーンに書くと、そのドメインだけが転送の対象になります。"
   config:
