@@ -7,6 +7,7 @@
     AH00526: Syntax error on line 6 of /etc/apache2/sites-enabled/shop.conf:
     Invalid command 'RewriteEngine', perhaps misspelled or defined by a module not included in the server configuration
     Action 'configtest' failed.
+    The Apache error log may have more information.
   options:
     - en: Running `a2enmod rewrite`
       ja: "`a2enmod rewrite` を実行する"
@@ -40,7 +41,7 @@
   ja: Debian で、Apache はサービスとしては正常に起動するのに、バイナリを直接実行すると次の結果になります。なぜですか。
   listing: |
     # apache2 -t
-    [core:warn] [pid 184:tid 184] AH00111: Config variable ${APACHE_RUN_DIR} is not defined
+    [Wed Jan 08 10:47:52.989856 2025] [core:warn] [pid 184:tid 184] AH00111: Config variable ${APACHE_RUN_DIR} is not defined
     apache2: Syntax error on line 80 of /etc/apache2/apache2.conf: DefaultRuntimeDir must be a valid directory, absolute or relative to ServerRoot
   options:
     - en: "`/etc/apache2/envvars` is read by `apache2ctl`, not by the binary"
@@ -189,7 +190,7 @@
   en: After a site's `DocumentRoot` is moved to `/srv/shop`, Apache 2.4 answers every request with 403 and logs this. Which line belongs in a new `<Directory /srv/shop>` section?
   ja: サイトの `DocumentRoot` を `/srv/shop` に移したところ、Apache 2.4 がすべてのリクエストに 403 を返し、次のログを出力します。新しい `<Directory /srv/shop>` セクションに書くべき行はどれですか。
   listing: |
-    [authz_core:error] [pid 96:tid 104] [client 192.0.2.44:37912] AH01630: client denied by server configuration: /srv/shop/
+    [Wed Jan 08 10:48:10.080713 2025] [authz_core:error] [pid 96:tid 104] [client 192.0.2.44:37912] AH01630: client denied by server configuration: /srv/shop/
   options:
     - en: "`Require all granted`"
       key: true
@@ -306,7 +307,7 @@
   en: A team adds password protection in its `.htaccess` file, and the directory now returns 500 with this log entry. Which class must be added to the directory's `AllowOverride`?
   ja: あるチームが `.htaccess` にパスワード保護を追加したところ、そのディレクトリが 500 を返し、次のログが出ました。ディレクトリの `AllowOverride` に追加すべき種別はどれですか。
   listing: |
-    [core:alert] [pid 96:tid 108] [client 192.0.2.44:37916] /var/www/html/team/.htaccess: AuthType not allowed here
+    [Wed Jan 08 10:48:11.204377 2025] [core:alert] [pid 96:tid 108] [client 192.0.2.44:37916] /var/www/html/team/.htaccess: AuthType not allowed here
   options:
     - en: "`AuthConfig`"
       key: true
@@ -686,7 +687,7 @@
   en: This entry appears in the error log at peak time. What normally happens to the next few clients that connect?
   ja: ピーク時にエラーログへ次の行が出力されました。この直後に接続してきた少数のクライアントは、通常どうなりますか。
   listing: |
-    [mpm_prefork:error] [pid 207:tid 207] AH00161: server reached MaxRequestWorkers setting, consider raising the MaxRequestWorkers setting
+    [Wed Jan 08 10:48:14.516902 2025] [mpm_prefork:error] [pid 207:tid 207] AH00161: server reached MaxRequestWorkers setting, consider raising the MaxRequestWorkers setting
   options:
     - en: They wait in a queue until a child is free
       ja: 子プロセスが空くまでキューで待たされる
@@ -713,7 +714,7 @@
   en: "A request with `Host: blog.example.com` reaches port 80 of this server. How is it handled?"
   ja: "このサーバーの 80 番ポートに `Host: blog.example.com` のリクエストが届きました。どのように処理されますか。"
   listing: |
-    # apache2ctl -S
+    # apache2ctl -S | head -8
     VirtualHost configuration:
     *:80                   is a NameVirtualHost
              default server shop.example.com (/etc/apache2/sites-enabled/shop.conf:1)
@@ -808,7 +809,7 @@
       noteEn: Affects only the port number in self-referential URLs.
       noteJa: 自己参照 URL に使うポート番号にだけ影響します。
   explanationEn: Only `Listen` makes Apache bind an address and port. `<VirtualHost>` merely selects the settings for connections that have already arrived, so every port that it names needs a `Listen` line too.
-  explanationJa: Apache がアドレスとポートで待ち受けるのは `Listen` の指定によってだけです。`<VirtualHost>` は届いた接続に適用する設定を選ぶだけなので、そこに書いたポートには `Listen` も必要です。
+  explanationJa: Apache が待ち受けるアドレスとポートは、`Listen` だけで決まります。`<VirtualHost>` は届いた接続に適用する設定を選ぶだけなので、そこに書いたポートには `Listen` も必要です。
   config:
     checker: apache
 

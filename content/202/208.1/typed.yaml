@@ -6,6 +6,8 @@
   answers:
     - «apachectl¦apache2ctl» configtest
     - «apache2ctl¦apachectl» -t
+  also:
+    - /usr/sbin/«apachectl¦apache2ctl» «configtest¦-t»
   sudo: true
   explanationEn: "`configtest` (configuration test) parses the files and prints `Syntax OK` or the file and line of the first error. It equals the server's `-t` (test) option. Debian also names the script `apache2ctl`."
   explanationJa: "`configtest`（configuration test）は設定ファイルを解析し、`Syntax OK` か、最初のエラーのファイル名と行番号を表示します。サーバーの `-t`（test）オプションと同じです。Debian ではスクリプトに `apache2ctl` という名前もあります。"
@@ -19,6 +21,8 @@
   ja: Apache の制御スクリプトを使い、処理中のリクエストを中断せずに、変更した設定を稼働中のサーバーへ読み込ませてください。
   answers:
     - «apachectl¦apache2ctl» «¦-k» graceful
+  also:
+    - /usr/sbin/«apachectl¦apache2ctl» «¦-k» graceful
   sudo: true
   explanationEn: "`graceful` sends `SIGUSR1`: the parent rereads the configuration, and each child is replaced once it has finished its request. `restart` sends `SIGHUP`, which ends the children at once."
   explanationJa: "`graceful` は `SIGUSR1` を送ります。親プロセスが設定を読み直し、子プロセスは処理中のリクエストを終えてから入れ替わります。`restart` は `SIGHUP` を送り、子プロセスを直ちに終了させます。"
@@ -39,6 +43,8 @@
   ja: Apache の制御スクリプトを使い、進行中のダウンロードの完了を待ってから、メンテナンスのためにサーバーを停止してください。
   answers:
     - «apachectl¦apache2ctl» «¦-k» graceful-stop
+  also:
+    - /usr/sbin/«apachectl¦apache2ctl» «¦-k» graceful-stop
   sudo: true
   explanationEn: "`graceful-stop` sends `SIGWINCH`: Apache stops listening and exits when the open requests are complete. Plain `stop` sends `SIGTERM` and aborts them."
   explanationJa: "`graceful-stop` は `SIGWINCH` を送ります。Apache は待ち受けをやめ、処理中のリクエストが完了してから終了します。単なる `stop` は `SIGTERM` を送り、リクエストを中断します。"
@@ -58,7 +64,10 @@
     - «apachectl¦apache2ctl» -S
     - «apachectl¦apache2ctl» «-t¦» «opts:-D=DUMP_VHOSTS»
   also:
-    - «apachectl¦apache2ctl» -t -S
+    - «apachectl¦apache2ctl» «any:-t¦-S»
+    - «apachectl¦apache2ctl» -D DUMP_VHOSTS -t
+    - «apachectl¦apache2ctl» -t -D DUMP_VHOSTS -D DUMP_RUN_CFG
+    - /usr/sbin/«apachectl¦apache2ctl» «-S¦-t -D DUMP_VHOSTS»
   sudo: true
   explanationEn: "`-S` (settings) is short for `-t -D DUMP_VHOSTS -D DUMP_RUN_CFG`. It shows which virtual host is the default for each address and port, so it is the first check when the wrong site answers."
   explanationJa: "`-S`（settings）は `-t -D DUMP_VHOSTS -D DUMP_RUN_CFG` の短縮形です。アドレスとポートごとのデフォルトのバーチャルホストも分かるので、意図しないサイトが応答するときに最初に確認します。"
@@ -74,7 +83,9 @@
     - «apachectl¦apache2ctl» -M
     - «apachectl¦apache2ctl» «-t¦» «opts:-D=DUMP_MODULES»
   also:
-    - «apachectl¦apache2ctl» -t -M
+    - «apachectl¦apache2ctl» «any:-t¦-M»
+    - «apachectl¦apache2ctl» -D DUMP_MODULES -t
+    - /usr/sbin/«apachectl¦apache2ctl» «-M¦-t -D DUMP_MODULES»
   sudo: true
   explanationEn: "`-M` (modules) reads the configuration and marks each module as `static` or `shared`. mod_perl appears as `perl_module`, and PHP 8 as `php_module`."
   explanationJa: "`-M`（modules）は設定を読み込み、各モジュールに `static` か `shared` を付けて表示します。mod_perl は `perl_module`、PHP 8 は `php_module` と表示されます。"
@@ -88,6 +99,8 @@
   ja: Red Hat 系のシステムで、Apache のサーバーバイナリにオプションを1つ付けて実行し、コンパイル時に組み込まれたモジュールだけを一覧表示してください。
   answers:
     - «¦/usr/sbin/»httpd -l
+  also:
+    - /sbin/httpd -l
   sudo: true
   explanationEn: "`-l` (list) prints the statically linked modules and ignores `LoadModule` lines; `-M` includes those too. The binary is `httpd` upstream and on Red Hat systems, and `apache2` on Debian."
   explanationJa: "`-l`（list）は静的に組み込まれたモジュールだけを表示します。`LoadModule` で読み込むものも含めるには `-M` を使います。バイナリの名前は、本家と Red Hat 系では `httpd`、Debian では `apache2` です。"
@@ -104,6 +117,9 @@
   ja: Debian の補助スクリプトを使い、`/etc/apache2/sites-available/shop.conf` に定義したバーチャルホストを有効にしてください。サーバーの再読み込みはまだ行いません。
   answers:
     - a2ensite shop«¦.conf»
+  also:
+    - a2ensite «-q¦--quiet» shop«¦.conf»
+    - /usr/sbin/a2ensite shop«¦.conf»
   sudo: true
   explanationEn: "`a2ensite` (Apache 2 enable site) links the file into `sites-enabled`, which `apache2.conf` includes. The site goes live at the next reload, and `a2dissite` removes the link."
   explanationJa: "`a2ensite`（Apache 2 enable site）は、`apache2.conf` がインクルードする `sites-enabled` にファイルへのリンクを作ります。次の再読み込みでサイトが有効になります。リンクの削除は `a2dissite` です。"
@@ -119,7 +135,10 @@
   answers:
     - a2dismod «¦-f¦--force» access_compat
   also:
-    - a2dismod access_compat -f
+    - a2dismod access_compat «-f¦--force»
+    - a2dismod «-q¦--quiet» access_compat
+    - a2dismod access_compat.load
+    - /usr/sbin/a2dismod access_compat
   sudo: true
   explanationEn: "`a2dismod` (Apache 2 disable module) removes the links in `mods-enabled` and takes the name without `mod_`. Any `Order`, `Allow` or `Deny` line left behind then becomes an error. `a2enmod` is the reverse."
   explanationJa: "`a2dismod`（Apache 2 disable module）は `mods-enabled` のリンクを削除します。名前は `mod_` を除いて指定します。以後、`Order`、`Allow`、`Deny` の行が残っているとエラーになります。逆の操作は `a2enmod` です。"
@@ -135,6 +154,8 @@
     - htpasswd -c /etc/httpd/users alice
   also:
     - htpasswd «opts:-c¦-m» /etc/httpd/users alice
+    - htpasswd -c «quote?:/etc/httpd/users» «quote?:alice»
+    - /usr/bin/htpasswd -c /etc/httpd/users alice
   sudo: true
   explanationEn: "`-c` (create) makes the file, and would truncate an existing one. The file name comes before the user name. Keep the file outside the `DocumentRoot`."
   explanationJa: "`-c`（create）はファイルを作成します。既存のファイルは上書きされます。引数はファイル名、ユーザー名の順です。ファイルは `DocumentRoot` の外に置きます。"
@@ -151,6 +172,10 @@
   ja: 既存の Apache のパスワードファイル `/etc/httpd/users` に、ほかのアカウントを残したまま `carol` を追加してください。パスワードは対話形式で入力し、デフォルトのコストの bcrypt でハッシュ化します。
   answers:
     - htpasswd -B /etc/httpd/users carol
+  also:
+    - htpasswd -B «quote?:/etc/httpd/users» «quote?:carol»
+    - htpasswd «opts:-B¦-C=5» /etc/httpd/users carol
+    - /usr/bin/htpasswd -B /etc/httpd/users carol
   sudo: true
   explanationEn: Upper-case `-B` (bcrypt) replaces the default, Apache's MD5 variant, and the hash starts with `$2y$`. Leave out `-c`, which would erase the other accounts.
   explanationJa: 大文字の `-B`（bcrypt）は、デフォルトの Apache 独自の MD5 の代わりに bcrypt を使い、ハッシュは `$2y$` で始まります。`-c` を付けるとほかのアカウントが消えるので、付けません。
@@ -169,6 +194,9 @@
   ja: Apache 付属のツールを使い、Basic 認証のファイル `/etc/httpd/users` からアカウント `bob` を削除してください。
   answers:
     - htpasswd -D /etc/httpd/users bob
+  also:
+    - htpasswd -D «quote?:/etc/httpd/users» «quote?:bob»
+    - /usr/bin/htpasswd -D /etc/httpd/users bob
   sudo: true
   explanationEn: Upper-case `-D` (delete) removes the user's line, with effect from the next request. Lower-case `-d` would instead set a password with the obsolete `crypt()` hash.
   explanationJa: 大文字の `-D`（delete）はユーザーの行を削除し、次のリクエストから反映されます。小文字の `-d` は、旧式の `crypt()` でパスワードを設定するオプションです。
@@ -186,7 +214,9 @@
   answers:
     - htpasswd -b /etc/httpd/users bob «quote?:Tmp123»
   also:
-    - htpasswd «opts:-b¦-m» /etc/httpd/users bob Tmp123
+    - htpasswd «opts:-b¦-m» /etc/httpd/users bob «quote?:Tmp123»
+    - htpasswd -b /etc/httpd/users «quote:bob» «quote?:Tmp123»
+    - /usr/bin/htpasswd -b /etc/httpd/users bob «quote?:Tmp123»
   sudo: true
   explanationEn: "`-b` (batch) takes the password as the last argument. It is then visible in the process list and shell history, so scripts do better with `-i`, which reads it from standard input."
   explanationJa: "`-b`（batch）はパスワードを最後の引数として受け取ります。プロセス一覧やシェルの履歴から見えてしまうため、スクリプトでは標準入力から読む `-i` のほうが安全です。"

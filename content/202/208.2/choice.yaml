@@ -141,7 +141,7 @@
   ja: "`SSLCertificateKeyFile` のファイルはパスフレーズで保護されており、それを自動で渡すプログラムは設定していません。どのような影響がありますか。"
   options:
     - en: The passphrase must be typed at every start-up
-      ja: Apache を起動するたびに誰かがパスフレーズを入力する必要がある
+      ja: Apache を起動するたびにパスフレーズを入力する必要がある
       key: true
       noteEn: mod_ssl decrypts the key once, at start-up.
       noteJa: mod_ssl は起動時に一度だけ鍵を復号します。
@@ -472,6 +472,15 @@
       noteJa: ワイルドカードは、2つのラベルにまたがって一致することはありません。
   explanationEn: The Subject Alternative Name extension lets one certificate serve several hosts. A `*` matches exactly one leftmost label, so the bare domain and deeper names must be listed separately.
   explanationJa: Subject Alternative Name 拡張を使うと、1枚の証明書を複数のホストで使えます。`*` が一致するのは左端のラベル1つだけなので、ドメインそのものや、より深い階層の名前は別に記載する必要があります。
+  run:
+    setup: |
+      openssl req -x509 -key /fixtures/www.key -subj /CN=www.example.com -out www.crt \
+        -addext "subjectAltName=$(tail -n 1 "$LISTING")"
+    script: |
+      for host_name in {www,eu.shop,shop,www.eu.shop}.example.com; do
+        openssl x509 -in www.crt -noout -checkhost "$host_name"
+      done | awk '/does match/ { print $2 }'
+    assert: expect_output $'www.example.com\neu.shop.example.com'
 
 - id: 208.2-protocol-selection
   area: protocol and cipher hardening

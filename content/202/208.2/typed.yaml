@@ -6,7 +6,8 @@
   answers:
     - openssl genrsa -out www.key 2048
   also:
-    - openssl genrsa 2048 > www.key
+    - openssl genrsa -out ./www.key 2048
+    - openssl genrsa 2048 > «¦./»www.key
   sudo: true
   explanationEn: "`genrsa` (generate RSA) writes to the file named by `-out`, and the size in bits must come last. `-aes256` would add a passphrase. The newer `genpkey` does the same for any algorithm."
   explanationJa: "`genrsa`（generate RSA）は `-out` のファイルに鍵を出力します。ビット数は必ず最後に書きます。`-aes256` を付けるとパスフレーズで保護されます。新しい `genpkey` は、どのアルゴリズムの鍵でも生成できます。"
@@ -21,8 +22,9 @@
   answers:
     - openssl req «any:-new¦-key www.key¦-out www.csr»
   also:
-    - openssl req -new -key www.key > www.csr
-    - openssl req -new -sha256 -key www.key -out www.csr
+    - openssl req «any:-new¦-key ./www.key¦-out ./www.csr»
+    - openssl req «any:-new¦-key www.key» > www.csr
+    - openssl req -new «any:«-sha256¦-nodes¦-noenc»¦-key www.key¦-out www.csr»
   sudo: true
   explanationEn: "`req` (request) with `-new` builds a CSR instead of reading one. `-key` names an existing key, whereas `-newkey` and `-keyout` would generate another."
   explanationJa: "`req`（request）に `-new` を付けると、CSR を読むのではなく新規に作成します。`-key` は既存の鍵を指定します。鍵も同時に生成する場合は `-newkey` と `-keyout` を使います。"
@@ -42,7 +44,9 @@
     - openssl req «any:-new¦-x509¦-key www.key¦-out www.crt»
   also:
     - openssl req «any:-x509¦-key www.key¦-out www.crt»
-    - openssl req «-x509¦-x509 -new¦-new -x509» -nodes -key www.key -out www.crt
+    - openssl req «-x509¦-x509 -new¦-new -x509» «any:«-nodes¦-noenc»¦-key www.key -out www.crt»
+    - openssl req «-x509¦-x509 -new¦-new -x509» -key ./www.key -out ./www.crt
+    - openssl req «-x509¦-x509 -new¦-new -x509» -key www.key > www.crt
   sudo: true
   explanationEn: "`-x509` makes `req` output an X.509 certificate instead of a request, signed with the key given by `-key`. It is valid for 30 days unless `-days` says otherwise."
   explanationJa: "`-x509` を付けると、`req` は署名要求の代わりに、`-key` の鍵で署名した X.509 証明書を出力します。有効期間は、`-days` で指定しなければ30日です。"
@@ -57,6 +61,10 @@
   ja: 署名要求 `www.csr` の内容全体を、読める形式で表示してください。PEM のブロックは出力せず、署名の検証も行いません。
   answers:
     - openssl req «any:-in www.csr¦-noout¦-text»
+  also:
+    - openssl req «any:-in ./www.csr¦-noout¦-text»
+    - openssl req «any:-noout¦-text» < www.csr
+    - cat www.csr | openssl req «any:-noout¦-text»
   sudo: true
   explanationEn: "`req` reads the request named by `-in` (input). `-text` decodes it, and `-noout` (no output) omits the encoded copy. For a certificate, the same options go with the subcommand `x509`."
   explanationJa: "`req` は `-in`（input）の署名要求を読み込みます。`-text` で内容を表示し、`-noout`（no output）で符号化されたデータの出力を省きます。証明書の場合は、サブコマンド `x509` に同じオプションを付けます。"
@@ -73,6 +81,9 @@
   ja: パイプを使わずに OpenSSL のコマンド1つで、証明書 `www.crt` の有効期限（終了日時）だけを表示してください。
   answers:
     - openssl x509 «any:-in www.crt¦-noout¦-enddate»
+  also:
+    - openssl x509 «any:-in ./www.crt¦-noout¦-enddate»
+    - openssl x509 «any:-noout¦-enddate» < www.crt
   sudo: true
   explanationEn: "`x509` handles certificates. `-enddate` prints the `notAfter` field, and `-noout` (no output) omits the PEM block. `-dates` would print the start date as well."
   explanationJa: "`x509` は証明書を扱うサブコマンドです。`-enddate` は `notAfter` フィールドを表示し、`-noout`（no output）は PEM のブロックを省きます。`-dates` では開始日時も表示されます。"
@@ -91,7 +102,8 @@
     - openssl rsa «any:-in enc.key¦-out www.key»
     - openssl pkey «any:-in enc.key¦-out www.key»
   also:
-    - openssl rsa -in enc.key > www.key
+    - openssl «rsa¦pkey» «any:-in ./enc.key¦-out ./www.key»
+    - openssl «rsa¦pkey» -in enc.key > www.key
   sudo: true
   explanationEn: "`rsa`, or `pkey` for any key type, decrypts the key named by `-in`. The copy written to `-out` is unencrypted unless a cipher such as `-aes256` is given, so Apache can start unattended with it."
   explanationJa: "`rsa`（鍵の種類を問わない場合は `pkey`）は、`-in` の鍵を復号します。`-aes256` などの暗号を指定しなければ `-out` には暗号化されていない鍵が出力されるので、Apache を無人で起動できます。"
@@ -108,12 +120,16 @@
   ja: OpenSSL で、証明書ファイル `www.crt` が、ファイル `ca.crt` のルート証明書で検証できることを確認してください。
   answers:
     - openssl verify «¦-verbose» «-CAfile¦-trusted» ca.crt www.crt
+  also:
+    - openssl verify «¦-verbose» «-CAfile¦-trusted» ./ca.crt «¦./»www.crt
+    - openssl verify «any:-show_chain¦-CAfile ca.crt» www.crt
+    - openssl verify -CAfile ca.crt «./¦< »www.crt
   sudo: true
   explanationEn: "`verify` builds a chain to a certificate in `-CAfile` and prints `OK` on success. Intermediate certificates are supplied with `-untrusted`."
   explanationJa: "`verify` は `-CAfile` の証明書までのチェーンを構築し、成功すると `OK` を表示します。中間証明書は `-untrusted` で渡します。"
   run:
     setup: cp /fixtures/www.crt /fixtures/ca.crt .
-    assert: "expect_output 'www.crt: OK'"
+    assert: "expect_match '(www.crt|stdin): OK$'"
 
 - id: 208.2-s-client-server-name
   area: SNI virtual hosts
@@ -124,6 +140,7 @@
     - openssl s_client «any:-connect web1:443¦-servername www.example.com»
   also:
     - openssl s_client -servername www.example.com web1:443
+    - openssl s_client «any:-host web1 -port 443¦-servername www.example.com»
   explanationEn: "`s_client` (SSL client) connects to the address after `-connect` and shows the certificate chain, protocol and cipher. `-servername` sets the SNI name, so you can test a virtual host before DNS points to the server."
   explanationJa: "`s_client`（SSL client）は `-connect` の宛先に接続し、証明書チェーン、プロトコル、暗号を表示します。`-servername` は SNI の名前を指定するので、DNS を切り替える前でもバーチャルホストをテストできます。"
   run:
@@ -169,7 +186,8 @@
   answers:
     - ServerTokens «Prod¦ProductOnly¦prod¦productonly»
   also:
-    - servertokens «prod¦productonly»
+    - ServerTokens PROD
+    - servertokens «Prod¦ProductOnly¦prod¦productonly»
   explanationEn: "`Prod` (product only) is the least revealing level, followed by `Major`, `Minor`, `Minimal`, `OS` and the default, `Full`. Despite its name, `Minimal` shows the whole version number."
   explanationJa: "`Prod`（product only）が最も情報の少ない設定で、`Major`、`Minor`、`Minimal`、`OS`、デフォルトの `Full` の順に増えます。`Minimal` は名前に反して、バージョン番号をすべて表示します。"
   config:
@@ -182,7 +200,7 @@
   answers:
     - ServerSignature «Off¦off¦OFF»
   also:
-    - serversignature off
+    - serversignature «Off¦off»
   explanationEn: "`ServerSignature` takes `On`, `Off` or `EMail`, which adds a link to the `ServerAdmin` address. `Off` is Apache's built-in default, but Debian's configuration turns the footer on."
   explanationJa: "`ServerSignature` の値は `On`、`Off`、`EMail`（`ServerAdmin` へのリンクを追加）です。Apache 本体のデフォルトは `Off` ですが、Debian の設定ではフッターが有効になっています。"
   config:

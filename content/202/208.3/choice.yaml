@@ -203,7 +203,7 @@
     acl office src 192.168.10.0/24
   options:
     - en: "`office` is defined too late"
-      ja: "`office` の定義が遅すぎる"
+      ja: "`office` を定義前に参照している"
       key: true
       noteEn: Squid stops at line 2 with "ACL not found".
       noteJa: 2行目で「ACL not found」となり停止します。

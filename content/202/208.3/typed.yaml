@@ -6,7 +6,8 @@
   answers:
     - squid «opts:-k=parse»
   also:
-    - squid «any:-k parse¦-f /etc/squid/squid.conf»
+    - «¦/usr/sbin/»squid «any:-k parse¦-f /etc/squid/squid.conf»
+    - /usr/sbin/squid -k parse
   sudo: true
   explanationEn: "`-k parse` reads `squid.conf`, reports errors and exits. Unlike the other actions of `-k` (kill, that is, send a signal), `check` included, it needs no running Squid."
   explanationJa: "`-k parse` は `squid.conf` を読み、誤りを報告して終了します。`check` など `-k`（kill、シグナルの送信）のほかの動作とは異なり、Squid が稼働している必要はありません。"
@@ -21,7 +22,9 @@
   answers:
     - squid «opts:-k=reconfigure»
   also:
-    - squid -k «reconfig¦reconf»
+    - squid -k «reconfig¦reconf¦rec»
+    - squid «any:-k reconfigure¦-f /etc/squid/squid.conf»
+    - /usr/sbin/squid -k reconfigure
   sudo: true
   explanationEn: "`-k` (kill) signals the running copy, and `reconfigure` selects `SIGHUP`. The process and its cache stay in place. Squid has no action named `reload`."
   explanationJa: "`-k`（kill）は稼働中の Squid にシグナルを送り、`reconfigure` は `SIGHUP` に当たります。プロセスとキャッシュはそのまま維持されます。Squid に `reload` という動作はありません。"
@@ -42,6 +45,10 @@
   ja: Squid 自身のコマンドで、稼働中のプロキシに現在のログファイルを閉じさせ、新しいファイルへ切り替えさせてください。
   answers:
     - squid «opts:-k=rotate»
+  also:
+    - squid -k rot
+    - squid «any:-k rotate¦-f /etc/squid/squid.conf»
+    - /usr/sbin/squid -k rotate
   sudo: true
   explanationEn: "`-k rotate` sends `SIGUSR1`, and Squid keeps as many old generations as `logfile_rotate` says. With `logfile_rotate 0` it only reopens the files, leaving the renaming to logrotate."
   explanationJa: "`-k rotate` は `SIGUSR1` を送り、Squid は `logfile_rotate` で指定した世代数だけ古いログを残します。`logfile_rotate 0` ではファイルを開き直すだけで、名前の変更は logrotate に任せます。"
@@ -62,6 +69,8 @@
   also:
     - squid «opts:-N¦-z»
     - squid «any:--foreground¦-z»
+    - squid «any:-z¦-f /etc/squid/squid.conf»
+    - /usr/sbin/squid «¦-N» -z
   sudo: true
   explanationEn: "`-z` creates the missing swap directories, Squid's name for the disk cache, and exits. `-N` (no daemon) keeps it in the foreground until that is done."
   explanationJa: "`-z` は、不足しているスワップディレクトリ（Squid でのディスクキャッシュの呼び名）を作成して終了します。`-N`（no daemon）を付けると、完了するまでフォアグラウンドで動作します。"

@@ -207,6 +207,17 @@
       noteJa: 配信に書き込み権限は不要です。権限の問題ならエラー 13 が記録されます。
   explanationEn: For a URL that ends in a slash, nginx looks for the files listed by `index`. If there is none, it lists the directory when `autoindex` is on, and otherwise returns 403. `autoindex` is off by default.
   explanationJa: スラッシュで終わる URL に対して、nginx は `index` に指定されたファイルを探します。見つからない場合、`autoindex` が有効なら一覧を返し、無効なら 403 を返します。`autoindex` はデフォルトで無効です。
+  run:
+    setup: |
+      source /fixtures/nginx.sh
+      create_files /srv/www/files/report.txt
+      echo 'server { root /srv/www; }' > /etc/nginx/conf.d/site.conf
+      start_nginx
+      expect_failure curl -sf http://127.0.0.1/files/
+      wait_for_log 'directory index of "/srv/www/files/" is forbidden'
+      create_files /srv/www/files/index.html
+    script: curl -sf http://127.0.0.1/files/
+    assert: expect_output /srv/www/files/index.html
 
 - id: 208.4-try-files-fallback
   area: serving static sites
@@ -224,11 +235,11 @@
       noteEn: The last argument is the target of an internal redirect.
       noteJa: 最後の引数へ内部リダイレクトされます。
     - en: 302 with a redirect to `/index.html`
-      ja: 302 で `/index.html` へ転送する
+      ja: 302 で `/index.html` へリダイレクトする
       noteEn: The redirect is internal, so the client never sees it.
       noteJa: リダイレクトは内部で行われ、クライアントには見えません。
     - en: 301 with a redirect to `/orders/42/`
-      ja: 301 で `/orders/42/` へ転送する
+      ja: 301 で `/orders/42/` へリダイレクトする
       noteEn: Happens only when such a directory exists.
       noteJa: そのディレクトリが実在する場合だけの動作です。
     - en: 404 with the standard error page
@@ -353,13 +364,13 @@
     - en: 75%
       key: true
       noteEn: A weight of 3 out of an active total of 4.
-      noteJa: 稼働中の重みの合計 4 のうちの 3 です。
+      noteJa: 振り分け対象の2台の重みの合計 4 のうち、3 を占めます。
     - en: 60%
       noteEn: The share if the third server were not marked `backup`.
       noteJa: 3台目に `backup` が付いていない場合の割合です。
     - en: 50%
       noteEn: The share with equal weights on the two active servers.
-      noteJa: 稼働中の2台の重みが等しい場合の割合です。
+      noteJa: 振り分け対象の2台の重みが等しい場合の割合です。
     - en: 33%
       noteEn: The share with neither `weight` nor `backup`.
       noteJa: "`weight` も `backup` もない場合の割合です。"

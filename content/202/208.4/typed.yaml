@@ -6,7 +6,8 @@
   answers:
     - nginx -t -c /etc/nginx/new.conf
   also:
-    - nginx «opts:-t¦-c=/etc/nginx/new.conf»
+    - «¦/usr/sbin/»nginx «opts:-t¦-c=/etc/nginx/new.conf»
+    - nginx «any:-T¦-c /etc/nginx/new.conf»
   sudo: true
   explanationEn: "`-t` (test) checks the syntax and tries to open the files that the configuration names. `-c` (configuration) selects a file other than `/etc/nginx/nginx.conf`."
   explanationJa: "`-t`（test）は構文を検査し、設定が参照するファイルを開けるかどうかも確認します。`-c`（configuration）は `/etc/nginx/nginx.conf` 以外のファイルを指定します。"
@@ -23,6 +24,9 @@
     - nginx -T
   also:
     - nginx «opts:-t¦-T»
+    - nginx «any:-T¦«-q¦-c /etc/nginx/nginx.conf»»
+    - nginx -T 2>&1
+    - /usr/sbin/nginx -T
   sudo: true
   explanationEn: Upper-case `-T` tests like `-t` and also writes each configuration file to standard output under its name. It shows the files on disk, which may differ from what the running server loaded.
   explanationJa: 大文字の `-T` は、`-t`（test）と同じ検査に加えて、各設定ファイルの内容をファイル名とともに標準出力へ表示します。表示されるのはディスク上のファイルで、稼働中のサーバーが読み込んだ内容とは限りません。
@@ -36,6 +40,9 @@
   ja: 変更した設定は検査済みです。nginx のコマンド自体を使い、接続を切らずに稼働中のサーバーへ反映してください。
   answers:
     - nginx «opts:-s=reload»
+  also:
+    - nginx «any:-s reload¦-c /etc/nginx/nginx.conf»
+    - /usr/sbin/nginx -s reload
   sudo: true
   explanationEn: "`-s` (signal) with `reload` sends `SIGHUP` to the master process. It starts workers with the new configuration and lets the old ones finish their requests."
   explanationJa: "`-s`（signal）に `reload` を指定すると、マスタープロセスに `SIGHUP` が送られます。マスターは新しい設定でワーカーを起動し、古いワーカーは処理中のリクエストを終えてから終了します。"
@@ -54,6 +61,9 @@
   ja: nginx のコマンド自体を使い、処理中のリクエストが完了してからサーバーを停止させてください。
   answers:
     - nginx «opts:-s=quit»
+  also:
+    - nginx «any:-s quit¦-c /etc/nginx/nginx.conf»
+    - /usr/sbin/nginx -s quit
   sudo: true
   explanationEn: "`-s` (signal) with `quit` sends `SIGQUIT`, the graceful shutdown. `stop` sends `SIGTERM`, which closes connections at once."
   explanationJa: "`-s`（signal）に `quit` を指定すると `SIGQUIT` が送られ、処理の完了を待って終了します。`stop` は `SIGTERM` を送り、接続を直ちに閉じます。"
@@ -67,9 +77,12 @@
   area: Nginx configuration structure
   command: nginx
   en: You renamed `access.log`, but nginx still writes to the renamed file. With the nginx binary itself, make it start new log files without rereading the configuration.
-  ja: "`access.log` の名前を変更しましたが、nginx は変更後のファイルに書き込み続けています。nginx のコマンド自体を使い、設定は再読み込みせずに新しいログファイルへ切り替えさせてください。"
+  ja: "`access.log` の名前を変更しましたが、nginx は名前を変えたファイルに書き込み続けています。nginx のコマンド自体を使い、設定は再読み込みせずに新しいログファイルへ切り替えさせてください。"
   answers:
     - nginx «opts:-s=reopen»
+  also:
+    - nginx «any:-s reopen¦-c /etc/nginx/nginx.conf»
+    - /usr/sbin/nginx -s reopen
   sudo: true
   explanationEn: "`-s` (signal) with `reopen` sends `SIGUSR1`, and nginx opens its logs again under their configured names. Log rotation scripts send the same signal."
   explanationJa: "`-s`（signal）に `reopen` を指定すると `SIGUSR1` が送られ、nginx は設定された名前でログを開き直します。ログローテーションのスクリプトも同じシグナルを送ります。"
@@ -87,7 +100,7 @@
   answers:
     - nginx -V
   also:
-    - nginx -V 2>&1
+    - «¦/usr/sbin/»nginx -V «¦2>&1»
   sudo: true
   explanationEn: Upper-case `-V` (version) adds the `configure` arguments, such as `--with-http_ssl_module`, to what `-v` prints. The output goes to standard error.
   explanationJa: 大文字の `-V`（version）は、`-v` の表示に加えて `--with-http_ssl_module` などの `configure` の引数を表示します。出力先は標準エラー出力です。
@@ -101,7 +114,7 @@
   answers:
     - proxy_pass http://127.0.0.1:8080;
   also:
-    - proxy_pass http://127.0.0.1:8080«/app/¦$request_uri»;
+    - proxy_pass «quote?:http://127.0.0.1:8080«¦/app/¦$request_uri»»;
   explanationEn: "`proxy_pass` needs the scheme, and like every simple directive it ends with a semicolon. With nothing after the port the path is passed as it came; a trailing slash would strip `/app`."
   explanationJa: "`proxy_pass` にはスキームが必要で、ほかの単純なディレクティブと同じくセミコロンで終えます。ポートの後に何も書かなければパスはそのまま渡され、末尾にスラッシュを付けると `/app` が取り除かれます。"
   config:
