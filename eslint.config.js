@@ -51,7 +51,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["*.js", "dev/*.js", "test/**"],
+    files: ["*.js", "dev/*.js", "plugins/*.js", "test/**"],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   ...LAYERS.map((layer) =>

@@ -33,7 +33,7 @@ module.exports = {
       fontFamily: { mono: [MONO_FONT_FAMILY] },
       fontSize: {
         hero: ["2.375rem", "2.875rem"],
-        "tab-title": ["1.75rem", "2.25rem"],
+        "tab-title": ["28px", "36px"],
         question: ["1rem", "1.625rem"],
         // No line height: it pushes the text of an iOS field off centre.
         input: "1rem",
@@ -42,6 +42,7 @@ module.exports = {
         label: ["0.8125rem", "1.1875rem"],
         caption: ["0.75rem", "1.125rem"],
       },
+      borderRadius: { lg: "8px", xl: "12px", "2xl": "16px", "3xl": "24px" },
       maxWidth: { column: "640px" },
       minWidth: { table: "17.5rem" },
       flexBasis: { tile: "5.5rem" },

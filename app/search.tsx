@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { LibraryGate } from "@/components/app/library-gate";
 import { SearchResults } from "@/components/search/search-results";
-import { Screen } from "@/components/ui/screen";
+import { KeyboardScreen } from "@/components/ui/screen";
 import { StackHeader } from "@/components/ui/screen-header";
 import { SearchField } from "@/components/ui/text-field";
 
@@ -14,7 +14,7 @@ export default function SearchScreen(): ReactElement {
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
   return (
-    <Screen>
+    <KeyboardScreen>
       <StackHeader title={t("search.title")} />
       <View className="px-4 pb-4">
         <SearchField
@@ -27,6 +27,6 @@ export default function SearchScreen(): ReactElement {
       <LibraryGate>
         <SearchResults query={deferredQuery} />
       </LibraryGate>
-    </Screen>
+    </KeyboardScreen>
   );
 }

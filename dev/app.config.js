@@ -1,10 +1,14 @@
+const path = require("node:path");
+
 const { expo } = require("../app.json");
 
-// Asset paths in the root configuration are relative to the repository root.
-const config = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/'));
+// Paths in the root configuration are relative to the repository root.
+const config = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../'));
 
-// The root project generates the route types.
 module.exports = {
   ...config,
+  // Expo reads the favicon relative to the working directory.
+  web: { ...config.web, favicon: path.join(__dirname, config.web.favicon) },
+  // The root project generates the route types.
   experiments: { ...config.experiments, typedRoutes: false },
 };

@@ -11,13 +11,15 @@ import { Caption, Text } from "@/components/ui/text";
 import { useAppStore } from "@/hooks/redux";
 import { useServices } from "@/hooks/use-services";
 import { replaceProgress } from "@/store/slices/progressSlice";
+import { checkIntegrity } from "./check-integrity";
 import { AD_OUTCOMES, BILLING_OUTCOMES, updateDevState, useDevState } from "./dev-state";
 import { setBillingOutcome } from "./fake-store";
 import { createSampleHistory, SAMPLE_DAILY_COUNTS } from "./sample-history";
 
 function DevControls({ onClose }: { onClose(): void }): ReactElement {
   const store = useAppStore();
-  const { content, environment } = useServices();
+  const { content, environment, progressStore } = useServices();
+  const [isIntact, setIsIntact] = useState<boolean>();
   const { billingOutcome, adOutcome } = useDevState();
 
   async function loadSampleHistory(): Promise<void> {
@@ -64,6 +66,14 @@ function DevControls({ onClose }: { onClose(): void }): ReactElement {
           onPress={loadSampleHistory}
         />
         <Caption>Replaces all progress with five weeks of answers.</Caption>
+        <Button
+          variant="secondary"
+          label="Check integrity"
+          onPress={() => checkIntegrity(progressStore).then(setIsIntact)}
+        />
+        {isIntact !== undefined && (
+          <Caption>{`States ${isIntact ? "equal" : "differ from"} a replay of the attempts.`}</Caption>
+        )}
       </Section>
       <Button label="Close" onPress={onClose} />
     </ScrollView>

@@ -1,4 +1,6 @@
 import { useLayoutEffect } from "react";
+import { Platform } from "react-native";
+import { setStyle as setNavigationBarStyle } from "expo-navigation-bar";
 import { colorScheme } from "nativewind";
 
 import type { Language } from "@/types/content";
@@ -10,7 +12,14 @@ export interface PlatformAppearance {
   language: Language;
 }
 
-/** Passes "system" on, because a forced scheme would hide later changes of the phone's. */
-export function usePlatformAppearance({ theme }: PlatformAppearance): void {
+export function usePlatformAppearance({
+  theme,
+  resolvedScheme,
+}: PlatformAppearance): void {
+  // Passes "system" on, because a forced scheme would hide later changes of the phone's.
   useLayoutEffect(() => colorScheme.set(theme), [theme]);
+
+  useLayoutEffect(() => {
+    if (Platform.OS === "android") setNavigationBarStyle(resolvedScheme);
+  }, [resolvedScheme]);
 }

@@ -27,7 +27,13 @@ export default function TabsLayout(): ReactElement {
         tabBarInactiveTintColor: palette["muted-foreground"],
         tabBarLabelPosition: "below-icon",
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: 10, lineHeight: 14, fontWeight: "600" },
+        // The label may use its tab's padding, which "Commands" needs at 320 wide.
+        tabBarLabelStyle: {
+          fontSize: 10,
+          lineHeight: 14,
+          fontWeight: "600",
+          maxWidth: "120%",
+        },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

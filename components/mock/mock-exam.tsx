@@ -4,11 +4,12 @@ import { View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
-import { QuizFrame, QuizHeader } from "@/components/session/quiz-frame";
+import { QuizHeader } from "@/components/session/quiz-layout";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
+import { KeyboardScreen } from "@/components/ui/screen";
 import { useAppSelector } from "@/hooks/redux";
 import { useMockExam } from "@/hooks/use-mock-exam";
 import { isDraftComplete } from "@/lib/study/mock-grading";
@@ -67,7 +68,7 @@ export function MockExam({
   }
 
   return (
-    <QuizFrame>
+    <KeyboardScreen>
       <QuizHeader
         questionNumber={currentIndex + 1}
         answeredCount={answeredCount}
@@ -146,6 +147,6 @@ export function MockExam({
           onClose={handleConfirmation}
         />
       )}
-    </QuizFrame>
+    </KeyboardScreen>
   );
 }

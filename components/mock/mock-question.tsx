@@ -7,7 +7,7 @@ import { RefusalNotice } from "@/components/question/refusal-notice";
 import { SymbolKeys } from "@/components/question/symbol-keys";
 import { TerminalField } from "@/components/question/terminal-field";
 import type { TerminalFieldHandle } from "@/components/question/terminal-field";
-import { QuizBody } from "@/components/session/quiz-frame";
+import { QuizBody } from "@/components/session/quiz-layout";
 import { ScreenFooter } from "@/components/ui/screen";
 import { useHardwareKeys } from "@/hooks/use-hardware-keys";
 import { decodeSelection, encodeSelection } from "@/lib/study/choice-answer";

@@ -86,8 +86,9 @@ export function TerminalField({
         ref={inputRef}
         aria-label={t(`drill.field.${answerForm}`)}
         placeholder={t(`drill.field.${answerForm}`)}
-        placeholderTextColor={palette["terminal-muted"]}
-        selectionColor={palette["terminal-prompt"]}
+        // iOS tints its cursor with this; Android paints it opaque behind selected text.
+        selectionColor={palette[Platform.OS === "ios" ? "terminal-prompt" : "outline"]}
+        cursorColor={palette["terminal-prompt"]}
         value={text}
         selection={forcedSelection}
         onChangeText={(nextText) => updateText(nextText)}
@@ -108,7 +109,7 @@ export function TerminalField({
         submitBehavior="submit"
         // react-native-web reads this instead of `submitBehavior`.
         blurOnSubmit={false}
-        className="min-h-12 min-w-0 flex-1 py-2 pr-3 font-mono text-input text-terminal-foreground web:outline-none"
+        className="min-h-12 min-w-0 flex-1 py-2 pr-3 font-mono text-input text-terminal-foreground placeholder:text-terminal-muted web:outline-none"
       />
     </View>
   );

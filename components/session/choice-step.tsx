@@ -12,7 +12,7 @@ import { ScreenFooter } from "@/components/ui/screen";
 import { useHardwareKeys } from "@/hooks/use-hardware-keys";
 import { decodeSelection, encodeSelection } from "@/lib/study/choice-answer";
 import type { ChoiceQuestion } from "@/types/content";
-import { QuizBody } from "./quiz-frame";
+import { QuizBody } from "./quiz-layout";
 import type { StepProps } from "./step-props";
 import { UnsureToggle } from "./unsure-toggle";
 import { VerdictFooter } from "./verdict-footer";

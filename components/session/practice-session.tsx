@@ -2,6 +2,7 @@ import { useState } from "react";
 import type { ReactElement } from "react";
 import { router } from "expo-router";
 
+import { KeyboardScreen } from "@/components/ui/screen";
 import { useAppSelector } from "@/hooks/redux";
 import { useAnswerSubmission } from "@/hooks/use-answer-submission";
 import { getResultHref } from "@/lib/navigation";
@@ -9,7 +10,7 @@ import { findResumePosition, listServedPositions } from "@/lib/study/session";
 import { selectLibrary } from "@/store/slices/librarySlice";
 import type { SessionRecord } from "@/types/progress";
 import { ChoiceStep } from "./choice-step";
-import { QuizFrame, QuizHeader } from "./quiz-frame";
+import { QuizHeader } from "./quiz-layout";
 import { TypedStep } from "./typed-step";
 
 interface PracticeSessionProps {
@@ -39,7 +40,7 @@ export function PracticeSession({
 
   const stepProps = { ...submission, attempt, onNext: handleNext };
   return (
-    <QuizFrame>
+    <KeyboardScreen>
       <QuizHeader
         questionNumber={questionIndex + 1}
         answeredCount={questionIndex + (attempt ? 1 : 0)}
@@ -55,6 +56,6 @@ export function PracticeSession({
       ) : (
         <TypedStep key={position} question={question} {...stepProps} />
       )}
-    </QuizFrame>
+    </KeyboardScreen>
   );
 }

@@ -8,7 +8,7 @@ import { TypedReview } from "@/components/question/typed-review";
 import { Button } from "@/components/ui/button";
 import type { TypedQuestion } from "@/types/content";
 import { DrillFooter } from "./drill-footer";
-import { QuizBody } from "./quiz-frame";
+import { QuizBody } from "./quiz-layout";
 import { RetypeForm } from "./retype-form";
 import type { StepProps } from "./step-props";
 import { VerdictFooter } from "./verdict-footer";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { useTranslation } from "react-i18next";
 
-import { Card } from "@/components/ui/card";
 import { ListGroup, ListRow } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
 import { ProgressBar } from "@/components/ui/progress-bar";
@@ -16,15 +16,6 @@ export function DataSection(): ReactElement {
   const isBusy = progress !== null;
   return (
     <Section title={t("settings.data")}>
-      {errorMessage !== null && <Notice tone="destructive" message={errorMessage} />}
-      {progress && (
-        <Card>
-          <Text aria-live="polite" className="font-semibold">
-            {progress.label}
-          </Text>
-          <ProgressBar label={progress.label} fraction={progress.fraction} />
-        </Card>
-      )}
       <ListGroup>
         <ListRow
           icon="download"
@@ -40,6 +31,19 @@ export function DataSection(): ReactElement {
           disabled={isBusy}
           onPress={restoreBackup}
         />
+        {errorMessage !== null && (
+          <View className="p-3">
+            <Notice tone="destructive" message={errorMessage} />
+          </View>
+        )}
+        {progress && (
+          <View className="gap-2 p-4">
+            <Text aria-live="polite" className="font-semibold">
+              {progress.label}
+            </Text>
+            <ProgressBar label={progress.label} fraction={progress.fraction} />
+          </View>
+        )}
         <ListRow
           icon="trash"
           tone="destructive"

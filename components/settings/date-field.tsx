@@ -34,7 +34,8 @@ export function DateField({
 
   const pickerProps = {
     value: parseDayKey(day),
-    minimumDate: parseDayKey(minDay),
+    // iOS would show a date below the minimum as the minimum.
+    minimumDate: parseDayKey(day < minDay ? day : minDay),
     onChange: handleChange,
   };
   if (Platform.OS === "android") {

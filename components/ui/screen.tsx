@@ -2,7 +2,10 @@ import { use } from "react";
 import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 // Leaves room under a focused field for its error message or first search results.
@@ -24,6 +27,17 @@ export function Screen({ children }: PropsWithChildren): ReactElement {
     >
       {children}
     </View>
+  );
+}
+
+/** Shrinks with the keyboard, so that its footer or the end of its list stays above it. */
+export function KeyboardScreen({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Screen>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {children}
+      </KeyboardAvoidingView>
+    </Screen>
   );
 }
 

@@ -25,9 +25,9 @@ export function TextField({
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
-      placeholderTextColor={palette["muted-foreground"]}
+
       cursorColor={palette.primary}
-      className={`min-h-12 rounded-xl border border-outline bg-card py-2 text-input text-foreground ${className}`}
+      className={`min-h-12 rounded-xl border border-outline bg-card py-2 text-input text-foreground placeholder:text-muted-foreground ${className}`}
       {...props}
     />
   );

@@ -23,9 +23,13 @@ export const backupFiles: BackupFiles = {
   },
 
   async pickFile() {
-    const { assets } = await getDocumentAsync();
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
     if (!assets) return null;
+    // This is the picker's copy in the cache, not the user's own file.
     const file = new File(assets[0].uri);
-    return { byteCount: file.size, readText: () => file.text() };
+    return {
+      byteCount: file.size,
+      readText: () => file.text().finally(() => file.delete()),
+    };
   },
 };

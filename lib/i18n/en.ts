@@ -305,7 +305,7 @@ export const en = {
   },
   backup: {
     save: "Save a backup",
-    saveCaption: "One file, for safe keeping or a new phone",
+    saveCaption: "One file for a new phone, in a folder you choose",
     saving: "Preparing your backup…",
     saved: "Backup saved",
     saveFailed:

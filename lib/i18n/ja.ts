@@ -291,7 +291,7 @@ export const ja: Translations = {
   },
   backup: {
     save: "バックアップを保存",
-    saveCaption: "保管や機種変更のためのファイルを作ります",
+    saveCaption: "機種変更用のファイルを、選んだフォルダーに作ります",
     saving: "バックアップを作成中…",
     saved: "バックアップを保存しました",
     saveFailed:

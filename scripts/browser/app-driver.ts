@@ -11,6 +11,7 @@ import { ja } from "@/lib/i18n/ja";
 import { questions } from "@/scripts/content/built-content";
 import type { Language, Question } from "@/types/content";
 import type { ProgressHistory } from "@/types/progress";
+import { launchProfile } from "./chromium";
 
 type Name = string | RegExp;
 
@@ -25,6 +26,12 @@ export class AppDriver {
 
   constructor(page: Page) {
     this.page = page;
+  }
+
+  static async launch(profileDirectory: string, url: string): Promise<AppDriver> {
+    const [page] = (await launchProfile(profileDirectory)).pages();
+    await page.goto(url);
+    return new AppDriver(page);
   }
 
   get labels(): Translations {
@@ -96,10 +103,19 @@ export class AppDriver {
     await this.pressRow(this.labels.scope.exam.replace("{{id}}", examId));
   }
 
+  /** Waits for a session to open, replacing an unfinished one if the app asks. */
+  async confirmNewSession(): Promise<void> {
+    const confirmButton = this.getDialogButton(this.labels.practice.replaceConfirm);
+    const quitButton = this.getButton(this.labels.session.quit);
+    await confirmButton.or(quitButton).waitFor();
+    if (await confirmButton.isVisible()) await confirmButton.click();
+    await quitButton.waitFor();
+  }
+
   async startSession(length: number | string): Promise<void> {
     await this.getChip(this.labels.practice.length, String(length)).click();
     await this.getStartButton().click();
-    await this.getButton(this.labels.session.submit).waitFor();
+    await this.confirmNewSession();
   }
 
   async startLesson(length: number | string): Promise<void> {
@@ -115,7 +131,7 @@ export class AppDriver {
   async startMock(): Promise<void> {
     await this.openExam("101");
     await this.pressRow(this.labels.mode.mock);
-    await this.page.getByRole("timer").waitFor();
+    await this.confirmNewSession();
   }
 
   async handInMock(): Promise<void> {

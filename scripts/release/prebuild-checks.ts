@@ -23,7 +23,13 @@ function resolveAutolinking(platform: string): string {
 }
 
 before(() => {
-  for (const entry of ["app.json", "package.json", "assets/images", "modules"]) {
+  for (const entry of [
+    "app.json",
+    "package.json",
+    "assets/images",
+    "modules",
+    "plugins",
+  ]) {
     cpSync(entry, path.join(scratchDirectory, entry), { recursive: true });
   }
   symlinkSync(path.resolve("node_modules"), path.join(scratchDirectory, "node_modules"));
@@ -46,6 +52,10 @@ test("the Android manifest requests only INTERNET and VIBRATE", () => {
     requested.map((tag) => /permission\.(\w+)/.exec(tag)?.[1]),
     ["INTERNET", "VIBRATE"],
   );
+});
+
+test("the Android activity survives a detour to a bank's app during a purchase", () => {
+  assert.match(readGeneratedFile(ANDROID_MANIFEST), /android:launchMode="singleTop"/);
 });
 
 test("both platforms use the app's identifier", () => {

@@ -92,9 +92,9 @@ test("a failed hand-in keeps the mock open, and Retry scores it", async () => {
 });
 
 test.each([
-  [new Error("file is not a database"), "Your progress could not be read"],
-  [new StoreOpenError("newer-version", "user_version 2"), "Update Suburi to continue"],
-])("a store that fails to open with %s is explained", async (error, title) => {
+  ["Your progress could not be read", new Error("file is not a database")],
+  ["Update Suburi to continue", new StoreOpenError("newer-version", "user_version 2")],
+])("a store that fails to open says %j", async (title, error) => {
   jest.spyOn(services.progressStore, "loadSnapshot").mockRejectedValue(error);
   await renderApp(services);
   expect(screen.getByText(title)).toBeOnTheScreen();

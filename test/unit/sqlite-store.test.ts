@@ -47,10 +47,13 @@ test("a database from a newer version is refused and left unchanged", async () =
   expect(Buffer.compare(database.exportBytes(), bytes)).toBe(0);
 });
 
-test("an unreadable file is refused before any write", async () => { const { database, progressStore } = await openStore(Buffer.from("not a database ".repeat(500)));
-const execAsync = jest.spyOn(database, "execAsync");
+test("an unreadable file is refused before any write", async () => {
+  const { database, progressStore } = await openStore(
+    Buffer.from("not a database ".repeat(500)),
+  );
+  const execAsync = jest.spyOn(database, "execAsync");
   await expect(progressStore.loadSnapshot()).rejects.toThrow("not a database");
-expect(execAsync).not.toHaveBeenCalled();
+  expect(execAsync).not.toHaveBeenCalled();
 });
 
 test("a failed migration leaves the earlier version whole", async () => {

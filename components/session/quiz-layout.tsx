@@ -1,24 +1,11 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
-import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { navigateBack } from "@/lib/navigation";
-
-/** Shrinks with the keyboard, so that the pinned footer stays above it. */
-export function QuizFrame({ children }: PropsWithChildren): ReactElement {
-  return (
-    <Screen>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {children}
-      </KeyboardAvoidingView>
-    </Screen>
-  );
-}
 
 type QuizHeaderProps = PropsWithChildren<{
   questionNumber: number;
