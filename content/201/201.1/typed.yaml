@@ -7,8 +7,12 @@
     - tar «-¦»«xJf¦Jxf¦xJvf¦xvJf¦Jxvf» linux-4.9.tar.xz linux-4.9/Documentation«¦/»
     - tar «-¦»«xf¦xvf» linux-4.9.tar.xz linux-4.9/Documentation«¦/»
   also:
-    - tar «xfJ¦xvfJ¦xfv¦-x -f¦-x -J -f¦--xz -xf» linux-4.9.tar.xz linux-4.9/Documentation«¦/»
-    - tar --extract «¦--xz »--file«=¦ »linux-4.9.tar.xz linux-4.9/Documentation
+    - tar «xfJ¦xvfJ¦xfvJ¦xfv¦Jxfv¦«-¦»vxf¦-x -f¦-x -v -f¦-x -J -f¦-J -xf¦--xz -xf¦--xz -xvf» linux-4.9.tar.xz linux-4.9/Documentation«¦/»
+    - tar --extract «¦--xz ¦--verbose »--file«=¦ »linux-4.9.tar.xz linux-4.9/Documentation«¦/»
+    - tar «-J -x -f¦-x -J -v -f¦-x -v -J -f¦-xJ -f¦-xv -f¦-x --xz -f¦«-¦»«xaf¦axf¦xavf¦vxJf»» linux-4.9.tar.xz linux-4.9/Documentation
+    - tar --xz --extract --file«=¦ »linux-4.9.tar.xz linux-4.9/Documentation
+    - tar «xf¦-xf¦-xvf¦-xJf» linux-4.9.tar.xz «-C . linux-4.9/Documentation¦«quote:linux-4.9/Documentation»¦--wildcards 'linux-4.9/Documentation/*'»
+  sudo: true
   explanationEn: "`-x` (extract) unpacks, `-J` selects `xz` and `-f` (file) names the archive. A member name after it limits the extraction to that directory. GNU tar also detects the compression without `-J`."
   explanationJa: "`-x`（extract）で展開し、`-J` で `xz` 形式を、`-f`（file）でアーカイブを指定します。続けてメンバー名を書くと、そのディレクトリだけが展開されます。GNU tar は `-J` がなくても圧縮形式を自動判別します。"
   run:
@@ -26,8 +30,11 @@
     - xzcat ../patch-4.9.1.xz | patch «-p1¦-p 1¦--strip=1¦-Np1»
     - xz «-dc¦-cd» ../patch-4.9.1.xz | patch «-p1¦-p 1»
   also:
-    - «xz -d -c¦xz -c -d¦xz --decompress --stdout¦unxz -c¦unxz --stdout» ../patch-4.9.1.xz | patch -p1
-    - «xzcat¦unxz¦xz -d» < ../patch-4.9.1.xz | patch -p1
+    - «xzcat¦xz -dc¦xz -cd¦xz -d -c¦unxz -c» ../patch-4.9.1.xz | «¦sudo» patch «-p1¦-p 1¦-Np1»
+    - «xzcat¦xz -dc¦xz -cd» ../patch-4.9.1.xz | patch «--strip=1¦-N -p1¦-p1 -N¦-s -p1»
+    - «xz -c -d¦xz -dkc¦xz -dck¦unxz --stdout¦unxz --to-stdout» ../patch-4.9.1.xz | patch -p1
+    - xz «any:--decompress¦--stdout» ../patch-4.9.1.xz | patch «-p1¦--strip=1»
+    - «xzcat¦unxz¦unxz -c¦xz -d¦xz -dc¦xz -cd» < ../patch-4.9.1.xz | patch -p1
   explanationEn: "`xzcat`, the same as `xz -dc` (decompress, to standard output), feeds the patch to `patch`. `-p1` strips the leading `a/` or `b/` from each path."
   explanationJa: "`xzcat` は `xz -dc`（decompress、標準出力へ）と同じで、パッチの内容を `patch` に渡します。`-p1` は各パスの先頭にある `a/` や `b/` を取り除きます。"
   run:
@@ -47,8 +54,12 @@
   answers:
     - patch «-R -p1¦-p1 -R¦-Rp1¦-R -p 1¦-p 1 -R» «<¦-i» ../patch-4.9.1
   also:
-    - patch «any:--reverse¦«-p1¦--strip=1»» «<¦-i» ../patch-4.9.1
-    - patch «-R -p1¦-p1 -R¦--reverse --strip=1¦--strip=1 --reverse» --input=../patch-4.9.1
+    - patch «any:--reverse¦«-p1¦-p 1¦--strip=1¦--strip 1»» «<¦-i» ../patch-4.9.1
+    - patch «-Rp 1¦«any:-R¦--strip=1»» «<¦-i» ../patch-4.9.1
+    - patch «-R -p1¦-p1 -R¦-Rp1¦--reverse --strip=1¦--strip=1 --reverse» --input«=¦ »../patch-4.9.1
+    - patch «any:-R¦-p1¦-i ../patch-4.9.1»
+    - patch «-p1 -Ri ../patch-4.9.1¦-i ../patch-4.9.1 -Rp1»
+  sudo: true
   explanationEn: "`-R` (reverse) swaps the old and new sides of the patch, and `-p1` strips the first directory from each path. The patch comes from standard input or from `-i` (input). The next stable patch can then be applied to the base release."
   explanationJa: "`-R`（reverse）はパッチの新旧を入れ替えて適用し、`-p1` は各パスの先頭のディレクトリを取り除きます。パッチは標準入力または `-i`（input）で渡します。ベースリリースに戻せば、次の stable パッチを適用できます。"
   run:
@@ -68,7 +79,8 @@
   answers:
     - file /boot/vmlinuz-test
   also:
-    - file «-b¦--brief¦-L¦-bL¦-s¦-k» /boot/vmlinuz-test
+    - file «any:«-b¦--brief¦-L¦--dereference¦-s¦-k¦--keep-going¦-z»¦/boot/vmlinuz-test»
+    - file «opts:«-b¦-s»¦-L» /boot/vmlinuz-test
   sudo: true
   explanationEn: "`file` reads the boot header at the start of an x86 image, which is not compressed. It reports `zImage` or `bzImage` and the version string, without booting that kernel."
   explanationJa: "`file` は、x86 のイメージの先頭にある非圧縮のブートヘッダーを読み取ります。そのカーネルを起動しなくても、`zImage` か `bzImage` かの区別とバージョン文字列が分かります。"
@@ -84,8 +96,13 @@
   answers:
     - grep «opts:-r,-R¦-l» «quote?:swappiness» Documentation«¦/»
   also:
-    - grep «-rl¦-lr¦-Rl¦-r -l» swappiness ./Documentation«¦/»
-    - grep «-ril¦-rli¦-irl¦«any:--recursive¦--files-with-matches»» swappiness Documentation«¦/»
+    - grep «-rl¦-lr¦-Rl¦-lR¦-r -l» «quote?:swappiness» «./Documentation«¦/¦/*»¦Documentation/*»
+    - grep «-ril¦-rli¦-irl¦-Ril¦«any:--recursive¦--files-with-matches»» «quote?:swappiness» Documentation«¦/»
+    - grep «-lri¦-lir¦-ilr¦-rlF¦-rFl¦-Frl¦-rIl¦-rlI¦-rl -e¦-rle¦-r --files-with-matches¦--recursive -l» swappiness Documentation«¦/»
+    - grep «-r¦-R» «quote?:swappiness» Documentation«¦/» -l
+    - grep «quote?:swappiness» «any:«-rl¦-lr»¦Documentation»
+    - grep swappiness «any:«-rl¦-lr»¦Documentation/»
+    - sudo grep «-rl¦-lr» swappiness Documentation«¦/»
   explanationEn: "`-r` (recursive) searches every subdirectory, and `-l` (files with matches) prints each matching file's name once. The kernel's documents are plain text, so this is the quickest way to find where a setting is explained."
   explanationJa: "`-r`（recursive）はすべてのサブディレクトリを検索し、`-l`（files with matches）は一致したファイルの名前だけを表示します。カーネルのドキュメントはテキストなので、設定の説明箇所をこの方法ですばやく探せます。"
   run:
@@ -105,6 +122,8 @@
   ja: 4.19 のソースツリーの最上位で、カーネルのドキュメントを HTML 形式でビルドしてください。
   answers:
     - make htmldocs
+  also:
+    - make «any:«-j«¦ »«2¦4¦8¦16¦$(nproc)¦"$(nproc)"¦`nproc`»¦--jobs=«4¦8¦$(nproc)»»¦htmldocs»
   sudo: true
   explanationEn: "The `htmldocs` target runs Sphinx on the reStructuredText (`.rst`) files and writes the pages under `Documentation/output/`. `pdfdocs` makes PDF files. The sources can also be read as plain text."
   explanationJa: "`htmldocs` ターゲットは reStructuredText（`.rst`）ファイルを Sphinx で処理し、`Documentation/output/` 以下にページを出力します。PDF は `pdfdocs` で作成します。元のファイルはテキストのままでも読めます。"

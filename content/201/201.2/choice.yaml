@@ -226,7 +226,7 @@
 - id: 201.2-kconfig-dependency
   area: kernel source tree
   en: A vendor patch adds this entry to a `Kconfig` file in the source tree. Your `.config` has `CONFIG_I2C=m`. Which values can you choose for the new option?
-  ja: ベンダーのパッチにより、ソースツリーの `Kconfig` ファイルにこの項目が追加されました。`.config` は `CONFIG_I2C=m` です。新しい項目に選択できる値はどれですか。
+  ja: ベンダーのパッチにより、ソースツリーの `Kconfig` ファイルにこの項目が追加されました。`.config` には `CONFIG_I2C=m` と設定されています。新しい項目に選択できる値はどれですか。
   listing: |
     config SENSORS_ACME
             tristate "Acme temperature sensor"
@@ -260,7 +260,7 @@
   ja: ノート PC で `make localmodconfig` を実行し、カーネルをビルドしました。起動はしますが、ディストリビューションのカーネルでは使える USB シリアルアダプターのドライバーがありません。最も可能性の高い理由はどれですか。
   options:
     - en: Its module was not loaded at the time
-      ja: 実行時にモジュールがロードされていなかった
+      ja: 設定時にそのモジュールがロードされていなかった
       key: true
       noteEn: Modules that `lsmod` does not list are switched off.
       noteJa: "`lsmod` に表示されないモジュールは無効にされます。"
@@ -275,7 +275,7 @@
     - en: The target leaves out every hot-pluggable bus
       ja: このターゲットはホットプラグ対応のバスをすべて除外する
       noteEn: USB drivers that were in use at the time are kept.
-      noteJa: 実行時に使われていた USB のドライバーは残ります。
+      noteJa: 設定時に使われていた USB のドライバーは残ります。
   explanationEn: "`make localmodconfig` starts from the current configuration and disables the modules that are not loaded, which shortens the build greatly. Connect every device and use every filesystem that you need before running it."
   explanationJa: "`make localmodconfig` は現在の設定を基に、ロードされていないモジュールを無効にするため、ビルド時間を大幅に短縮できます。実行前に、必要なデバイスをすべて接続し、必要なファイルシステムも使用しておきます。"
 
@@ -354,35 +354,35 @@
 
 - id: 201.2-grub-entry-old-initrd
   area: bootloader entry for kernel
-  en: You copied a working GRUB 2 entry and edited it for a new kernel, whose disk driver is a module. The kernel starts, but the root device is never found. What must you change?
-  ja: 正常に動作する GRUB 2 のエントリをコピーし、新しいカーネル用に編集しました。このカーネルのディスクドライバーはモジュールです。カーネルは起動しますが、ルートデバイスが見つかりません。何を変更する必要がありますか。
+  en: On Debian, you copied a new kernel image to `/boot/` by hand and regenerated the GRUB 2 menu as shown. What does the new menu offer for 4.19.20?
+  ja: Debian で、新しいカーネルイメージを手作業で `/boot/` にコピーし、このように GRUB 2 のメニューを再生成しました。新しいメニューで、4.19.20 のエントリはどうなっていますか。
   listing: |
-    menuentry 'Linux 4.19.20' {
-        insmod ext2
-        set root='hd0,msdos1'
-        linux /vmlinuz-4.19.20 root=/dev/sda2 ro
-        initrd /initrd.img-4.9.0-8-amd64
-    }
+    # update-grub
+    Generating grub configuration file ...
+    Found linux image: /boot/vmlinuz-4.19.20
+    Found linux image: /boot/vmlinuz-4.9.0-8-amd64
+    Found initrd image: /boot/initrd.img-4.9.0-8-amd64
+    done
   options:
-    - en: Name an initramfs that was built for 4.19.20
-      ja: 4.19.20 用に作成した initramfs を指定する
+    - en: An entry that loads the kernel without an initramfs
+      ja: initramfs を使わずに、カーネルだけをロードする
       key: true
-      noteEn: The present image holds only modules for 4.9.0-8-amd64.
-      noteJa: 現在のイメージには、4.9.0-8-amd64 用のモジュールしか入っていません。
-    - en: Add an `insmod` line for the disk driver
-      ja: ディスクドライバーの `insmod` 行を追加する
-      noteEn: GRUB's `insmod` loads GRUB modules, not Linux ones.
-      noteJa: GRUB の `insmod` がロードするのは GRUB のモジュールで、Linux のものではありません。
-    - en: Change `set root` to `hd0,msdos2`
-      ja: "`set root` を `hd0,msdos2` にする"
-      noteEn: "`set root` tells GRUB where the kernel file is, and GRUB did find it."
-      noteJa: "`set root` はカーネルファイルの場所を GRUB に示すもので、カーネルは見つかっています。"
-    - en: Replace `ro` with `rw`
-      ja: "`ro` を `rw` に置き換える"
-      noteEn: This sets how the root filesystem is mounted once its device exists.
-      noteJa: デバイスが見つかった後の、ルートファイルシステムのマウント方法の指定です。
-  explanationEn: An initramfs carries the modules of one kernel release, so every kernel needs its own. The `linux` and `initrd` lines of an entry must name the same release. `grub-mkconfig` pairs the files in `/boot/` by their version suffix.
-  explanationJa: initramfs には特定のリリース用のモジュールが入っているため、カーネルごとに作成する必要があります。エントリの `linux` 行と `initrd` 行には、同じリリースのファイルを指定します。`grub-mkconfig` は、`/boot/` のファイルを末尾のバージョンで対応付けます。
+      noteEn: No `Found initrd image` line follows that kernel, so its entry has no `initrd` line.
+      noteJa: このカーネルの直後に `Found initrd image` の行がないため、エントリに `initrd` 行はありません。
+    - en: An entry that loads the initramfs of the older kernel
+      ja: 古いカーネル用の initramfs をロードする
+      noteEn: That image is paired only with the kernel of the same version.
+      noteJa: そのイメージは、同じバージョンのカーネルにだけ対応付けられます。
+    - en: An entry that loads a newly generated initramfs
+      ja: 新しく生成された initramfs をロードする
+      noteEn: "`update-grub` only looks for existing images and creates none."
+      noteJa: "`update-grub` は既存のイメージを探すだけで、作成はしません。"
+    - en: No entry, until a matching initramfs exists
+      ja: 対応する initramfs がないため作成されない
+      noteEn: Every kernel that is found gets an entry, since an initramfs is optional.
+      noteJa: initramfs は必須ではないため、見つかったカーネルにはすべてエントリが作成されます。
+  explanationEn: "`grub-mkconfig`, which `update-grub` runs, pairs the files in `/boot/` by their version suffix. A kernel with no matching initramfs still gets an entry, and can mount its root only if the necessary drivers are built in. Otherwise run `update-initramfs -c -k 4.19.20` and generate the menu again."
+  explanationJa: "`update-grub` が実行する `grub-mkconfig` は、`/boot/` のファイルを末尾のバージョンで対応付けます。対応する initramfs がないカーネルにもエントリは作成されますが、ルートをマウントできるのは必要なドライバーが組み込まれている場合だけです。組み込まれていない場合は、`update-initramfs -c -k 4.19.20` を実行してからメニューを再生成します。"
 
 - id: 201.2-add-kernel-to-grub-menu
   area: bootloader entry for kernel

@@ -1,5 +1,5 @@
 ideas:
-  - en: "A build has a fixed order: configure, compile, install the modules, install the image, create the initramfs and update the bootloader. Only the installation steps need root. Keep the old kernel in the menu until the new one has booted."
+  - en: "A build has a fixed order: configure, compile, install the modules, install the image, create the initramfs and update the bootloader. Root is needed only from the installation onwards. Keep the old kernel in the menu until the new one has booted."
     ja: ビルドは、設定、コンパイル、モジュールのインストール、イメージのインストール、initramfs の作成、ブートローダーの更新の順に行います。root 権限が必要なのはインストール以降だけです。新しいカーネルの起動を確認するまで、古いカーネルをメニューに残します。
   - en: "Every configuration target writes `.config`, where `y` is built in, `m` is a module and `is not set` is left out. Start from `/boot/config-VERSION` or `/proc/config.gz`. The drivers for the root filesystem must be built in or be in the initramfs."
     ja: どの設定用ターゲットも `.config` に書き込みます。`y` は組み込み、`m` はモジュール、`is not set` は無効です。`/boot/config-VERSION` や `/proc/config.gz` を出発点にします。ルートファイルシステム用のドライバーは、組み込むか initramfs に含める必要があります。

@@ -31,8 +31,9 @@
     - zcat /proc/config.gz > «¦./».config
     - «gzip -dc¦gzip -cd¦gunzip -c» /proc/config.gz > «¦./».config
   also:
-    - «gzip -d -c¦gzip -c -d¦gzip --decompress --stdout¦gunzip --stdout» /proc/config.gz > .config
-    - «zcat¦gunzip¦gzip -d» < /proc/config.gz > .config
+    - «gzip -d -c¦gzip -c -d¦gzip «any:--decompress¦--stdout»¦gunzip --stdout¦gunzip --to-stdout¦gunzip -dc¦gunzip -cd» /proc/config.gz > «¦./».config
+    - «zcat¦gunzip¦gunzip -c¦gzip -d¦gzip -dc¦gzip -cd¦gzip -d -c» < /proc/config.gz > «¦./».config
+    - sudo «zcat¦gzip -dc¦gzip -cd¦gunzip -c» /proc/config.gz > «¦./».config
   explanationEn: "`/proc/config.gz` exists when the kernel was built with `CONFIG_IKCONFIG_PROC`. `zcat`, the same as `gzip -dc`, decompresses it to standard output. Many distributions ship the same text as `/boot/config-VERSION`."
   explanationJa: "`/proc/config.gz` は、`CONFIG_IKCONFIG_PROC` を有効にしてビルドしたカーネルに存在します。`zcat` は `gzip -dc` と同じで、展開した内容を標準出力に書き出します。多くのディストリビューションでは、同じ内容が `/boot/config-VERSION` にあります。"
   run:
@@ -62,6 +63,9 @@
   ja: カーネルのビルドが完了しました。ツリーの最上位で、コンパイル済みの `.ko` ファイルをシステムの所定のディレクトリにコピーするターゲットを実行してください。
   answers:
     - make modules_install
+  also:
+    - make «any:«-j«¦ »«2¦4¦8¦16¦$(nproc)¦"$(nproc)"¦`nproc`»¦--jobs=«4¦8¦$(nproc)»»¦modules_install»
+    - make «any:INSTALL_MOD_STRIP=1¦modules_install»
   sudo: true
   explanationEn: "`modules_install`, with an underscore, copies the modules to `/lib/modules/VERSION/` and runs `depmod`. Run it as root before `make install`."
   explanationJa: "`modules_install`（区切りはアンダースコア）は、モジュールを `/lib/modules/VERSION/` にコピーして `depmod` を実行します。`make install` の前に root で実行します。"
@@ -74,7 +78,7 @@
   answers:
     - make deb-pkg
   also:
-    - make «any:-j«¦ »$(nproc)¦deb-pkg»
+    - «¦fakeroot» make «any:«-j«¦ »«2¦4¦8¦16¦$(nproc)¦"$(nproc)"¦`nproc`»¦--jobs=«4¦8¦$(nproc)»»¦deb-pkg»
     - fakeroot make deb-pkg
   sudo: true
   explanationEn: "`deb-pkg` (Debian package) compiles the kernel and writes `linux-image` and other packages to the parent directory, ready for `dpkg -i`. `bindeb-pkg` leaves out the source package."
@@ -88,7 +92,8 @@
   answers:
     - mkinitramfs «opts:-o=/boot/new.img¦4.19.20»
   also:
-    - mkinitramfs «-v -o¦-vo» /boot/new.img 4.19.20
+    - mkinitramfs «opts:-v¦-o=/boot/new.img¦4.19.20»
+    - «/sbin¦/usr/sbin»/mkinitramfs -o /boot/new.img 4.19.20
   sudo: true
   explanationEn: "`-o` (outfile) names the image. The operand selects the modules in `/lib/modules/4.19.20/`; without it, the running kernel's are used. `update-initramfs -c -k 4.19.20` calls this tool with the standard file name."
   explanationJa: "`-o`（outfile）で出力するイメージを指定します。引数のバージョンにより `/lib/modules/4.19.20/` のモジュールが使われ、省略すると実行中のカーネルが対象になります。`update-initramfs -c -k 4.19.20` は、標準のファイル名でこのツールを呼び出します。"
@@ -101,7 +106,7 @@
   answers:
     - cp «¦./»System.map /boot/System.map-4.19.20
   also:
-    - cp «-v¦-p¦-a¦-i¦-iv» System.map /boot/System.map-4.19.20
+    - cp «-v¦--verbose¦-p¦-a¦-i¦-f¦«opts:«-i¦-p¦-a¦-f»¦-v»» «¦./»System.map /boot/System.map-4.19.20
   sudo: true
   explanationEn: "`System.map` lists the address of every kernel symbol and is valid for one build only. Like `vmlinuz` and `config`, it gets a hyphen and the release in `/boot/`, so that several kernels can coexist."
   explanationJa: "`System.map` はカーネルの各シンボルのアドレスの一覧で、そのビルドにだけ有効です。複数のカーネルを共存させるため、`vmlinuz` や `config` と同様に、`/boot/` ではハイフンとリリースを名前に付けます。"
@@ -122,7 +127,9 @@
     - dkms install «any:-m acme¦-v 1.4»
   also:
     - dkms install «-m acme/1.4¦acme -v 1.4»
-    - dkms install «acme/1.4¦-m acme/1.4¦-m acme -v 1.4» -k «$(uname -r)¦"$(uname -r)"»
+    - dkms install «any:«acme/1.4¦-m acme/1.4¦-m acme -v 1.4»¦«--force¦-k «$(uname -r)¦"$(uname -r)"»»»
+    - dkms «-m acme/1.4¦-m acme -v 1.4» install
+    - «/sbin¦/usr/sbin»/dkms install «acme/1.4¦-m acme -v 1.4»
   sudo: true
   explanationEn: "`install` builds the module first if necessary, copies it under `/lib/modules/` and runs `depmod`. Name it as `module/version`, or with `-m` (module) and `-v` (version). `-k` (kernel) selects a kernel other than the running one."
   explanationJa: "`install` は必要ならモジュールをビルドしてから `/lib/modules/` 以下にコピーし、`depmod` を実行します。対象は `module/version` の形式か、`-m`（module）と `-v`（version）で指定します。実行中以外のカーネルは `-k`（kernel）で指定します。"
@@ -136,7 +143,10 @@
     - depmod 4.19.20
   also:
     - depmod «opts:-a,--all¦4.19.20»
-    - depmod «-v¦-av¦-va¦-a -v» 4.19.20
+    - depmod «opts:-A,--quick¦4.19.20»
+    - depmod «opts:-v,--verbose¦4.19.20»
+    - depmod «opts:-a,--all¦-v,--verbose» 4.19.20
+    - «/sbin¦/usr/sbin»/depmod «¦-a» 4.19.20
   sudo: true
   explanationEn: "`depmod` rewrites `modules.dep` and the related indexes. Without a version operand it works on the running kernel's directory. `-a` (all) is the default."
   explanationJa: "`depmod` は `modules.dep` と関連するインデックスを作り直します。バージョンを指定しないと、実行中のカーネルのディレクトリが対象になります。`-a`（all）はデフォルトの動作です。"

@@ -70,7 +70,7 @@
       noteEn: "`vermagic` shows that it was built for 4.14.36."
       noteJa: "`vermagic` から、4.14.36 用にビルドされたことが分かります。"
     - en: Load the module's dependencies first
-      ja: 依存するモジュールを先にロードする
+      ja: 依存先のモジュールを先にロードする
       noteEn: "`depends` is empty, and a missing dependency gives `Unknown symbol in module`."
       noteJa: "`depends` は空です。依存モジュールの不足では `Unknown symbol in module` になります。"
     - en: Move the file to `/lib/modules/4.19.20/`
@@ -86,7 +86,7 @@
 
 - id: 201.3-insmod-versus-modprobe
   area: inserting and removing modules
-  en: A boot script loads a driver with `modprobe`. Which behaviour is lost if you change it to `insmod` with the module's full path?
+  en: A boot script loads a driver with `modprobe`. Which behaviours are lost if you change it to `insmod` with the module's full path?
   ja: 起動スクリプトが `modprobe` でドライバーをロードしています。これをモジュールのフルパスを指定した `insmod` に変更すると、失われる動作はどれですか。
   options:
     - en: Loading the modules that the driver needs

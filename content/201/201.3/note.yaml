@@ -3,8 +3,8 @@ ideas:
     ja: "`insmod` と `rmmod` は、指定されたものだけを処理します。`modprobe` は `/lib/modules/$(uname -r)/` から名前やエイリアスでモジュールを探し、`depmod` が `modules.dep` に記録した依存関係と `/etc/modprobe.d/` の設定に従います。アンロードできるのは、使用数が 0 のモジュールだけです。"
   - en: "`sysctl` reads and writes the files under `/proc/sys/`, so `kernel.panic` is `/proc/sys/kernel/panic`. Changes last until the next boot. Permanent values go in `/etc/sysctl.conf` or `/etc/sysctl.d/*.conf`, where the last assignment wins."
     ja: "`sysctl` は `/proc/sys/` 以下のファイルを読み書きします。たとえば `kernel.panic` は `/proc/sys/kernel/panic` です。変更は再起動までの間だけ有効です。永続化するには `/etc/sysctl.conf` か `/etc/sysctl.d/*.conf` に記述し、最後に設定された値が有効になります。"
-  - en: When a driver fails, read `dmesg`. `Unknown symbol` suggests a missing dependency, `Invalid module format` a module built for another kernel, and a failed firmware load a missing file in `/lib/firmware/`. `lspci`, `lsusb` and `lsdev` show what the kernel sees.
-    ja: ドライバーに問題があるときは `dmesg` を確認します。`Unknown symbol` は依存モジュールの不足、`Invalid module format` は別のカーネル用のモジュール、ファームウェアのロード失敗は `/lib/firmware/` のファイル不足が疑われます。カーネルが認識しているデバイスは、`lspci`、`lsusb`、`lsdev` で確認できます。
+  - en: When a driver fails, read the error message and `dmesg`. `Unknown symbol` suggests a missing dependency, `Invalid module format` a module built for another kernel, and a failed firmware load a missing file in `/lib/firmware/`. `lspci`, `lsusb` and `lsdev` show what the kernel sees.
+    ja: ドライバーに問題があるときは、エラーメッセージと `dmesg` を確認します。`Unknown symbol` は依存モジュールの不足、`Invalid module format` は別のカーネル用のモジュール、ファームウェアのロード失敗は `/lib/firmware/` のファイル不足が疑われます。カーネルが認識しているデバイスは、`lspci`、`lsusb`、`lsdev` で確認できます。
   - en: A udev rule has match keys (`==`, `!=`) and assignments (`=`, `+=`, `:=`). Rule files are processed in name order, and one in `/etc/udev/rules.d/` replaces a packaged file of the same name. Rules run only when an event arrives.
     ja: udev ルールは、照合キー（`==`、`!=`）と代入（`=`、`+=`、`:=`）で構成されます。ルールファイルは名前順に処理され、`/etc/udev/rules.d/` のファイルはパッケージの同名のファイルを置き換えます。ルールが実行されるのは、イベントの発生時だけです。
 table:
