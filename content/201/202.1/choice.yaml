@@ -262,6 +262,16 @@
       noteJa: ユニットファイル本体は、置き場所にかかわらずどのドロップインよりも先に読み込まれます。
   explanationEn: systemd reads the main unit file, then the drop-ins from all directories in the lexical order of their file names. For a single-value setting, the last assignment wins. The priority of `/etc/` over `/run/` over `/usr/lib/` only decides between files that have the same name.
   explanationJa: systemd はユニットファイル本体を読み込んだ後、すべてのディレクトリのドロップインをファイル名の辞書順に適用します。値が1つの設定では、最後の指定が有効になります。`/etc/`、`/run/`、`/usr/lib/` の優先順位は、同名のファイルの間でのみ使われます。
+  run:
+    setup: |
+      mkdir -p /{etc,run,usr/lib}/systemd/system/web.service.d
+      printf '[Service]\nExecStart=/bin/true\nLimitNOFILE=1024\n' > /etc/systemd/system/web.service
+      printf '[Service]\nLimitNOFILE=8192\n' > /etc/systemd/system/web.service.d/10-site.conf
+      printf '[Service]\nLimitNOFILE=2048\n' > /run/systemd/system/web.service.d/90-test.conf
+      printf '[Service]\nLimitNOFILE=4096\n' > /usr/lib/systemd/system/web.service.d/50-vendor.conf
+    script: |
+      # At log level debug, verify prints the effective settings of the unit.
+      SYSTEMD_LOG_LEVEL=debug systemd-analyze verify web.service | awk '$1 == "LimitNOFILE:" { print $2 }'
 
 - id: 202.1-template-instance
   area: systemd units and targets
@@ -468,6 +478,25 @@
       noteJa: リンクを削除するのは `remove` の役割です。
   explanationEn: Package scripts run `update-rc.d name defaults` at every upgrade, so it is designed to preserve existing links. A service disabled by turning `S` links into `K` links stays disabled. If you delete all of its links instead, the next upgrade recreates them from the LSB header.
   explanationJa: パッケージのスクリプトはアップグレードのたびに `update-rc.d name defaults` を実行するため、このコマンドは既存のリンクを維持するよう設計されています。`S` のリンクを `K` に変えて無効にしたサービスは、無効のままです。一方、リンクをすべて削除すると、次のアップグレードで LSB ヘッダーに従って再作成されます。
+  run:
+    setup: |
+      cat > /etc/init.d/report <<'SCRIPT'
+      #!/bin/sh
+      ### BEGIN INIT INFO
+      # Provides:          report
+      # Required-Start:    $network
+      # Required-Stop:     $network
+      # Default-Start:     2 3 4 5
+      # Default-Stop:      0 1 6
+      ### END INIT INFO
+      SCRIPT
+      chmod +x /etc/init.d/report
+      update-rc.d report defaults
+      mv /etc/rc2.d/S01report /etc/rc2.d/K01report
+    script: |
+      update-rc.d report defaults
+      ls /etc/rc2.d/*report
+    assert: expect_output /etc/rc2.d/K01report
 
 - id: 202.1-red-hat-rc-local
   area: SysV runlevels and scripts

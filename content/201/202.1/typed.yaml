@@ -2,9 +2,12 @@
   area: systemd units and targets
   command: systemctl
   en: You have edited a unit file by hand. With `systemctl`, make the service manager reread all unit files, without re-executing it.
-  ja: ユニットファイルを直接編集しました。`systemctl` で、サービスマネージャーを再実行することなく、すべてのユニットファイルを読み込み直させてください。
+  ja: ユニットファイルを直接編集しました。`systemctl` で、サービスマネージャーを再実行することなく、すべてのユニットファイルを再読み込みさせてください。
   answers:
     - systemctl daemon-reload
+  also:
+    - systemctl «any:--system¦daemon-reload»
+    - «/bin¦/usr/bin»/systemctl daemon-reload
   sudo: true
   explanationEn: "`daemon-reload` reruns the generators, rereads every unit file and rebuilds the dependency tree. It restarts no service. `systemctl reload name` is different: it asks one service to reread its own configuration."
   explanationJa: "`daemon-reload` はジェネレーターを再実行し、すべてのユニットファイルを読み込み直して依存関係を再構築します。サービスは再起動されません。`systemctl reload name` は別の操作で、1つのサービスにそのサービス自身の設定を再読み込みさせます。"
@@ -16,6 +19,8 @@
   ja: "`systemctl` で、`nginx.service` の恒久的なドロップインをデフォルトのファイル名で作成または開き、上書きする設定を入力できるようにしてください。"
   answers:
     - systemctl edit nginx«.service¦»
+  also:
+    - systemctl --system edit nginx«.service¦»
   sudo: true
   explanationEn: "`edit` opens `/etc/systemd/system/nginx.service.d/override.conf` in an editor and reloads systemd afterwards. With `--full`, it copies the whole unit file to `/etc/systemd/system/` instead."
   explanationJa: "`edit` は `/etc/systemd/system/nginx.service.d/override.conf` をエディターで開き、終了後に systemd に再読み込みさせます。`--full` を付けると、ユニットファイル全体を `/etc/systemd/system/` にコピーして編集します。"
@@ -28,7 +33,8 @@
   answers:
     - systemctl cat ssh«.service¦»
   also:
-    - systemctl «any:--no-pager¦cat ssh«.service¦»»
+    - systemctl «any:«--no-pager¦--system»¦cat ssh«.service¦»»
+    - systemctl cat --no-pager ssh«.service¦»
   sudo: true
   explanationEn: "`cat` (concatenate) prints the main file and then each drop-in, with its path in a comment. `systemctl show` prints the resulting properties instead, including defaults."
   explanationJa: "`cat`（concatenate）は、ユニットファイル本体と各ドロップインを、パスを示すコメント付きで順に表示します。`systemctl show` は、デフォルト値を含む適用後のプロパティを表示します。"
@@ -40,6 +46,8 @@
   ja: "`systemctl` のコマンド1つで、`cron.service` のローカルのコピーとローカルのドロップインをすべて削除し、ベンダー提供の状態に戻してください。"
   answers:
     - systemctl revert cron«.service¦»
+  also:
+    - systemctl --system revert cron«.service¦»
   sudo: true
   explanationEn: "`revert` removes the unit's drop-ins and overriding files under `/etc/systemd/` and `/run/systemd/`, and unmasks it. It undoes `systemctl edit`, but does not enable or disable the unit."
   explanationJa: "`revert` は、`/etc/systemd/` と `/run/systemd/` 以下にあるドロップインや上書き用のファイルを削除し、マスクも解除します。`systemctl edit` による変更を取り消す操作で、ユニットの有効化や無効化は行いません。"
@@ -59,6 +67,8 @@
   ja: 上書きされている設定ファイルを探す systemd のツールで、ドロップインがあるユニットだけを一覧表示してください。ツール自身の絞り込みオプションを使い、パイプやパスは指定しません。
   answers:
     - systemd-delta «--type=¦--type ¦-t ¦-t»extended
+  also:
+    - systemd-delta «any:«--no-pager¦--diff=false»¦«--type=¦--type ¦-t ¦-t»extended»
   sudo: true
   explanationEn: "`systemd-delta` compares the configuration directories under `/etc/`, `/run/` and `/usr/lib/`. `--type` (`-t`) selects the kind of difference: `extended` for drop-ins, `overridden` for changed copies and `masked` for masked files."
   explanationJa: "`systemd-delta` は、`/etc/`、`/run/`、`/usr/lib/` 以下の設定ディレクトリを比較します。`--type`（`-t`）で差分の種類を選び、`extended` はドロップイン、`overridden` は内容を変更したコピー、`masked` はマスクされたファイルを表します。"
@@ -75,6 +85,8 @@
   ja: エディターを使わずに `systemctl` のコマンド1つで、`maint.target` から `ssh.service` への弱い依存関係を恒久的に追加してください。`ssh.service` の `[Install]` セクションに、このターゲットの指定はありません。
   answers:
     - systemctl add-wants maint«.target¦» ssh«.service¦»
+  also:
+    - systemctl --system add-wants maint.target ssh«.service¦»
   sudo: true
   explanationEn: "`add-wants` takes the target first and then the units, and links them into `/etc/systemd/system/maint.target.wants/`. `add-requires` creates a strong dependency in the same way."
   explanationJa: "`add-wants` にはターゲット、ユニットの順に指定し、`/etc/systemd/system/maint.target.wants/` にリンクが作成されます。`add-requires` を使うと、同様に強い依存関係を追加できます。"
@@ -90,7 +102,10 @@
   answers:
     - systemctl mask «any:--runtime¦atd«.service¦»»
   also:
-    - systemctl --runtime mask atd«.service¦»
+    - systemctl «¦--system» --runtime mask atd«.service¦»
+    - systemctl --system mask --runtime atd«.service¦»
+    - systemctl mask «any:--runtime¦--now¦atd«.service¦»»
+    - systemctl «any:--runtime¦--now¦mask» atd«.service¦»
   sudo: true
   explanationEn: "`mask` links the unit name to `/dev/null`. `--runtime` puts the link in `/run/systemd/system/` instead of `/etc/systemd/system/`, so it disappears at reboot."
   explanationJa: "`mask` は、ユニット名を `/dev/null` へのリンクにします。`--runtime` を付けると、リンクが `/etc/systemd/system/` ではなく `/run/systemd/system/` に作成されるため、再起動すると消えます。"
@@ -108,6 +123,7 @@
     - update-rc.d report defaults
   also:
     - update-rc.d -f report defaults
+    - «/sbin¦/usr/sbin»/update-rc.d report defaults
   sudo: true
   explanationEn: "`update-rc.d` takes the script's name, not its path, followed by the action. `defaults` creates `S` links for the runlevels in `Default-Start` and `K` links for those in `Default-Stop`."
   explanationJa: "`update-rc.d` には、パスではなくスクリプト名を指定し、その後にアクションを続けます。`defaults` は、`Default-Start` のランレベルに `S` のリンクを、`Default-Stop` のランレベルに `K` のリンクを作成します。"
@@ -137,6 +153,7 @@
     - update-rc.d cron disable 2
   also:
     - update-rc.d -f cron disable 2
+    - «/sbin¦/usr/sbin»/update-rc.d cron disable 2
   sudo: true
   explanationEn: "`disable` renames the `S` link to a `K` link in the given runlevels, or in all start runlevels if you give none. `enable` reverses it. Unlike `remove`, the change survives package upgrades."
   explanationJa: "`disable` は、指定したランレベル（省略時は起動対象のすべてのランレベル）の `S` のリンクを `K` に変更します。`enable` で元に戻せます。`remove` と異なり、パッケージをアップグレードしても変更は維持されます。"
@@ -155,6 +172,7 @@
   also:
     - chkconfig «any:--level«¦s»« ¦=»«35¦53»¦httpd on»
     - chkconfig httpd --level«¦s»« ¦=»35 on
+    - /sbin/chkconfig «any:--level«¦s»« ¦=»35¦httpd on»
   sudo: true
   explanationEn: "`--level` takes the runlevels as one string of digits, with no commas. `on` puts start links in those runlevels and `off` puts kill links. Neither starts or stops the service now."
   explanationJa: "`--level` には、ランレベルの数字をカンマで区切らずに続けて指定します。`on` はそのランレベルに起動用のリンクを、`off` は停止用のリンクを作成します。どちらも、その場でサービスを起動または停止することはありません。"
@@ -168,7 +186,7 @@
     - telinit «u¦U»
     - init «u¦U»
   also:
-    - /sbin/«telinit¦init» «u¦U»
+    - «/sbin¦/usr/sbin»/«telinit¦init» «u¦U»
   sudo: true
   explanationEn: "`telinit u` makes init re-execute its binary, so that it uses upgraded code without a reboot. It does not reread `/etc/inittab`; that is what `telinit q` does."
   explanationJa: "`telinit u` は init に自身のバイナリを再実行させ、システムを再起動せずに更新後のコードを使わせます。`/etc/inittab` は読み込み直しません。再読み込みには `telinit q` を使います。"

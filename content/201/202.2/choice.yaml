@@ -568,7 +568,9 @@
     root contains a file system with errors, check forced.
     root: Unconnected directory inode 12 (was in /)
 
+
     root: UNEXPECTED INCONSISTENCY; RUN fsck MANUALLY.
+    ...
     fsck exited with status code 4
     The root filesystem on /dev/sda2 requires a manual fsck
     (initramfs)

@@ -5,6 +5,9 @@
   ja: 恒久的な起動順序は変えずに、次回の起動に限り UEFI ファームウェアがエントリ `Boot0003` を使うようにしてください。
   answers:
     - efibootmgr «opts:-n,--bootnext=«0003¦3»»
+  also:
+    - efibootmgr «opts:«-v¦-q»¦-n=«0003¦3»»
+    - «/sbin¦/usr/sbin»/efibootmgr -n «0003¦3»
   sudo: true
   explanationEn: "`-n` (`--bootnext`) sets the `BootNext` variable, which the firmware uses once and then deletes. Entry numbers are hexadecimal, and leading zeros are optional. `-N` cancels the request."
   explanationJa: "`-n`（`--bootnext`）は `BootNext` 変数を設定し、ファームウェアはこれを1回使うと削除します。エントリ番号は16進数で、先頭の 0 は省略できます。`-N` で設定を取り消せます。"
@@ -16,6 +19,10 @@
   ja: Linux から、UEFI ファームウェアが `Boot0002`、`Boot0001` の順に試すよう恒久的に設定してください。ほかのエントリは順序に含めません。
   answers:
     - efibootmgr «opts:-o,--bootorder=«0002,0001¦2,1»»
+  also:
+    - efibootmgr «opts:«-v¦-q»¦-o=«0002,0001¦2,1»»
+    - efibootmgr «-o¦--bootorder» «quote:0002,0001»
+    - «/sbin¦/usr/sbin»/efibootmgr -o «0002,0001¦2,1»
   sudo: true
   explanationEn: "`-o` (`--bootorder`) replaces the `BootOrder` variable with a comma-separated list of entry numbers. Entries that you leave out are not deleted. The capital `-O` deletes `BootOrder` itself."
   explanationJa: "`-o`（`--bootorder`）は、カンマで区切ったエントリ番号のリストで `BootOrder` 変数を置き換えます。リストに含めなかったエントリが削除されるわけではありません。大文字の `-O` は `BootOrder` 自体を削除します。"
@@ -29,6 +36,8 @@
     - efibootmgr -b 0004 -B
   also:
     - efibootmgr «opts:-b,--bootnum=«0004¦4»¦-B,--delete-bootnum»
+    - efibootmgr «any:«-v¦-q»¦-b «0004¦4»¦-B»
+    - «/sbin¦/usr/sbin»/efibootmgr «any:-b «0004¦4»¦-B»
   sudo: true
   explanationEn: "`-b` (`--bootnum`) selects the entry, and `-B` (`--delete-bootnum`) deletes it and removes it from `BootOrder`. The loader's files stay on the ESP."
   explanationJa: "`-b`（`--bootnum`）でエントリを選び、`-B`（`--delete-bootnum`）で削除すると、`BootOrder` からも取り除かれます。ESP 上のローダーのファイルは残ります。"
@@ -36,12 +45,14 @@
 - id: 202.2-grub-install-efi-directory
   area: where bootloaders are installed
   command: grub-install
-  en: On a Debian system booted in UEFI mode, reinstall GRUB to the ESP, which is mounted on `/efi`. Give only the option that names this mount point.
-  ja: UEFI モードで起動した Debian のシステムで、`/efi` にマウントされている ESP に GRUB を再インストールしてください。指定するのは、このマウントポイントを示すオプションだけです。
+  en: On a Debian system booted in UEFI mode, reinstall GRUB to the ESP, which is mounted on `/efi`. Type the command with just one option, the one that names this mount point.
+  ja: UEFI モードで起動した Debian のシステムで、`/efi` にマウントされている ESP に GRUB を再インストールしてください。コマンドに付けるオプションは、このマウントポイントを示す1つだけです。
   answers:
     - grub-install --efi-directory«=¦ »/efi«¦/»
   also:
-    - grub-install «any:--target=x86_64-efi¦--efi-directory=/efi«¦/»»
+    - grub-install «any:--target«=¦ »x86_64-efi¦--efi-directory«=¦ »/efi«¦/»»
+    - grub-install --efi-directory«=¦ »«quote:/efi»
+    - «/sbin¦/usr/sbin»/grub-install --efi-directory=/efi
   sudo: true
   explanationEn: "`--efi-directory` names the mount point of the EFI System Partition, normally `/boot/efi`. No disk operand is needed, because `grub-install` copies an `.efi` file there and registers it in NVRAM. `--boot-directory` is different: it says where `grub/` with the modules goes."
   explanationJa: "`--efi-directory` には、EFI システムパーティションのマウントポイント（通常は `/boot/efi`）を指定します。`grub-install` はそこに `.efi` ファイルをコピーして NVRAM に登録するため、ディスクの指定は不要です。`--boot-directory` は別のオプションで、モジュールを含む `grub/` の配置先を指定します。"
@@ -54,10 +65,12 @@
   answers:
     - mount «opts:-o,--options=«remount,rw¦rw,remount»¦/»
   also:
-    - mount «-n -o¦-no» «remount,rw¦rw,remount» /
-    - mount -o «remount,rw¦rw,remount» -n /
-    - mount «any:-o remount¦«-w¦--rw¦-o rw»» /
+    - mount «-n -o¦-no¦-v -o¦-vo» «remount,rw¦rw,remount» /
+    - mount -o «remount,rw¦rw,remount» «any:-n¦/»
+    - mount «any:-o remount¦«-w¦-rw¦--rw¦--read-write¦-o rw»» /
     - mount -wo remount /
+    - mount -o «quote:remount,rw¦rw,remount» /
+    - «/bin¦/usr/bin»/mount -o «remount,rw¦rw,remount» /
   sudo: true
   explanationEn: "`-o` (options) with `remount` changes a filesystem that is already mounted, and `rw` means read-write. No init is running to shut the system down cleanly, so remount it with `ro` again before you reset the machine."
   explanationJa: "`-o`（options）に `remount` を指定するとマウント済みのファイルシステムの設定を変更でき、`rw` は read-write の意味です。システムを正常に終了させる init が動作していないため、リセットする前に `ro` で再マウントしておきます。"
@@ -77,8 +90,9 @@
     - mount «--bind¦-B¦--rbind¦-R» /dev«¦/» /mnt/dev«¦/»
     - mount -o «bind¦rbind» /dev«¦/» /mnt/dev«¦/»
   also:
-    - mount /dev /mnt/dev «--bind¦--rbind¦-o bind¦-o rbind»
-    - mount «-t none -o bind¦-obind¦--rbind --make-rslave¦--make-rslave --rbind» /dev /mnt/dev
+    - mount /dev /mnt/dev«¦/» «--bind¦--rbind¦-B¦-R¦-o bind¦-o rbind»
+    - mount «-t none -o bind¦-o bind -t none¦-obind¦--options bind¦--rbind --make-rslave¦--make-rslave --rbind¦-o rbind,rslave» /dev /mnt/dev«¦/»
+    - mount -v «--bind¦--rbind¦-o bind» /dev /mnt/dev
   sudo: true
   explanationEn: "`--bind` attaches an existing directory tree at a second location, and `--rbind` (recursive) includes the mounts beneath it. Tools such as `grub-install` need the device nodes inside the chroot. Do the same for `/proc` and `/sys`."
   explanationJa: "`--bind` は既存のディレクトリツリーを別の場所にもマウントし、`--rbind`（recursive）はその下のマウントも含めます。`grub-install` などのツールは、chroot 環境の中にデバイスファイルを必要とします。`/proc` と `/sys` も同様にマウントします。"
@@ -95,7 +109,9 @@
     - chroot /mnt«¦/»
     - chroot /mnt«¦/» «/bin/bash¦bash¦/bin/sh¦sh¦/usr/bin/bash»
   also:
-    - chroot /mnt /bin/bash «-l¦--login¦-i»
+    - chroot /mnt«¦/» «/bin/bash¦bash¦/usr/bin/bash» «-l¦--login¦-i»
+    - chroot /mnt«¦/» «/bin/sh¦sh» «-l¦-i»
+    - /usr/sbin/chroot /mnt «¦/bin/bash»
   sudo: true
   explanationEn: "`chroot` (change root) runs a command with the given directory as `/`, and starts an interactive shell if you name none. Programs inside then use the installed system's files, while still running on the rescue system's kernel."
   explanationJa: "`chroot`（change root）は、指定したディレクトリを `/` としてコマンドを実行し、コマンドを省略すると対話シェルを起動します。その中のプログラムは、レスキューシステムのカーネル上で動作しながら、インストール済みのシステムのファイルを使います。"
@@ -117,8 +133,10 @@
     - fsck «opts:-n¦/dev/nvme0n1p2»
   also:
     - «e2fsck¦fsck.ext4» «opts:-n¦/dev/nvme0n1p2»
-    - «fsck¦e2fsck¦fsck.ext4» «opts:-f¦-n» /dev/nvme0n1p2
-    - fsck «any:-t ext4¦-n» /dev/nvme0n1p2
+    - «fsck¦e2fsck¦fsck.ext4» «opts:«-f¦-v»¦-n» /dev/nvme0n1p2
+    - «fsck¦e2fsck¦fsck.ext4» «-nfv¦-nvf¦-fnv¦-fvn¦-vnf¦-vfn¦-n -f -v¦-f -n -v» /dev/nvme0n1p2
+    - fsck «any:-t ext4¦«-n¦-fn¦-nf¦-f -n¦-n -f»» /dev/nvme0n1p2
+    - /sbin/«fsck¦e2fsck¦fsck.ext4» -n /dev/nvme0n1p2
   sudo: true
   explanationEn: "`fsck` (filesystem check) passes `-n` (no) to the ext4 checker, which opens the filesystem read-only. In the device name, the controller counts from 0 (`nvme0`), while the namespace (`n1`) and the partition (`p2`) count from 1."
   explanationJa: "`fsck`（filesystem check）は `-n`（no）を ext4 の検査プログラムに渡し、ファイルシステムは読み取り専用で開かれます。デバイス名のうち、コントローラーの番号は 0 から（`nvme0`）、名前空間（`n1`）とパーティション（`p2`）の番号は 1 から始まります。"
@@ -160,9 +178,11 @@
     - systemctl --failed
     - systemctl list-units --state=failed
   also:
-    - systemctl «¦list-units» «--failed¦--state=failed¦--state failed» «¦--all¦-a¦--no-pager»
-    - systemctl «¦list-units» «--all¦-a» «--failed¦--state=failed»
-    - systemctl «--failed¦--state=failed» list-units
+    - systemctl «¦list-units» «any:«--failed¦--state=failed¦--state failed»¦«¦--all¦-a¦--no-pager¦--no-legend¦-l»»
+    - systemctl «--failed¦--state=failed¦--state failed» list-units
+    - systemctl «--no-pager¦--all¦--system» «¦list-units» «--failed¦--state=failed»
+    - systemctl «¦list-units» «--failed¦--state=failed» «--plain¦--full»
+  undocumented: [--no-legend]
   sudo: true
   explanationEn: "`degraded` means that at least one unit has failed. `--failed` is short for `--state=failed`, and `list-units` is the default verb. Inspect each unit with `systemctl status`, and clear the state with `systemctl reset-failed`."
   explanationJa: "`degraded` は、1つ以上のユニットが失敗していることを表します。`--failed` は `--state=failed` の短縮形で、サブコマンドを省略すると `list-units` になります。各ユニットは `systemctl status` で調べ、失敗の状態は `systemctl reset-failed` で消去します。"
@@ -175,7 +195,7 @@
   answers:
     - systemctl list-jobs
   also:
-    - systemctl «any:list-jobs¦«--no-pager¦--all¦-a¦--after¦--before»»
+    - systemctl «any:list-jobs¦«--no-pager¦--system¦--all¦-a¦--full¦-l¦--after¦--before¦«any:--after¦--before»»»
   sudo: true
   explanationEn: "`list-jobs` shows systemd's pending jobs. A job in the state `running` is the one that has not finished, and jobs marked `waiting` are queued behind others."
   explanationJa: "`list-jobs` は、systemd の未完了のジョブを表示します。状態が `running` のジョブが終わっていない処理で、`waiting` のジョブはほかのジョブの完了を待っています。"
@@ -184,12 +204,13 @@
   area: rescue and emergency targets
   command: systemctl
   en: You have fixed the fault from systemd's emergency shell. With `systemctl`, continue to whichever target the system normally boots into, without rebooting.
-  ja: systemd の緊急モードのシェルで障害を修正しました。再起動せずに `systemctl` で、通常の起動先として設定されているターゲット（どのターゲットかは問いません）へ移行してください。
+  ja: systemd の緊急モードのシェルで障害を修正しました。再起動せずに `systemctl` で、通常の起動先として設定されているターゲットへ移行してください。どのターゲットが設定されていても使える形で入力します。
   answers:
     - systemctl default
     - systemctl isolate default«.target¦»
   also:
     - systemctl start default.target
+    - systemctl «any:«--no-block¦--system»¦«default¦isolate default.target»»
   sudo: true
   explanationEn: "`systemctl default` is short for `systemctl isolate default.target`. Its counterparts `systemctl rescue` and `systemctl emergency` enter the two repair modes. If you edited `/etc/fstab`, run `systemctl daemon-reload` first."
   explanationJa: "`systemctl default` は `systemctl isolate default.target` の短縮形です。逆に修復用のモードへ移行するには、`systemctl rescue` や `systemctl emergency` を使います。`/etc/fstab` を編集した場合は、先に `systemctl daemon-reload` を実行します。"
@@ -203,7 +224,7 @@
     - telinit 2
     - init 2
   also:
-    - /sbin/«telinit¦init» 2
+    - «/sbin¦/usr/sbin»/«telinit¦init» 2
   sudo: true
   explanationEn: The second field of the `initdefault` entry is the normal runlevel, here 2. `telinit` (tell init) asks PID 1 to enter it, which runs that level's scripts and starts the login prompts.
   explanationJa: "`initdefault` のエントリの2番目のフィールドが通常のランレベルで、ここでは 2 です。`telinit`（tell init）で PID 1 に移行を指示すると、そのランレベルのスクリプトが実行され、ログインプロンプトが起動します。"
@@ -245,6 +266,6 @@
   answers:
     - startup.nsh
   also:
-    - «STARTUP.NSH¦Startup.nsh»
+    - «STARTUP.NSH¦STARTUP.nsh¦Startup.nsh¦\startup.nsh»
   explanationEn: The UEFI shell looks for `startup.nsh` in locations such as the root of the ESP. A single line with the path of a loader is enough to boot a machine that keeps losing its NVRAM entries and falls back to the shell.
   explanationJa: UEFI シェルは、ESP のルートなどから `startup.nsh` を探します。NVRAM のエントリが失われてシェルが起動してしまうマシンでも、ローダーのパスを1行書いておけば OS を起動できます。

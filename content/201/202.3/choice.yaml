@@ -18,7 +18,7 @@
       noteEn: ISOLINUX reads only ISO 9660 filesystems.
       noteJa: ISOLINUX が読み取れるのは ISO 9660 ファイルシステムだけです。
     - en: An ISO 9660 disc and PXELINUX
-      ja: ISO 9660 のディスクと PXELINUX
+      ja: ISO 9660 の光学ディスクと PXELINUX
       noteEn: PXELINUX is loaded over the network and reads no local medium.
       noteJa: PXELINUX はネットワーク経由で読み込まれ、ローカルのメディアは読み取りません。
   explanationEn: "The Syslinux project has one loader for each kind of medium: SYSLINUX for FAT, EXTLINUX for Linux filesystems, ISOLINUX for optical discs and PXELINUX for the network. All four share one configuration syntax."
@@ -217,7 +217,7 @@
 - id: 202.3-dhcp-next-server
   area: BIOS/UEFI network boot (PXE)
   en: ISC DHCP runs on `192.168.10.2` with this configuration, and the boot files are on a TFTP server at `192.168.10.5`. PXE clients get an address but never contact that server. Which statement is missing?
-  ja: ISC DHCP がこの設定で `192.168.10.2` 上で動作し、ブートファイルは `192.168.10.5` の TFTP サーバーにあります。PXE クライアントはアドレスを取得しますが、このサーバーに接続しません。不足している設定はどれですか。
+  ja: ISC DHCP がこの設定で `192.168.10.2` 上で動作し、ブートファイルは `192.168.10.5` の TFTP サーバーにあります。PXE クライアントはアドレスを取得しますが、この TFTP サーバーには接続しません。不足している設定はどれですか。
   listing: |
     subnet 192.168.10.0 netmask 255.255.255.0 {
       range 192.168.10.100 192.168.10.200;

@@ -6,6 +6,11 @@
   answers:
     - syslinux «any:«--install¦-i»¦/dev/sdb1»
     - syslinux /dev/sdb1
+  also:
+    - syslinux «opts:-i,--install¦-f,--force» /dev/sdb1
+    - syslinux «opts:-i¦-s» /dev/sdb1
+    - syslinux «-f¦-s» /dev/sdb1
+    - syslinux «any:«-i¦--install»¦«-d¦--directory» /» /dev/sdb1
   sudo: true
   explanationEn: "`syslinux` takes the device of a FAT filesystem, rewrites its boot sector and copies `ldlinux.sys` into it. `--install` (`-i`) asks for a new installation. You then supply `syslinux.cfg` and the kernel yourself."
   explanationJa: "`syslinux` には FAT ファイルシステムのデバイスを指定し、ブートセクターの書き換えと `ldlinux.sys` のコピーが行われます。`--install`（`-i`）は新規インストールの指定です。`syslinux.cfg` とカーネルは別途用意します。"
@@ -29,7 +34,10 @@
   answers:
     - parted /dev/sdb set 1 boot on
   also:
-    - parted «/dev/sdb¦«any:«-s¦--script»¦/dev/sdb»» «set 1 boot on¦toggle 1 boot¦-- set 1 boot on»
+    - parted «/dev/sdb¦«any:«-s¦--script»¦/dev/sdb»» «set 1 boot on¦toggle 1 boot¦-- set 1 boot on¦«quote:set 1 boot on»»
+    - parted /dev/sdb set 1 boot on «-s¦--script¦print»
+    - parted «-s¦--script» -- /dev/sdb set 1 boot on
+    - «/sbin¦/usr/sbin»/parted «¦-s» /dev/sdb set 1 boot on
   sudo: true
   explanationEn: "`set` takes the partition number, a flag and its state. On a DOS partition table the `boot` flag is the active flag. Syslinux's `mbr.bin` only runs the boot sector of the active partition, so it needs this flag, unlike GRUB."
   explanationJa: "`set` には、パーティション番号、フラグ、状態を順に指定します。DOS 形式のパーティションテーブルでは、`boot` フラグがアクティブフラグです。Syslinux の `mbr.bin` はアクティブなパーティションのブートセクターを実行するだけなので、GRUB と異なりこのフラグが必要です。"
@@ -49,7 +57,7 @@
   answers:
     - isohybrid «¦./»rescue.iso
   also:
-    - isohybrid «-v¦--verbose» rescue.iso
+    - isohybrid «any:«-v¦--verbose¦--partok»¦«¦./»rescue.iso»
   sudo: true
   explanationEn: "`isohybrid` writes MBR code and a partition table into the unused start of the ISO image, making it a hybrid of a CD and a disk image. Add `--uefi` only if the image already has an EFI boot image such as `efiboot.img`."
   explanationJa: "`isohybrid` は、ISO イメージの先頭の未使用領域に MBR のコードとパーティションテーブルを書き込み、CD とディスクの両方として使えるハイブリッドイメージにします。`--uefi` は、イメージに `efiboot.img` などの EFI 用のブートイメージがある場合にのみ指定します。"
