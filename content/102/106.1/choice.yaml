@@ -87,7 +87,7 @@
 - id: 106.1-video-driver-section
   area: xorg.conf sections
   en: Xorg picks an unsuitable driver for the graphics card. In which section of `xorg.conf` do you write `Driver "modesetting"`?
-  ja: Xorg がビデオカードに適さないドライバーを選択します。`Driver "modesetting"` は、`xorg.conf` のどのセクションに記述しますか。
+  ja: Xorg がビデオカードに適さないドライバーを選択してしまいます。`Driver "modesetting"` は、`xorg.conf` のどのセクションに記述しますか。
   options:
     - en: "`Device`"
       key: true

@@ -7,7 +7,7 @@
     - echo «$DISPLAY¦"$DISPLAY"¦${DISPLAY}¦"${DISPLAY}"»
     - printenv DISPLAY
   also:
-    - printf «quote:%s\n» «$DISPLAY¦"$DISPLAY"¦"${DISPLAY}"»
+    - printf «quote:%s«\n¦»» «$DISPLAY¦"$DISPLAY"¦${DISPLAY}¦"${DISPLAY}"»
   explanationEn: "`DISPLAY` names the X server as `host:display.screen`, and is usually `:0` in a local session. When it is empty, X clients fail with an error such as `Can't open display`."
   explanationJa: "`DISPLAY` は X サーバーを「ホスト名:ディスプレイ番号.スクリーン番号」で表し、ローカルのセッションでは通常 `:0` です。値が空だと、X クライアントは `Can't open display` などのエラーで終了します。"
   run:
@@ -24,6 +24,8 @@
   also:
     - DISPLAY=«quote?:ws1:0«¦.0»»«;¦ &&» export DISPLAY
     - «declare¦typeset» -x DISPLAY=«quote?:ws1:0«¦.0»»
+    - export «quote:DISPLAY=ws1:0«¦.0»»
+    - export DISPLAY; DISPLAY=ws1:0«¦.0»
   explanationEn: The value of `DISPLAY` is the host, a colon and the display number; the screen number `.0` is optional. `export` passes the variable to the programs that the shell starts. The X server on `ws1` must also allow the connection.
   explanationJa: "`DISPLAY` には、ホスト名、コロン、ディスプレイ番号の順に指定します。スクリーン番号の `.0` は省略できます。`export` により、シェルから起動するプログラムに変数が引き継がれます。`ws1` の X サーバー側でも接続の許可が必要です。"
   run:
@@ -63,8 +65,8 @@
   answers:
     - xauth list
   also:
-    - xauth «-n¦-v¦-i» list
-    - xauth -f «~¦$HOME»/.Xauthority list
+    - xauth «-n¦-v¦-i¦-q» list
+    - xauth -f «~/.Xauthority¦$HOME/.Xauthority¦"$HOME/.Xauthority"» list
   explanationEn: "`xauth` (X authority) works on `~/.Xauthority`, or on the file named in `XAUTHORITY`. `list` prints every entry, or only those of a display named after it."
   explanationJa: "`xauth`（X authority）は、`~/.Xauthority` か、`XAUTHORITY` で指定されたファイルを操作します。`list` はすべてのエントリーを表示し、後ろにディスプレイ名を付けるとそのエントリーだけを表示します。"
   run:
@@ -85,7 +87,8 @@
     - xauth extract «¦./»cookie «:0¦:0.0»
   also:
     - xauth extract - «:0¦:0.0» > «¦./»cookie
-    - xauth -f ~/.Xauthority extract «¦./»cookie :0
+    - xauth extract «¦./»cookie «unix:0¦$(hostname)/unix:0¦"$(hostname)/unix:0"¦$HOSTNAME/unix:0¦«quote::0»»
+    - xauth «-v¦-q¦-f «~/.Xauthority¦$HOME/.Xauthority¦"$HOME/.Xauthority"»» extract «¦./»cookie :0
   explanationEn: "`xauth extract` takes the output file first and then the display. The file name `-` means standard output, which suits a pipe to `xauth merge -` on another host. `nextract` (numeric) writes hexadecimal text instead."
   explanationJa: "`xauth extract` には、出力ファイル、ディスプレイの順に指定します。ファイル名を `-` にすると標準出力に書き出されるので、別のホストの `xauth merge -` にパイプで渡せます。`nextract`（numeric）は16進数のテキストで書き出します。"
   run:
@@ -102,8 +105,8 @@
     - xauth merge «¦./»ws1.auth
   also:
     - xauth merge - < «¦./»ws1.auth
-    - cat ws1.auth | xauth merge -
-    - xauth -f «~¦$HOME»/.Xauthority merge «¦./»ws1.auth
+    - cat «¦./»ws1.auth | xauth merge -
+    - xauth «-v¦-q¦-f «~/.Xauthority¦$HOME/.Xauthority¦"$HOME/.Xauthority"»» merge «¦./»ws1.auth
   explanationEn: "`xauth merge` adds the entries of a file written by `xauth extract`, replacing only those that match. This gives one account access to a display, whereas `xhost +HOST` admits every user of a host."
   explanationJa: "`xauth merge` は、`xauth extract` で書き出したファイルのエントリーを追加し、一致するエントリーだけを置き換えます。ホストの全ユーザーを許可する `xhost +HOST` と違い、特定のアカウントだけにディスプレイを使わせることができます。"
   run:
@@ -124,8 +127,8 @@
   answers:
     - xauth remove «:1¦:1.0»
   also:
-    - xauth remove «unix:1¦$(hostname)/unix:1¦$HOSTNAME/unix:1¦«quote::1»»
-    - xauth -f «~¦$HOME»/.Xauthority remove :1
+    - xauth remove «unix:1¦$(hostname)/unix:1¦"$(hostname)/unix:1"¦$HOSTNAME/unix:1¦«quote::1»»
+    - xauth «-v¦-q¦-f «~/.Xauthority¦$HOME/.Xauthority¦"$HOME/.Xauthority"»» remove :1
   explanationEn: "`xauth remove` deletes the entries that match a display name. It changes only the file, so a running X server does not disconnect its clients."
   explanationJa: "`xauth remove` は、ディスプレイ名に一致するエントリーを削除します。変更するのはファイルだけで、動作中の X サーバーに接続済みのクライアントは切断されません。"
   run:

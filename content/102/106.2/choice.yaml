@@ -76,9 +76,9 @@
   listing: |
     $ ss -tuln
     Netid State  Recv-Q Send-Q Local Address:Port Peer Address:Port
-    tcp   LISTEN 0      1            0.0.0.0:5901      0.0.0.0:*
-    tcp   LISTEN 0      1            0.0.0.0:3389      0.0.0.0:*
-    tcp   LISTEN 0      1            0.0.0.0:22        0.0.0.0:*
+    tcp   LISTEN 0      5            0.0.0.0:5901      0.0.0.0:*
+    tcp   LISTEN 0      2            0.0.0.0:3389      0.0.0.0:*
+    tcp   LISTEN 0      128          0.0.0.0:22        0.0.0.0:*
   options:
     - en: VNC and RDP
       ja: VNC と RDP

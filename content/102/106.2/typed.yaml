@@ -7,7 +7,7 @@
     - echo «$XDG_CURRENT_DESKTOP¦"$XDG_CURRENT_DESKTOP"¦${XDG_CURRENT_DESKTOP}¦"${XDG_CURRENT_DESKTOP}"»
     - printenv XDG_CURRENT_DESKTOP
   also:
-    - printf «quote:%s\n» «$XDG_CURRENT_DESKTOP¦"$XDG_CURRENT_DESKTOP"¦"${XDG_CURRENT_DESKTOP}"»
+    - printf «quote:%s«\n¦»» «$XDG_CURRENT_DESKTOP¦"$XDG_CURRENT_DESKTOP"¦${XDG_CURRENT_DESKTOP}¦"${XDG_CURRENT_DESKTOP}"»
   explanationEn: "`XDG_CURRENT_DESKTOP` is set at graphical login, to a value such as `GNOME`, `KDE` or `XFCE`. XDG (X Desktop Group) is the former name of freedesktop.org. `XDG_SESSION_TYPE` tells whether the session uses `x11` or `wayland`."
   explanationJa: "`XDG_CURRENT_DESKTOP` には、グラフィカルログインの際に `GNOME`、`KDE`、`XFCE` などの値が設定されます。XDG（X Desktop Group）は freedesktop.org の旧称です。セッションが `x11` か `wayland` かは、`XDG_SESSION_TYPE` で確認できます。"
   run:
