@@ -159,6 +159,15 @@
       noteJa: LAN のゲートウェイには、通常プライベートアドレスを使います。
   explanationEn: A gateway must be directly reachable, which normally means in the same subnet as the interface. A /25 splits the last octet into 0–127 and 128–255, so matching in the first three octets is not enough.
   explanationJa: ゲートウェイには直接到達できる必要があり、通常はインターフェイスと同じサブネットに置きます。/25 は第4オクテットを 0〜127 と 128〜255 に分けるため、先頭3オクテットが同じだけでは不十分です。
+  run:
+    setup: |
+      ip link add eth0 type veth peer name peer0
+      ip link set peer0 up
+      ip link set eth0 up
+    script: ip addr add 192.168.1.130/25 dev eth0; ip route add default via 192.168.1.1
+    assert: |
+      expect_match 'Nexthop has invalid gateway' "$ERR"
+      ip route add default via 192.168.1.129
 
 - id: 109.1-private-addresses
   area: private versus public addresses

@@ -24,20 +24,22 @@
 - id: 109.1-grep-service-ports
   area: ports 143/161/162/389/443/465/514/636/993/995
   command: grep
-  en: With `grep`, print every line that contains `ldap` from the system's table of service names and port numbers.
-  ja: "`grep` を使って、サービス名とポート番号の対応表のファイルから `ldap` を含む行をすべて表示してください。"
+  en: With `grep`, search `/etc/services` for the standard port number of LDAP without TLS. Use the number alone as the pattern.
+  ja: "`grep` を使って、TLS なしの LDAP の標準ポート番号を `/etc/services` から検索してください。パターンには番号だけを指定します。"
   answers:
-    - grep «¦-i¦-F¦-E» «quote?:ldap» /etc/services
+    - grep «-w¦» «quote?:389» /etc/services
   also:
-    - cat /etc/services | grep «¦-i» «quote?:ldap»
-    - grep «quote?:ldap» < /etc/services
-  explanationEn: "`/etc/services` is plain text, so `grep` finds a service together with its variants. Here it shows `ldap` on port 389 and `ldaps` on port 636."
-  explanationJa: "`/etc/services` はテキストファイルなので、`grep` で関連するサービスをまとめて探せます。この例では389番の `ldap` と636番の `ldaps` が表示されます。"
+    - grep «--word-regexp¦-F¦-E¦-e¦-i¦-n¦«opts:-w¦«-F¦-E¦-i¦-n»»» «quote?:389» /etc/services
+    - grep «quote?:389» /etc/services -w
+    - grep «¦-E» «quote:«\b389\b¦\<389\>»» /etc/services
+    - cat /etc/services | grep «¦-w» «quote?:389»
+    - grep «¦-w» «quote?:389» < /etc/services
+  explanationEn: LDAP uses port 389, and LDAP inside TLS uses 636. `-w` (word) matches the number only as a whole word, which leaves out longer ones such as 3389.
+  explanationJa: LDAP は389番、TLS で保護された LDAP は636番を使います。`-w`（word）を付けると単語全体が一致する行だけになり、3389のような長い番号を除外できます。
   run:
     assert: |
-      expect_match '^ldap\s+389/tcp'
-      expect_match '^ldaps\s+636/tcp'
-      expect_no_match '^ssh'
+      expect_match 'ldap\s+389/tcp'
+      expect_no_match 'ldaps'
 
 - id: 109.1-list-ipv6-addresses
   area: IPv6 essentials
@@ -47,13 +49,14 @@
   answers:
     - ip -6 «addr¦address¦a¦add¦ad» «show¦¦s¦sh¦list¦ls»
   also:
-    - ip «-f¦-family» inet6 «addr¦address¦a» «¦show»
-    - ip «any:-6¦«-br¦-brief»» «addr¦address¦a» «¦show»
+    - ip «-f¦-family¦--family» inet6 «addr¦address¦a» «¦show¦s¦list»
+    - ip «any:-6¦«-br¦-brief¦--brief¦-o¦-c»» «addr¦address¦a» «¦show¦s»
+    - sudo ip -6 «addr¦address¦a» «¦show¦s¦list»
   explanationEn: "`ip addr show` lists addresses, and `-6` before the object limits it to IPv6. Expect `::1` on the loopback interface and a link-local `fe80::` address on each active link."
   explanationJa: "`ip addr show` はアドレスを一覧表示し、オブジェクトの前の `-6` で IPv6 に限定します。ループバックには `::1`、有効な各リンクには `fe80::` で始まるリンクローカルアドレスが表示されます。"
   run:
     assert: |
-      expect_match '::1/128'
+      expect_match '::1.*/128'
       expect_no_match '127\.0\.0\.1'
 
 - id: 109.1-prefix-from-netmask

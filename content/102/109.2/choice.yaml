@@ -654,7 +654,7 @@
       noteEn: The profile is written to disk and stays until it is deleted.
       noteJa: プロファイルはディスクに保存され、削除するまで残ります。
     - en: The host waits for `nmcli connection up`
-      ja: "`nmcli con up` の実行を待つ"
+      ja: "`nmcli connection up` の実行を待つ"
       noteEn: That happens only when `connection.autoconnect` is turned off.
       noteJa: そうなるのは `connection.autoconnect` を無効にした場合だけです。
   explanationEn: "`nmcli device wifi connect` creates a persistent profile, named after the SSID, and activates it. New profiles connect automatically, so the command is needed only once for a network."

@@ -9,6 +9,8 @@
   also:
     - hostnamectl «set-hostname¦hostname» «opts:--static¦«quote?:web01»»
     - hostnamectl --static «set-hostname¦hostname» «quote?:web01»
+    - hostnamectl «set-hostname¦hostname» «any:--static¦--transient» web01
+    - hostnamectl «any:--static¦--transient» «set-hostname¦hostname» web01
   sudo: true
   explanationEn: "`hostnamectl set-hostname` changes the running name and writes `/etc/hostname`. Since systemd 249 the verb can be shortened to `hostname`."
   explanationJa: "`hostnamectl set-hostname` は実行中のホスト名を変更し、`/etc/hostname` にも書き込みます。systemd 249 以降では、サブコマンドを `hostname` とも書けます。"
@@ -32,7 +34,9 @@
   answers:
     - ifup «¦-v¦--verbose» eth0
   also:
-    - /sbin/ifup eth0
+    - ifup «opts:«-v,--verbose¦-f,--force»¦eth0»
+    - ifup «opts:-i,--interfaces=/etc/network/interfaces¦eth0»
+    - «/usr¦»/sbin/ifup eth0
   sudo: true
   explanationEn: "`ifup` (interface up) reads the interface's stanza, enables the link and applies its addresses and routes."
   explanationJa: "`ifup`（interface up）はインターフェイスの定義を読み込み、リンクを有効にしてアドレスと経路を設定します。"
@@ -50,7 +54,9 @@
   answers:
     - ifdown «¦-v¦--verbose¦--force» eth1
   also:
-    - /sbin/ifdown eth1
+    - ifdown «opts:«-v,--verbose¦-f,--force»¦eth1»
+    - ifdown «opts:-i,--interfaces=/etc/network/interfaces¦eth1»
+    - «/usr¦»/sbin/ifdown eth1
   sudo: true
   explanationEn: "`ifdown` (interface down) removes what `ifup` configured and disables the link. Run it before you edit the stanza, since it uses the file to know what to undo."
   explanationJa: "`ifdown`（interface down）は `ifup` が行った設定を解除し、リンクを無効にします。解除する内容をファイルから判断するため、定義を編集する前に実行します。"
@@ -70,7 +76,9 @@
   answers:
     - ifup «-a¦--all»
   also:
-    - ifup «opts:-a¦-v»
+    - ifup «opts:-a,--all¦«-v,--verbose¦-f,--force»»
+    - ifup «any:-a¦«-i /etc/network/interfaces¦--allow=auto¦--allow auto»»
+    - «/usr¦»/sbin/ifup «-a¦--all»
   sudo: true
   explanationEn: "`-a` (all) makes `ifup` process every interface on an `auto` line. Debian's networking service runs this at boot."
   explanationJa: "`-a`（all）を付けると、`ifup` は `auto` の行にあるすべてのインターフェイスを処理します。Debian の networking サービスも起動時にこれを実行します。"
@@ -87,6 +95,9 @@
   ja: NetworkManager のコマンドラインツールで、保存されているプロファイルを、有効かどうかに関係なくすべて一覧表示してください。
   answers:
     - nmcli «connection¦con¦conn¦c» «show¦¦s¦sh»
+  also:
+    - nmcli «co¦connect» «¦show¦s¦sh»
+    - nmcli «-p¦--pretty¦-t¦--terse» «connection¦con¦c» «¦show¦s»
   sudo: true
   explanationEn: The `connection` object stands for profiles, and `show` is its default command. Words may be abbreviated, down to `nmcli c`.
   explanationJa: "`connection` オブジェクトはプロファイルを表し、`show` はそのデフォルトの動作です。各語は省略でき、`nmcli c` とも書けます。"
@@ -98,6 +109,8 @@
   ja: NetworkManager が認識しているインターフェイスの種類、状態、有効なプロファイルを、1行ずつの表で表示してください。
   answers:
     - nmcli «device¦dev¦d» «status¦¦s¦st¦stat»
+  also:
+    - nmcli «-p¦--pretty¦-f DEVICE,TYPE,STATE,CONNECTION» «device¦dev¦d» «¦status¦s»
   sudo: true
   explanationEn: The `device` object stands for interfaces, and `status`, its default command, prints the summary table. `device show` prints the details, addresses included.
   explanationJa: "`device` オブジェクトはインターフェイスを表し、デフォルトの動作である `status` は一覧表を表示します。アドレスなどの詳細は `device show` で表示します。"
@@ -119,11 +132,12 @@
   en: Store `10.0.0.1` as the IPv4 default gateway in the existing NetworkManager profile `lan`. Do not activate it yet.
   ja: NetworkManager の既存のプロファイル `lan` に、IPv4 のデフォルトゲートウェイとして `10.0.0.1` を保存してください。有効化はまだ行いません。
   answers:
-    - nmcli «connection¦con¦conn¦c» «modify¦mod¦m» «¦id» «quote?:lan» ipv4.gateway 10.0.0.1
+    - nmcli «connection¦con¦conn¦c» «modify¦mod¦m» «¦id» lan ipv4.gateway 10.0.0.1
   also:
-    - nmcli «connection¦con¦c» «modify¦mod» lan gw4 10.0.0.1
-    - nmcli «connection¦con¦c» «modify¦mod» «lan¦"lan"» ipv4.gateway "10.0.0.1"
-    - nmcli «connection¦con¦c» «modify¦mod» lan ipv4.gateway '10.0.0.1'
+    - nmcli «connection¦con¦conn¦c» «modify¦mod¦m» «¦id» lan gw4 10.0.0.1
+    - nmcli «connection modify¦con modify¦con mod¦c mod¦c m» «quote?:lan» ipv4.gateway «quote?:10.0.0.1»
+    - nmcli «connection modify¦con mod» id «lan¦"lan"» ipv4.gateway «10.0.0.1¦"10.0.0.1"»
+    - nmcli «connection modify¦con mod» id «lan¦'lan'» ipv4.gateway «10.0.0.1¦'10.0.0.1'»
   sudo: true
   explanationEn: "`connection modify` takes the profile, then pairs of property and value. `ipv4.gateway` goes with `ipv4.addresses` and `ipv4.method manual` in a static setup."
   explanationJa: "`connection modify` には、プロファイル名に続けてプロパティと値の組を指定します。固定アドレスの設定では、`ipv4.gateway` を `ipv4.addresses` や `ipv4.method manual` と組み合わせます。"
@@ -147,7 +161,8 @@
   answers:
     - nmcli «device¦dev¦d» «wifi¦w» «list¦¦l»
   also:
-    - nmcli «device¦dev¦d» wifi list --rescan «yes¦auto»
+    - nmcli «device¦dev¦d» «wifi¦w» «list¦l» --rescan «yes¦auto»
+    - nmcli «-p¦--pretty¦-f ALL¦-f all» «device¦dev¦d» wifi «¦list»
   sudo: true
   explanationEn: "`device wifi list` prints each access point with its SSID, channel, signal and security. `list` is the default and may be left out."
   explanationJa: "`device wifi list` は、各アクセスポイントの SSID、チャネル、電波強度、セキュリティを表示します。`list` はデフォルトの動作なので省略できます。"
@@ -160,7 +175,9 @@
   answers:
     - nmcli «device¦dev¦d» wifi «connect¦con¦c» «quote?:Cafe» password «quote?:espresso»
   also:
-    - nmcli «dev¦d» w «connect¦con¦c» Cafe password espresso
+    - nmcli «device¦dev¦d» w «connect¦con¦c» Cafe password espresso
+    - nmcli «device¦dev¦d» wifi conn Cafe password espresso
+    - nmcli d w «connect¦c» «"Cafe" password "espresso"¦'Cafe' password 'espresso'»
   sudo: true
   explanationEn: "`device wifi connect` takes the SSID, and `password` the passphrase. It saves a profile and activates it. `nmcli --ask` prompts instead, which keeps the passphrase out of the shell history."
   explanationJa: "`device wifi connect` に SSID を、`password` にパスフレーズを指定すると、プロファイルが保存されて有効になります。`nmcli --ask` で対話的に入力すれば、シェルの履歴に残りません。"
@@ -223,8 +240,8 @@
 
 - id: 109.2-networkd-match-section
   area: systemd-networkd (awareness)
-  en: Which section of a systemd-networkd `.network` file selects the interfaces that the file applies to?
-  ja: systemd-networkd の `.network` ファイルで、適用対象のインターフェイスを選ぶセクションは何ですか。
+  en: Which section of a systemd-networkd `.network` file selects the interfaces that the file applies to? Write its name exactly as in the file.
+  ja: systemd-networkd の `.network` ファイルで、適用対象のインターフェイスを選ぶセクションは何ですか。ファイルに書くとおりの名前で答えてください。
   answers:
     - «[Match]¦Match»
   explanationEn: "`[Match]` selects interfaces by keys such as `Name=` or `MACAddress=`. Their settings follow in `[Network]`. Section names are case-sensitive."

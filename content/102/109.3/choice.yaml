@@ -75,8 +75,8 @@
     - en: "`/30`"
       noteEn: This is common on links between routers, but never a default.
       noteJa: ルーター間のリンクでよく使われますが、デフォルトではありません。
-  explanationEn: "`ip` treats an IPv4 address without a prefix length as /32. The kernel then adds no route to the LAN, so even neighbors give `Network is unreachable`."
-  explanationJa: "`ip` は、プレフィックス長のない IPv4 アドレスを /32 として扱います。LAN への経路が追加されないため、同じ LAN のホストに対しても `Network is unreachable` になります。"
+  explanationEn: "`ip` treats an IPv4 address without a prefix length as /32. The kernel then adds no route to the LAN, so without another route even neighbors give `Network is unreachable`."
+  explanationJa: "`ip` は、プレフィックス長のない IPv4 アドレスを /32 として扱います。LAN への経路が追加されないため、ほかに経路がなければ同じ LAN のホストに対しても `Network is unreachable` になります。"
   run:
     setup: ip link add eth0 type veth peer name peer0
     script: ip addr add 192.168.1.10 dev eth0; ip -br addr show eth0
@@ -194,6 +194,14 @@
       noteJa: デフォルトルートは、ほかに一致する経路がないときだけ使われます。
   explanationEn: Of all routes that match a destination, the kernel uses the one with the longest prefix. The order of the lines does not matter, and `ip route get` shows the result.
   explanationJa: カーネルは、宛先に一致する経路のうちプレフィックスが最も長いものを使います（最長一致）。行の順序は関係なく、選ばれる経路は `ip route get` で確認できます。
+  run:
+    setup: |
+      source /fixtures/network.sh
+      ip route add 10.0.0.0/8 via 192.168.1.2 metric 10
+      ip route add 10.20.0.0/16 via 192.168.1.3 metric 200
+      ip route add 10.20.50.0/24 via 192.168.1.4
+    script: ip route get 10.20.5.9
+    assert: expect_match "via $KEY dev eth0"
 
 - id: 109.3-two-default-routes
   area: iproute2 routes, default gateway
@@ -448,8 +456,8 @@
 
 - id: 109.3-ping-link-local
   area: diagnosing connectivity faults
-  en: A host has several interfaces. Which commands ping the link-local address `fe80::1` on the link of `eth0`?
-  ja: 複数のインターフェイスを持つホストで、`eth0` のリンク上にあるリンクローカルアドレス `fe80::1` に ping を送るコマンドはどれですか。
+  en: A host has several interfaces. Which commands select the link of `eth0` to ping the link-local address `fe80::1`?
+  ja: 複数のインターフェイスを持つホストで、`eth0` のリンクを指定してリンクローカルアドレス `fe80::1` に ping を送るコマンドはどれですか。
   options:
     - en: "`ping6 fe80::1%eth0`"
       key: true
@@ -519,7 +527,7 @@
   ja: "`sshd` が動作しているサーバーのコンソールで `ss -t` を実行すると、見出し行しか表示されません。なぜですか。"
   options:
     - en: Listeners are omitted by default
-      ja: 待ち受けソケットは通常省略される
+      ja: 待ち受けソケットはデフォルトで省かれる
       key: true
       noteEn: They appear only with `-l` or `-a`.
       noteJa: 表示するには `-l` か `-a` が必要です。
@@ -706,7 +714,7 @@
 - id: 109.3-netstat-syn-sent
   area: legacy net-tools (awareness)
   en: An application hangs while connecting, and its socket stays in this state. What is the most likely cause?
-  ja: アプリケーションが接続中に応答しなくなり、ソケットはこの状態のままです。最も可能性の高い原因はどれですか。
+  ja: アプリケーションが接続を試みたまま応答しなくなり、ソケットはこの状態のままです。最も可能性の高い原因はどれですか。
   listing: |
     $ netstat -tn
     Active Internet connections (w/o servers)
@@ -714,7 +722,7 @@
     tcp        0      1 192.168.1.10:41822  10.20.5.9:3306   SYN_SENT
   options:
     - en: A firewall silently drops the packets
-      ja: ファイアウォールがパケットを破棄している
+      ja: ファイアウォールが応答せずにパケットを破棄している
       key: true
       noteEn: The client keeps repeating its SYN and gets no answer.
       noteJa: クライアントは SYN を再送し続けていますが、応答がありません。
@@ -739,7 +747,7 @@
   ja: 障害の発生中、`route` は行を表示するたびに何秒も止まりますが、`route -n` はすぐに終わります。何が疑われますか。
   options:
     - en: DNS queries are timing out
-      ja: DNS の応答がない
+      ja: DNS の問い合わせがタイムアウトしている
       key: true
       noteEn: Without `-n`, addresses are looked up so that names can be shown.
       noteJa: "`-n` がないと、名前を表示するためにアドレスを逆引きします。"

@@ -6,13 +6,15 @@
   answers:
     - ip «addr¦address¦a¦add» «show¦s¦sh¦list¦ls¦l» «¦dev» eth0
   also:
-    - ip «-br¦-brief» «addr¦address¦a» «show¦s» «¦dev» eth0
+    - ip ad «show¦s¦sh» «¦dev» eth0
+    - ip «-br¦-brief¦--brief¦-o¦-c» «addr¦address¦a» «show¦s¦list» «¦dev» eth0
+    - sudo ip «addr¦address¦a» «show¦s¦list» «¦dev» eth0
   explanationEn: "`ip addr` (address) handles IP addresses, and `show` followed by an interface limits the list to it. The keyword `dev` is optional here, but `show` is not."
   explanationJa: "`ip addr`（address）は IP アドレスを扱い、`show` にインターフェイス名を続けると対象を限定できます。この場合 `dev` は省略できますが、`show` は省略できません。"
   run:
     setup: &links source /fixtures/links.sh
     assert: |
-      expect_match '192\.168\.1\.10/24'
+      expect_match '192\.168\.1\.10'
       expect_no_match '127\.0\.0\.1'
 
 - id: 109.3-ip-addr-add
@@ -22,6 +24,13 @@
   ja: iproute2 のコマンドで、`eth0` にアドレス `10.0.0.5/24` を追加してください。
   answers:
     - ip «addr¦address¦a¦add» «add¦a» «any:10.0.0.5/24¦dev eth0»
+  also:
+    - ip «addr¦address¦a» «add¦a» 10.0.0.5/24 «brd¦broadcast» «+¦10.0.0.255» dev eth0
+    - ip «addr¦address¦a» add 10.0.0.5/24 dev eth0 «brd¦broadcast» «+¦10.0.0.255»
+    - ip «addr¦address¦a» add «any:«local 10.0.0.5/24¦10.0.0.5/255.255.255.0»¦dev eth0»
+    - ip -4 «addr¦address¦a» «add¦a» «any:10.0.0.5/24¦dev eth0»
+    - ip «addr¦address¦a» replace 10.0.0.5/24 dev eth0
+    - ip ad «add¦ad¦a» 10.0.0.5/24 dev eth0
   sudo: true
   explanationEn: "`addr add` takes the address with its prefix length, and `dev` (device) names the interface. Existing addresses stay, and the new one is lost at reboot."
   explanationJa: "`addr add` にはプレフィックス長付きのアドレスを、`dev`（device）にはインターフェイスを指定します。既存のアドレスは残り、追加したアドレスは再起動で消えます。"
@@ -38,6 +47,9 @@
   ja: "`eth0` には複数のアドレスがあります。iproute2 のコマンドで `172.16.0.9/16` だけを削除してください。"
   answers:
     - ip «addr¦address¦a» «del¦delete¦d» «any:172.16.0.9/16¦dev eth0»
+  also:
+    - ip «add¦ad¦-4 «addr¦address¦a»» «del¦delete¦d» «any:172.16.0.9/16¦dev eth0»
+    - ip «addr¦address¦a» «del¦delete» «any:«local 172.16.0.9/16¦172.16.0.9/255.255.0.0¦172.16.0.9»¦dev eth0»
   sudo: true
   explanationEn: "`addr del` (delete) takes the same arguments as `addr add`. `ip addr flush dev eth0` would remove every address."
   explanationJa: "`addr del`（delete）の引数は `addr add` と同じです。`ip addr flush dev eth0` では、すべてのアドレスが削除されます。"
@@ -54,6 +66,8 @@
   ja: インターフェイス `eth1` が無効になっています。iproute2 のコマンドで有効にしてください。
   answers:
     - ip «link¦l» «set¦s» «any:«¦dev» eth1¦up»
+  also:
+    - ip «li¦lin» «set¦s» «any:«¦dev» eth1¦up»
   sudo: true
   explanationEn: "`ip link set` changes link-layer properties, and `up` or `down` enables or disables the interface. Unlike `ifup`, it applies no stored configuration."
   explanationJa: "`ip link set` はリンク層の属性を変更し、`up` と `down` で有効と無効を切り替えます。`ifup` と違い、保存された設定は適用しません。"
@@ -68,6 +82,8 @@
   ja: iproute2 のコマンドで、`eth0` の最大転送単位を `1400` バイトに下げてください。
   answers:
     - ip «link¦l» «set¦s» «any:«¦dev» eth0¦mtu 1400»
+  also:
+    - ip «li¦lin» «set¦s» «any:«¦dev» eth0¦mtu 1400»
   sudo: true
   explanationEn: "`mtu` (maximum transmission unit) is the largest packet that the link carries, 1500 bytes on Ethernet by default. It is a link property, so it is changed with `ip link set`."
   explanationJa: "`mtu`（maximum transmission unit）はリンクで送れる最大のパケットサイズで、イーサネットのデフォルトは1500バイトです。リンクの属性なので `ip link set` で変更します。"
@@ -83,7 +99,10 @@
   answers:
     - ip «¦-4» «route¦r¦ro» «¦show¦s¦sh¦list¦ls¦l»
   also:
-    - ip «route¦r» «show¦list» table main
+    - ip «¦-4» «route¦r» «show¦s¦list¦ls» table main
+    - ip «-f¦-family» inet «route¦r» «¦show¦s¦list»
+    - ip «rou¦rout» «¦show¦s¦list»
+  sudo: true
   explanationEn: "`ip route` runs `show` by default. The line that starts with `default` names the default gateway after `via`."
   explanationJa: "`ip route` はデフォルトで `show` を実行します。`default` で始まる行の `via` の後がデフォルトゲートウェイです。"
   run:
@@ -93,13 +112,12 @@
 - id: 109.3-ip-route-add-default
   area: iproute2 routes, default gateway
   command: ip
-  en: The host has no default gateway. With the iproute2 tool, make it `192.168.1.1`.
-  ja: ホストにデフォルトゲートウェイがありません。iproute2 のコマンドで `192.168.1.1` に設定してください。
+  en: The host has no default gateway. With the iproute2 tool, make it `192.168.1.1`. Name no interface.
+  ja: ホストにデフォルトゲートウェイがありません。iproute2 のコマンドで `192.168.1.1` に設定してください。インターフェイスは指定しません。
   answers:
     - ip «route¦r¦ro» «add¦a¦replace» «default¦0.0.0.0/0» via 192.168.1.1
   also:
-    - ip route add 0/0 via 192.168.1.1
-    - ip -4 route add default via 192.168.1.1
+    - ip «¦-4» «route¦r» «add¦a¦replace» «¦to» «default¦0.0.0.0/0¦0/0» via 192.168.1.1
   sudo: true
   explanationEn: "`default` stands for `0.0.0.0/0`, which matches every destination, and `via` names the next hop. The kernel finds the interface from the gateway's subnet."
   explanationJa: "`default` はすべての宛先に一致する `0.0.0.0/0` のことで、`via` でネクストホップを指定します。インターフェイスは、ゲートウェイのサブネットからカーネルが判断します。"
@@ -112,13 +130,13 @@
 - id: 109.3-ip-route-add-network
   area: iproute2 routes, default gateway
   command: ip
-  en: Using iproute2, send traffic for the network `10.20.0.0/16` through the router `192.168.1.254`.
-  ja: iproute2 のコマンドで、ネットワーク `10.20.0.0/16` 宛ての通信がルーター `192.168.1.254` を経由するようにしてください。
+  en: Using iproute2, send traffic for the network `10.20.0.0/16` through the router `192.168.1.254`. Name no interface.
+  ja: iproute2 のコマンドで、ネットワーク `10.20.0.0/16` 宛ての通信がルーター `192.168.1.254` を経由するようにしてください。インターフェイスは指定しません。
   answers:
     - ip «route¦r¦ro» «add¦a¦replace» 10.20.0.0/16 via 192.168.1.254
   also:
-    - ip route add to 10.20.0.0/16 via 192.168.1.254
-    - ip -4 route add 10.20.0.0/16 via 192.168.1.254
+    - ip «¦-4» «route¦r¦ro» «add¦a¦replace» «¦to» 10.20.0.0/16 via 192.168.1.254
+    - ip «route¦r» «add¦a» «10.20/16¦10.20.0.0/255.255.0.0» via 192.168.1.254
   sudo: true
   explanationEn: "`route add` takes the destination prefix, then `via` and the next hop, which must be directly reachable. This route is more specific than the default one, so it wins."
   explanationJa: "`route add` には宛先のプレフィックスと、`via` に続けて直接到達できるネクストホップを指定します。デフォルトルートより具体的なので、この経路が優先されます。"
@@ -134,9 +152,8 @@
   answers:
     - ip «route¦r¦ro» «del¦delete¦d» default
   also:
-    - ip «route¦r» «del¦delete» 0.0.0.0/0
-    - ip -4 route «del¦delete» default
-    - ip route del 0/0
+    - ip «¦-4» «route¦r» «del¦delete¦d» «¦to» «default¦0.0.0.0/0¦0/0»
+    - ip «¦-4» «route¦r» flush «default¦0.0.0.0/0¦0/0»
   sudo: true
   explanationEn: "`route del` (delete) needs only enough to identify the route, here `default`. Until a new one is added, the host reaches only networks that have their own route."
   explanationJa: "`route del`（delete）には経路を特定できる情報だけを指定すればよく、ここでは `default` です。新しく追加するまでは、個別の経路があるネットワークにしか届きません。"
@@ -154,8 +171,10 @@
   answers:
     - ip «route¦r¦ro» «get¦g» 192.0.2.80
   also:
-    - ip «route¦r» get to 192.0.2.80
-    - ip -4 «route¦r» get 192.0.2.80
+    - ip «¦-4» «route¦r¦ro» «get¦g» «¦to» 192.0.2.80
+    - ip «route¦r» «get¦g» 192.0.2.80/32
+    - ip -o «route¦r» «get¦g» 192.0.2.80
+  sudo: true
   explanationEn: "`ip route get` performs a real route lookup for one destination and prints the result. It saves working out the longest match by hand."
   explanationJa: "`ip route get` は、1つの宛先について実際に経路を検索し、結果を表示します。最長一致を手作業で調べる必要がありません。"
   run:
@@ -170,7 +189,10 @@
   answers:
     - ping «opts:-c=2¦192.168.1.1»
   also:
-    - ping «-4¦-n» -c 2 192.168.1.1
+    - ping «opts:«-4¦-n¦-q»¦-c=2» 192.168.1.1
+    - ping «-4 -n¦-n -4¦-4n» «-c 2¦-c2» 192.168.1.1
+    - ping «-4¦-n» 192.168.1.1 «-c 2¦-c2»
+    - «ping4¦sudo ping» «-c 2¦-c2» 192.168.1.1
   explanationEn: "`-c` (count) sets how many requests `ping` sends before it prints its statistics. Without it, `ping` runs until you press Ctrl+C."
   explanationJa: "`-c`（count）は送信回数の指定で、送り終えると統計を表示して終了します。指定しないと、Ctrl+C を押すまで続きます。"
   run:
@@ -188,13 +210,15 @@
   also:
     - ping «opts:-6¦-c=1¦2001:db8::1»
     - ping -6 2001:db8::1 «-c 1¦-c1»
+    - «ping6¦ping¦ping -6» «opts:«-n¦-q»¦-c=1» 2001:db8::1
+    - sudo «ping6¦ping¦ping -6» «-c 1¦-c1» 2001:db8::1
   explanationEn: "`ping6` sends ICMPv6 echo requests, and `-c 1` (count) stops after one. Current `ping` recognizes an IPv6 address by itself, and `-6` forces IPv6 for a host name."
   explanationJa: "`ping6` は ICMPv6 のエコー要求を送り、`-c 1`（count）で1回に限定します。現在の `ping` は IPv6 アドレスを自動で判別し、ホスト名の場合は `-6` で IPv6 を指定できます。"
   run:
     setup: *network
     assert: |
-      expect_match 'bytes from 2001:db8::1'
-      expect_match '^1 packets transmitted'
+      expect_match '2001:db8::1 ping statistics'
+      expect_match '^1 packets transmitted, 1 received'
 
 - id: 109.3-traceroute-numeric
   area: diagnosing connectivity faults
@@ -203,6 +227,8 @@
   ja: "`traceroute` で、`192.0.2.80` までに経由するルーターを、名前解決せずに表示してください。"
   answers:
     - traceroute «opts:-n¦192.0.2.80»
+  also:
+    - traceroute «opts:-n¦«-4¦-I,--icmp¦-T,--tcp»¦192.0.2.80»
   sudo: true
   explanationEn: "`-n` (numeric) skips the reverse lookup of each hop. That makes the trace much faster when DNS is slow or unreachable."
   explanationJa: "`-n`（numeric）は各ホップの逆引きを省きます。DNS が遅いときや使えないときでも、すばやく結果が得られます。"
@@ -218,8 +244,11 @@
   answers:
     - traceroute «opts:-I,--icmp¦192.0.2.80»
   also:
-    - traceroute «-M icmp¦--module=icmp» 192.0.2.80
-    - traceroute «opts:-I¦-n» 192.0.2.80
+    - traceroute «any:«-M icmp¦--module=icmp»¦192.0.2.80»
+    - traceroute «opts:-I,--icmp¦«-n¦-4»» 192.0.2.80
+    - traceroute «any:«-M icmp¦--module=icmp»¦«-n¦-4»» 192.0.2.80
+    - traceroute «any:-I¦-n¦-4» 192.0.2.80
+    - traceroute «any:-I¦-n¦192.0.2.80»
   sudo: true
   explanationEn: "`-I` (ICMP) probes with echo requests, and `-T` with TCP SYN packets. Both may need root. Lowercase `-i` selects an interface."
   explanationJa: "`-I`（ICMP）はエコー要求を、`-T` は TCP の SYN を使います。どちらも root 権限が必要な場合があります。小文字の `-i` はインターフェイスの指定です。"
@@ -237,7 +266,9 @@
   answers:
     - tracepath «¦-n¦-4¦-b» 192.0.2.80
   also:
-    - tracepath 192.0.2.80 -n
+    - tracepath 192.0.2.80 «-n¦-4¦-b»
+    - tracepath «opts:-4¦«-n¦-b»¦192.0.2.80»
+  sudo: true
   explanationEn: "`tracepath` lists the hops like `traceroute` and ends with `pmtu` (path MTU), the largest packet that fits the whole path. It needs no privileges."
   explanationJa: "`tracepath` は `traceroute` と同様にホップを表示し、最後に経路全体を通過できる最大サイズ `pmtu`（path MTU）を示します。特権は不要です。"
   run:
@@ -264,12 +295,13 @@
   area: diagnosing connectivity faults
   command: ss
   en: With the successor of `netstat`, show TCP sockets in every state, listening and connected alike, without translating port numbers to names. Leave out process information.
-  ja: "`netstat` の後継コマンドで、待ち受け中も接続中も含むすべての状態の TCP ソケットを、ポート番号を名前に変換せずに表示してください。プロセスの情報は不要です。"
+  ja: "`netstat` の後継コマンドで、待ち受け中も接続済みも含むすべての状態の TCP ソケットを、ポート番号を名前に変換せずに表示してください。プロセスの情報は不要です。"
   answers:
     - ss «opts:-t¦-a¦-n»
   also:
-    - ss «any:--tcp¦--all¦--numeric»
-    - ss «opts:-t¦-n» state all
+    - ss «opts:-t,--tcp¦-a,--all¦-n,--numeric»
+    - ss «opts:-t,--tcp¦-n,--numeric» state all
+    - ss «any:«-an¦-na¦-a -n»¦-A tcp»
   sudo: true
   explanationEn: "`-t` (TCP) selects the protocol, `-a` (all) adds the listeners to the connections, and `-n` (numeric) prints `22` instead of `ssh`."
   explanationJa: "`-t`（TCP）でプロトコルを選び、`-a`（all）で接続中のものに待ち受けソケットを加え、`-n`（numeric）で `ssh` ではなく `22` と表示します。"
@@ -288,7 +320,8 @@
   answers:
     - «nc¦netcat» «opts:-z¦-v¦192.0.2.80¦25»
   also:
-    - nc «-zvn¦-znv¦-vzn¦-vnz¦-nzv¦-nvz¦-zvv¦-vvz» 192.0.2.80 25
+    - «nc¦netcat» «opts:-z¦-v¦-n» 192.0.2.80 25
+    - «nc¦netcat» «-zvv¦-vvz¦-z -vv¦-vv -z¦-4zv¦-4vz¦-zv4¦-vz4¦«any:-4¦«-zv¦-vz¦-z -v¦-v -z»»» 192.0.2.80 25
   explanationEn: "`-z` (zero I/O) connects and closes again without sending anything, and `-v` (verbose) reports the outcome. The port is a separate argument after the host."
   explanationJa: "`-z`（zero I/O）は何も送らずに接続して切断し、`-v`（verbose）は結果を表示します。ポート番号は、ホストの後に別の引数として指定します。"
   run:
@@ -321,6 +354,8 @@
     - ifconfig eth1 «¦inet» 10.0.0.5/24 «¦up»
   also:
     - ifconfig eth1 up 10.0.0.5« netmask 255.255.255.0¦/24»
+    - «/usr¦»/sbin/ifconfig eth1 «¦inet» 10.0.0.5« netmask 255.255.255.0¦/24» «¦up»
+    - ifconfig eth1 «¦inet» 10.0.0.5 «any:netmask 255.255.255.0¦broadcast 10.0.0.255» «¦up»
   sudo: true
   explanationEn: "`ifconfig` (interface configuration) takes the interface first, then the address and `netmask`. It replaces the current IPv4 address and also brings the interface up."
   explanationJa: "`ifconfig`（interface configuration）には、インターフェイス名、アドレス、`netmask` の順に指定します。現在の IPv4 アドレスは置き換えられ、インターフェイスも有効になります。"
@@ -331,12 +366,14 @@
 - id: 109.3-route-add-default
   area: legacy net-tools (awareness)
   command: route
-  en: An old system has net-tools but no `ip`. Add `192.168.1.1` as its default gateway.
-  ja: net-tools はあるものの `ip` がない古いシステムで、デフォルトゲートウェイとして `192.168.1.1` を追加してください。
+  en: An old system has net-tools but no `ip`. Add `192.168.1.1` as its default gateway. Name no interface.
+  ja: net-tools はあるものの `ip` がない古いシステムで、デフォルトゲートウェイとして `192.168.1.1` を追加してください。インターフェイスは指定しません。
   answers:
     - route add «¦-net» default «gw¦gateway» 192.168.1.1
   also:
-    - route add -net «0.0.0.0/0¦0.0.0.0 netmask 0.0.0.0¦0.0.0.0» gw 192.168.1.1
+    - route add -net «0.0.0.0/0¦0.0.0.0 netmask 0.0.0.0¦0.0.0.0¦default netmask 0.0.0.0» «gw¦gateway» 192.168.1.1
+    - route «-4¦-A inet¦-n¦-v» add default «gw¦gateway» 192.168.1.1
+    - «/usr¦»/sbin/route add «¦-net» default «gw¦gateway» 192.168.1.1
   sudo: true
   explanationEn: "`route add default` creates the default route, and `gw` (gateway) names the router. `ip route` uses `via` for the same thing."
   explanationJa: "`route add default` でデフォルトルートを作成し、`gw`（gateway）でルーターを指定します。`ip route` では同じ指定に `via` を使います。"
@@ -351,6 +388,12 @@
   ja: "`netstat` で、カーネルのルーティングテーブルを、名前ではなくアドレスのまま表示してください。"
   answers:
     - netstat «opts:-r,--route¦-n,--numeric»
+  also:
+    - netstat «opts:-r¦-n¦«-4¦-a»»
+    - netstat «-rne¦-nre¦-ren¦-ern¦-rnv¦-nrv»
+    - netstat «any:«-r¦--route»¦--numeric-hosts»
+    - netstat «-rn¦-nr» «--inet¦-A inet»
+  sudo: true
   explanationEn: "`-r` (route) prints the routing table instead of sockets, and `-n` (numeric) avoids name lookups. The default route then appears as `0.0.0.0`."
   explanationJa: "`-r`（route）はソケットの代わりにルーティングテーブルを表示し、`-n`（numeric）は名前解決を行いません。デフォルトルートは `0.0.0.0` と表示されます。"
   run:

@@ -52,8 +52,8 @@
       noteJa: 値は重みではなく順位です。負荷が分散されるのは同じ値の場合です。
     - en: The records expire in 20 and 10 seconds
       ja: 各レコードは20秒後と10秒後に期限切れになる
-      noteEn: "`host` shows TTLs only with `-v`."
-      noteJa: "`host` で TTL を表示するには `-v` が必要です。"
+      noteEn: "`host` shows TTLs only in verbose output, as with `-v`."
+      noteJa: "`host` が TTL を表示するのは、`-v` などで詳細表示にした場合だけです。"
   explanationEn: Without options, `host` looks up a name's A, AAAA and MX records. The lines that say `mail is handled by` are MX records, and mail goes to the reachable server with the lowest preference value.
   explanationJa: オプションなしの `host` は、A、AAAA、MX の各レコードを検索します。`mail is handled by` の行は MX レコードで、メールは到達できるサーバーのうちプリファレンス値が最も小さいものに配送されます。
 
@@ -193,7 +193,7 @@
     nameserver 10.0.0.54
   options:
     - en: When `10.0.0.53` does not reply in time
-      ja: "`10.0.0.53` が応答しないとき"
+      ja: "`10.0.0.53` が時間内に応答しないとき"
       key: true
       noteEn: The next server is tried after five seconds by default.
       noteJa: デフォルトでは5秒待ってから次のサーバーを試します。
@@ -300,7 +300,7 @@
     www.example.com.  1260  IN  A  192.0.2.80
   options:
     - en: It keeps the old record in its cache for up to 21 more minutes
-      ja: 古いレコードを、あと最大21分間キャッシュに保持している
+      ja: そのサーバーが古いレコードを、あと最大21分間キャッシュに保持している
       key: true
       noteEn: The TTL has counted down to 1260 seconds.
       noteJa: TTL が残り1260秒まで減っています。
@@ -309,7 +309,7 @@
       noteEn: Each answer would then list both records.
       noteJa: その場合は、どちらの応答にも両方のレコードが含まれます。
     - en: "`dig` took the old address from the client's `/etc/hosts`"
-      ja: "`dig` が `/etc/hosts` を読み取った"
+      ja: "`dig` が `/etc/hosts` から古いアドレスを得た"
       noteEn: "`dig` does not look names up in that file."
       noteJa: "`dig` はこのファイルで名前を検索しません。"
     - en: A search domain was appended to the name
@@ -324,7 +324,7 @@
   en: What answers DNS queries at the address in this file?
   ja: このファイルに書かれたアドレスで DNS の問い合わせに応答しているものは何ですか。
   listing: |
-    $ grep -v '^#' /etc/resolv.conf
+    $ tail -n 3 /etc/resolv.conf
     nameserver 127.0.0.53
     options edns0 trust-ad
     search example.com
