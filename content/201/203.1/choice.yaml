@@ -186,7 +186,7 @@
 - id: 203.1-stale-mtab
   area: fstab fields and options
   en: An old server, on which `/etc/mtab` is a regular file, has booted with its root filesystem read-only. Which file reliably shows what is mounted and with which options?
-  ja: "`/etc/mtab` が通常ファイルである古いサーバーが、ルートファイルシステムが読み取り専用の状態で起動しました。何がどのオプションでマウントされているかを確実に示すファイルはどれですか。"
+  ja: "`/etc/mtab` が通常ファイルである古いサーバーを起動したところ、ルートファイルシステムが読み取り専用になっていました。何がどのオプションでマウントされているかを確実に示すファイルはどれですか。"
   options:
     - en: "`/proc/mounts`"
       key: true
@@ -523,7 +523,7 @@
     no label, UUID=4d91fa04-b79e-456f-a3ac-b28b1e592253
   options:
     - en: Any user could read other processes' memory
-      ja: どのユーザーも、他人のメモリ内容を読めてしまうため
+      ja: どのユーザーも、他のプロセスのメモリを読めるため
       key: true
       noteEn: Swapped-out pages are stored in the file as they are.
       noteJa: スワップアウトされたページは、そのままファイルに保存されます。

@@ -9,6 +9,9 @@
     - mount «opts:-o,--options=bind¦/srv/data«¦/»¦/export«¦/»»
   also:
     - mount «any:-t none¦-o bind» /srv/data /export
+    - mount «any:«-v¦--verbose»¦«--bind¦-B¦-o bind»» /srv/data /export
+    - mount -o «bind,rw¦rw,bind¦defaults,bind» /srv/data /export
+    - mount /srv/data /export «any:-t none¦-o bind»
   sudo: true
   explanationEn: "`--bind` (`-B`, or `-o bind`) attaches an existing directory at a second path, source first. Both paths lead to the same files. `--rbind` would include the mounts below the source."
   explanationJa: "`--bind`（`-B`、`-o bind` も同じ）は、既存のディレクトリを別のパスにマウントします。マウント元を先に指定し、どちらのパスからも同じファイルにアクセスできます。配下のマウントも含める場合は `--rbind` を使います。"
@@ -29,7 +32,8 @@
   answers:
     - mount «opts:--move,-M¦/mnt«¦/»¦/data«¦/»»
   also:
-    - mount -o move /mnt«¦/» /data«¦/»
+    - mount «opts:-o,--options=move¦/mnt«¦/»¦/data«¦/»»
+    - mount «any:«-v¦--verbose»¦«--move¦-M»» /mnt /data
   sudo: true
   explanationEn: "`--move` (`-M`) takes the old mount point and then the new one, and open files stay open. It fails when the parent mount is shared, which is systemd's default; `mount --make-private` changes that."
   explanationJa: "`--move`（`-M`）には、元のマウントポイント、新しいマウントポイントの順に指定します。開いているファイルはそのまま使えます。親のマウントが shared（systemd のデフォルト）の場合は失敗するため、`mount --make-private` で変更します。"
@@ -50,9 +54,15 @@
   answers:
     - mount -t tmpfs -o size=512M tmpfs /cache
   also:
-    - mount «opts:-t,--types=tmpfs¦-o,--options=size=512«M¦m»» tmpfs /cache«¦/»
-    - mount -t tmpfs tmpfs «any:/cache«¦/»¦-o size=512«M¦m»»
+    - mount «any:-t tmpfs¦-o size=512«M¦m»¦tmpfs /cache«¦/»»
+    - mount «any:-t tmpfs¦-o size=512«M¦m»¦tmpfs» /cache«¦/»
+    - mount «opts:-t,--types=tmpfs¦-o,--options=size=512M» tmpfs /cache
+    - mount «--types¦--type» tmpfs --options size=512«M¦m» tmpfs /cache
     - mount tmpfs «any:/cache«¦/»¦-t tmpfs¦-o size=512«M¦m»»
+    - mount -t tmpfs -osize=512m tmpfs /cache
+    - mount «any:-t tmpfs¦-o «rw¦defaults»,size=512«M¦m»» tmpfs /cache
+    - mount -t tmpfs tmpfs /cache -o «rw¦defaults»,size=512«M¦m»
+    - mount -t tmpfs -o «size=512«M¦m»,«rw¦mode=1777»¦«quote:size=512M»» tmpfs /cache
   sudo: true
   explanationEn: "`-t tmpfs` (type) selects the memory-backed filesystem, and `-o size=` sets its upper limit. There is no device, so the source is only a name that shows in `df` and `/proc/mounts`."
   explanationJa: "`-t tmpfs`（type）でメモリ上のファイルシステムを選び、`-o size=` で上限を指定します。デバイスは存在しないため、マウント元は `df` や `/proc/mounts` に表示される名前にすぎません。"
@@ -66,11 +76,14 @@
   en: The tmpfs on `/cache` is full. Raise its limit to `2G` without losing its files, naming only the mount point.
   ja: "`/cache` の tmpfs がいっぱいになりました。対象にはマウントポイントだけを指定し、ファイルを失わずに上限を `2G` に引き上げてください。"
   answers:
-    - mount «opts:-o,--options=«remount,size=2«G¦g»¦size=2«G¦g»,remount»¦/cache«¦/»»
+    - mount «opts:-o=«remount,size=2«G¦g»¦size=2«G¦g»,remount»¦/cache«¦/»»
   also:
-    - mount «any:-o remount¦-o size=2«G¦g»» /cache«¦/»
+    - mount «opts:--options=«remount,size=2«G¦g»¦size=2«G¦g»,remount»» /cache«¦/»
+    - mount /cache «opts:--options=remount,size=2G»
+    - mount «any:-o remount¦-o size=2«G¦g»¦/cache«¦/»»
     - mount -o «remount,rw¦rw,remount»,size=2«G¦g» /cache«¦/»
-    - mount -t tmpfs -o remount,size=2«G¦g» /cache«¦/»
+    - mount -o «remount,size=2G,rw¦remount,size=2048«M¦m»¦«quote:remount,size=2G»» /cache
+    - mount «any:-t tmpfs¦-o remount,size=2«G¦g»» /cache«¦/»
   sudo: true
   explanationEn: "`-o remount` changes the options of a mounted filesystem, and `size=` is the tmpfs limit. Unmounting would discard the files. Put the new size in `/etc/fstab` too, or it lasts only until the next boot."
   explanationJa: "`-o remount` はマウントしたままオプションを変更し、`size=` は tmpfs の上限を指定します。アンマウントするとファイルは失われます。再起動後も有効にするには、`/etc/fstab` のサイズも変更します。"
@@ -93,7 +106,7 @@
   answers:
     - umount «opts:-R,--recursive¦/mnt«¦/»»
   also:
-    - umount «opts:-R¦-v» /mnt«¦/»
+    - umount «opts:-R,--recursive¦-v,--verbose¦/mnt«¦/»»
   sudo: true
   explanationEn: "`-R` (recursive) unmounts the deepest mounts first and the named one last, and stops at the first failure. Lowercase `-r` is different: it remounts read-only if unmounting fails."
   explanationJa: "`-R`（recursive）は、深い階層のマウントから順に、指定したマウントポイントまでをアンマウントします。途中で失敗するとそこで停止します。小文字の `-r` は、アンマウントに失敗したときに読み取り専用で再マウントするオプションです。"
@@ -113,7 +126,9 @@
   answers:
     - findmnt «--verify¦-x»
   also:
-    - findmnt «any:«--verify¦-x»¦«--verbose¦--fstab¦-s¦-F /etc/fstab¦--tab-file /etc/fstab»»
+    - findmnt «any:«--verify¦-x»¦«--verbose¦-v¦--fstab¦-s¦«opts:-F,--tab-file=/etc/fstab»»»
+    - findmnt «--verify¦-x» «any:--verbose¦«--fstab¦-s¦-F /etc/fstab¦--tab-file /etc/fstab»»
+    - findmnt «-xs¦-sx¦-xv¦-xF /etc/fstab»
   sudo: true
   explanationEn: "`--verify` (`-x`) parses `/etc/fstab` and checks each source, mount point and type. Unlike `mount -a` it mounts nothing, and it also covers entries that are already mounted. `--verbose` shows the checks that passed."
   explanationJa: "`--verify`（`-x`）は `/etc/fstab` を解析し、マウント元、マウントポイント、種類を検査します。`mount -a` と異なり実際にはマウントせず、マウント済みのエントリも対象になります。`--verbose` を付けると、問題のなかった項目も表示されます。"
@@ -128,6 +143,9 @@
   ja: すべてのファイルシステムをマウントしたまま、メモリ上のキャッシュに残っている変更をすべてディスクに書き出してください。
   answers:
     - sync
+  also:
+    - sync «;¦&&» sync
+    - sync ; sync ; sync
   sudo: true
   explanationEn: "`sync` (synchronize) with no operand flushes the cached writes of all filesystems and waits until they are done. `sync -f PATH` limits it to the filesystem that holds the path."
   explanationJa: "`sync`（synchronize）を引数なしで実行すると、すべてのファイルシステムのキャッシュを書き出し、完了を待ちます。`sync -f パス` とすると、そのパスを含むファイルシステムだけが対象になります。"
@@ -139,6 +157,9 @@
   ja: "`blkid` を使い、パイプを使わずに、`/dev/sdb1` のファイルシステムの UUID だけをタグ名や引用符なしで表示してください。"
   answers:
     - blkid «opts:-s,--match-tag=UUID¦-o,--output=value¦/dev/sdb1»
+  also:
+    - blkid «any:-s «quote?:UUID»¦-o value¦/dev/sdb1»
+    - blkid «any:-p¦-s UUID¦-o value» /dev/sdb1
   sudo: true
   explanationEn: "`-s UUID` (show) selects the tag, and `-o value` (output format) prints its bare value. This is the form for scripts that write `/etc/fstab` entries."
   explanationJa: "`-s UUID`（show）で表示するタグを選び、`-o value`（output）で値だけを出力します。スクリプトで `/etc/fstab` のエントリを作るときに便利な形式です。"
@@ -151,14 +172,16 @@
 - id: 203.1-blkid-find-uuid
   area: mounting by UUID
   command: blkid
-  en: With one util-linux command and no pipe, print only the name of the device whose unmounted filesystem has the UUID `7A3C-91F2`.
-  ja: util-linux のコマンド1つで、パイプを使わずに、UUID が `7A3C-91F2` である未マウントのファイルシステムのデバイス名だけを表示してください。
+  en: With one util-linux command and no pipe, print only the name of the device whose unmounted filesystem has the UUID `7A3C-91F2`. Give no path as an argument.
+  ja: util-linux のコマンド1つで、パイプを使わずに、UUID が `7A3C-91F2` である未マウントのファイルシステムのデバイス名だけを表示してください。引数にパスは指定しません。
   answers:
     - blkid «opts:-U,--uuid=«quote?:7A3C-91F2»»
     - findfs UUID=«quote?:7A3C-91F2»
   also:
-    - blkid «¦-l» «any:-t UUID=«quote?:7A3C-91F2»¦-o device»
-    - blkid --match-token UUID=7A3C-91F2 --output device
+    - blkid «¦-l» «any:-t «UUID=«quote?:7A3C-91F2»¦«quote:UUID=7A3C-91F2»»¦-o device»
+    - blkid «any:-l¦-t UUID=7A3C-91F2¦-o device»
+    - blkid «any:-lt UUID=«quote?:7A3C-91F2»¦-o device»
+    - blkid «¦--list-one» «opts:--match-token=UUID=7A3C-91F2¦--output=device»
     - findfs «quote:UUID=7A3C-91F2»
   sudo: true
   explanationEn: "`blkid -U` (UUID) looks a device up by UUID, and `-L` (label) by label. `findfs` does the same with the tag written as in `/etc/fstab`."
@@ -183,7 +206,9 @@
   also:
     - mount «quote:UUID=7A3C-91F2» /mnt«¦/»
     - mount /dev/disk/by-uuid/7A3C-91F2 /mnt«¦/»
-    - mount -t vfat «UUID=7A3C-91F2¦-U 7A3C-91F2» /mnt«¦/»
+    - mount «-t vfat¦-t auto¦-v» «UUID=¦-U ¦--uuid ¦/dev/disk/by-uuid/»7A3C-91F2 /mnt«¦/»
+    - mount -t vfat UUID=«quote:7A3C-91F2» /mnt
+    - mount --source UUID=7A3C-91F2 «¦--target» /mnt
   sudo: true
   explanationEn: "`mount` accepts `UUID=` in place of a device, as `/etc/fstab` does, and `-U` (UUID) means the same. The value is compared as text, so a FAT serial number must stay in upper case."
   explanationJa: "`mount` では、`/etc/fstab` と同様にデバイス名の代わりに `UUID=` を指定でき、`-U`（UUID）も同じ意味です。値は文字列として比較されるため、FAT のシリアル番号は大文字のまま指定します。"
@@ -197,7 +222,7 @@
     - swapon «opts:-p,--priority=10¦/dev/sdb2»
   also:
     - swapon «opts:-o,--options=pri=10¦/dev/sdb2»
-    - swapon «opts:-v¦-p=10» /dev/sdb2
+    - swapon «opts:-v,--verbose¦-p,--priority=10¦/dev/sdb2»
   sudo: true
   explanationEn: "`-p` (priority) ranks the area, and higher numbers are used first. Without it the kernel assigns a negative priority. In `/etc/fstab` the same setting is `pri=10`."
   explanationJa: "`-p`（priority）で優先度を指定し、数値の大きい領域から使われます。省略すると、カーネルが負の優先度を割り当てます。`/etc/fstab` では `pri=10` と記述します。"
@@ -222,6 +247,8 @@
   ja: "`/swapfile` を削除する予定です。`systemctl` を使わずに、他のスワップ領域は有効なまま、このファイルの使用だけを停止してください。"
   answers:
     - swapoff «¦-v¦--verbose» /swapfile
+  also:
+    - swapoff /swapfile «-v¦--verbose»
   sudo: true
   explanationEn: "`swapoff` reads the area's pages back into memory and then releases it, which can take minutes. An active swap file cannot be deleted. Remove its `/etc/fstab` entry as well."
   explanationJa: "`swapoff` は、領域内のページをメモリに読み戻してから領域を解放するため、数分かかることもあります。使用中のスワップファイルは削除できません。`/etc/fstab` のエントリも忘れずに削除します。"
@@ -242,8 +269,8 @@
 - id: 203.1-enable-mount-unit
   area: systemd .mount files
   command: systemctl
-  en: You wrote a mount unit for `/srv/data`, with an `[Install]` section. Giving the unit's name, have it mounted at every boot, but not now.
-  ja: "`/srv/data` 用のマウントユニットを、`[Install]` セクション付きで作成しました。ユニット名を指定して、今すぐにはマウントせず、起動のたびにマウントされるように設定してください。"
+  en: You wrote a mount unit for `/srv/data`, with an `[Install]` section, and systemd has reloaded its units. In one command that gives the unit's name, have it mounted at every boot, but not now.
+  ja: "`/srv/data` 用のマウントユニットを、`[Install]` セクション付きで作成し、systemd に読み込ませました。ユニット名を指定した1つのコマンドで、今すぐにはマウントせず、起動のたびにマウントされるように設定してください。"
   answers:
     - systemctl enable «quote?:srv-data.mount»
   sudo: true

@@ -4,6 +4,8 @@
   ja: 保守スクリプトで未マウントのデータ用ファイルシステムをチェックしたところ、次のように出力されました。`fsck` が返す終了ステータスはどれですか。
   listing: |
     # fsck -f -y /dev/sdb1
+    fsck from util-linux 2.38.1
+    e2fsck 1.47.0 (5-Feb-2023)
     Pass 1: Checking inodes, blocks, and sizes
     Pass 2: Checking directory structure
     Pass 3: Checking directory connectivity
@@ -508,7 +510,7 @@
       ja: 毎日7時3分に長時間テスト
       noteEn: The pattern has no field for minutes.
       noteJa: このパターンに分のフィールドはありません。
-    - en: A long test on the 7th of each month
+    - en: A long test on the 7th of each month, from 03:00
       ja: 毎月7日の3時台に長時間テスト
       noteEn: That would be `L/../07/./03`.
       noteJa: その場合は `L/../07/./03` と記述します。

@@ -5,6 +5,8 @@
   ja: デフォルトでは全ブロックグループの情報も表示する ext 系のツールで、`/dev/sdb1` のスーパーブロックの情報だけを表示してください。
   answers:
     - dumpe2fs «opts:-h¦/dev/sdb1»
+  also:
+    - dumpe2fs -h /dev/sdb1 2>/dev/null
   sudo: true
   explanationEn: "`dumpe2fs` prints the superblock and then each block group. `-h` (header) stops after the superblock. Leave it out when you need the locations of the backup superblocks."
   explanationJa: "`dumpe2fs` は、スーパーブロックに続けて各ブロックグループの情報を表示します。`-h`（header）を付けるとスーパーブロックだけになります。バックアップスーパーブロックの位置を調べるときは、`-h` を付けずに実行します。"
@@ -92,6 +94,8 @@
   ja: Btrfs のサブボリューム `/home` の読み取り専用スナップショットを、`/snap` として作成してください。
   answers:
     - btrfs «subvolume¦subvol¦subv¦sub¦su» «snapshot¦snap¦sn» -r /home«¦/» /snap«¦/»
+  also:
+    - btrfs «subvolume¦subvol¦sub» «snapshot¦snap» /home«¦/» /snap«¦/» -r
   sudo: true
   explanationEn: "`subvolume snapshot` takes the source and then the destination, which must be in the same filesystem. `-r` (read-only) freezes the snapshot, as `btrfs send` requires. Subcommands can be shortened while they stay unambiguous."
   explanationJa: "`subvolume snapshot` には作成元、作成先の順に指定し、どちらも同じファイルシステム内である必要があります。`-r`（read-only）で読み取り専用になり、`btrfs send` で転送できるようになります。サブコマンドは、一意に決まる範囲で短縮できます。"
@@ -105,6 +109,9 @@
     - btrfs «subvolume¦subvol¦subv¦sub¦su» «list¦li¦l» /data«¦/»
   also:
     - btrfs «subvolume¦subvol¦sub» list «-a¦-t¦-p» /data«¦/»
+    - btrfs «subv¦sub¦su» «list¦li¦l» «-a¦-t¦-p» /data
+    - btrfs «subvolume¦subvol¦sub» list /data «-a¦-t¦-p»
+    - btrfs subvolume list «opts:-a¦«-t¦-p»» /data
   sudo: true
   explanationEn: "`subvolume list` prints the ID, generation, parent and path of each subvolume. Snapshots are subvolumes too, and `-s` lists only them. The ID is what `subvolid=` and `set-default` take."
   explanationJa: "`subvolume list` は、各サブボリュームの ID、世代、親、パスを表示します。スナップショットもサブボリュームの一種で、`-s` を付けるとスナップショットだけになります。この ID は `subvolid=` や `set-default` で使います。"
@@ -117,7 +124,10 @@
   answers:
     - btrfs «subvolume¦subvol¦subv¦sub¦su» «delete¦del¦d» /data/old«¦/»
   also:
-    - btrfs subvolume delete «-c¦--commit-after¦-C¦--commit-each» /data/old«¦/»
+    - btrfs «subvolume¦subvol¦sub» «delete¦del» «-c¦--commit-after¦-C¦--commit-each¦-v» /data/old«¦/»
+    - btrfs «subv¦su» «del¦d» -c /data/old
+    - btrfs subvolume delete /data/old «-c¦--commit-after»
+    - btrfs «-v¦--verbose» subvolume delete /data/old
   sudo: true
   explanationEn: A snapshot is a subvolume, so `subvolume delete` removes it, even when it is read-only and `rm -r` fails. The command returns at once, and the space is freed in the background.
   explanationJa: スナップショットはサブボリュームなので、`subvolume delete` で削除します。`rm -r` では消せない読み取り専用のものも削除できます。コマンドはすぐに終了し、容量はバックグラウンドで解放されます。
@@ -128,7 +138,7 @@
   en: Turn the unmounted ext4 filesystem on `/dev/sdb1` into Btrfs in place, keeping its files.
   ja: "`/dev/sdb1` の未マウントの ext4 ファイルシステムを、ファイルを残したままその場で Btrfs に変換してください。"
   answers:
-    - btrfs-convert «¦-p¦-L¦--copy-label» /dev/sdb1
+    - btrfs-convert «¦-p¦--progress¦-L¦--copy-label» /dev/sdb1
   sudo: true
   explanationEn: "`btrfs-convert` is a program of its own, not a subcommand of `btrfs`. Run `e2fsck -f` first, and update the type and UUID in `/etc/fstab` afterwards. `-r` (rollback) undoes the conversion."
   explanationJa: "`btrfs-convert` は独立したプログラムで、`btrfs` のサブコマンドではありません。事前に `e2fsck -f` を実行し、変換後は `/etc/fstab` の種類と UUID を更新します。`-r`（rollback）で変換を取り消せます。"
@@ -167,7 +177,8 @@
   answers:
     - xfsdump «opts:-l=1¦-f=/dev/st0¦/home»
   also:
-    - xfsdump -l 1 /home -f /dev/st0
+    - xfsdump «any:«-l 1¦-l1»¦-f /dev/st0¦/home»
+    - xfsdump «any:-F¦«-l 1¦-l1»¦-f /dev/st0» /home
   sudo: true
   explanationEn: "`-l` (level) 1 dumps what has changed since the last level 0, and `-f` (file) names the destination. Write the mount point without a trailing slash. `xfsdump` asks for session and media labels unless `-L` and `-M` give them."
   explanationJa: "`-l`（level）の1は直近のレベル0以降の変更をダンプし、`-f`（file）は出力先を指定します。マウントポイントの末尾にスラッシュは付けません。`-L` と `-M` を省略すると、セッションラベルとメディアラベルの入力を求められます。"

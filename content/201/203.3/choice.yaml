@@ -238,7 +238,7 @@
   ja: 光学ディスクで使われる形式について、正しい説明はどれですか。
   options:
     - en: HFS can share a hybrid disc with ISO9660, for classic Mac OS
-      ja: HFS は、旧 Mac OS 向けに ISO9660 とのハイブリッドディスクにできる
+      ja: 旧 Mac OS 向けの HFS は、ハイブリッドディスクで ISO9660 と共存できる
       key: true
       noteEn: "`mkisofs -hfs` builds such an image, with the file data stored once."
       noteJa: "`mkisofs -hfs` で作成でき、ファイルのデータは両者で共有されます。"

@@ -4,14 +4,16 @@
   en: With `mkisofs`, build the image `cd.iso` from the directory `docs`, with both the Rock Ridge and Joliet extensions.
   ja: "`mkisofs` を使って、ディレクトリ `docs` から、Rock Ridge と Joliet の両方の拡張を含むイメージ `cd.iso` を作成してください。"
   answers:
-    - mkisofs «any:«-R¦-r»¦-J¦-o cd.iso» «docs¦docs/¦./docs»
+    - mkisofs «any:«-R¦-r»¦-J¦-o cd.iso» «¦./»docs«¦/»
   also:
-    - mkisofs «any:«-RJ¦-JR¦-rJ¦-Jr»¦-o cd.iso» docs«¦/»
-    - mkisofs «-RJo¦-JRo¦-rJo¦-Jro» cd.iso docs«¦/»
-    - mkisofs «any:«-rock¦-rational-rock»¦-joliet» -o cd.iso docs
-    - mkisofs «any:«-R¦-r»¦-J» docs > cd.iso
-    - genisoimage «any:«any:«-R¦-r»¦-J»¦-o cd.iso» docs
-    - sudo mkisofs «any:«any:«-R¦-r»¦-J»¦-o cd.iso» docs
+    - mkisofs «any:«-RJ¦-JR¦-rJ¦-Jr»¦-o cd.iso» «¦./»docs«¦/»
+    - mkisofs «-RJo¦-JRo¦-rJo¦-Jro» cd.iso «¦./»docs«¦/»
+    - mkisofs «any:«-rock¦-rational-rock»¦-joliet¦-o cd.iso» docs
+    - mkisofs «opts:-R,-r¦-J» docs > cd.iso
+    - mkisofs «any:«-R¦-r»¦-J» docs/ > cd.iso
+    - genisoimage «any:«any:«-R¦-r»¦-J»¦-o cd.iso» docs«¦/»
+    - sudo mkisofs «any:«opts:-R,-r¦-J»¦-o cd.iso» docs«¦/»
+    - sudo mkisofs «any:«any:«-R¦-r»¦-J»¦-o cd.iso» ./docs
   explanationEn: "`-R` adds Rock Ridge for Unix, `-J` adds Joliet for Windows, and `-o` (output) names the image. `-r` is Rock Ridge with neutral owners and modes. The source directory comes last. On Debian the program is called `genisoimage`."
   explanationJa: "`-R` は UNIX 向けの Rock Ridge、`-J` は Windows 向けの Joliet を追加し、`-o`（output）は出力先を指定します。`-r` は、所有者とパーミッションを配布向けに整えた Rock Ridge です。元のディレクトリは最後に指定します。Debian でのプログラム名は `genisoimage` です。"
   run:
@@ -28,11 +30,11 @@
   en: With `mkisofs`, build the image `cd.iso` from the directory `docs`, with the volume label `DOCS` and no extensions.
   ja: "`mkisofs` を使って、ディレクトリ `docs` から、ボリュームラベルが `DOCS` で拡張を含まないイメージ `cd.iso` を作成してください。"
   answers:
-    - mkisofs «any:-V «quote?:DOCS»¦-o cd.iso» «docs¦docs/¦./docs»
+    - mkisofs «any:-V «quote?:DOCS»¦-o «¦./»cd.iso» «¦./»docs«¦/»
   also:
-    - mkisofs «any:«-volid DOCS¦-VDOCS»¦-o cd.iso» docs«¦/»
-    - mkisofs -V DOCS docs > cd.iso
-    - genisoimage «any:-V DOCS¦-o cd.iso» docs
+    - mkisofs «any:«-volid DOCS¦-VDOCS»¦-o cd.iso» «¦./»docs«¦/»
+    - mkisofs -V «quote?:DOCS» docs«¦/» > cd.iso
+    - genisoimage «any:-V «quote?:DOCS»¦-o cd.iso» docs«¦/»
   sudo: true
   explanationEn: "`-V` (volume ID) sets the label, of up to 32 characters, that `blkid` and file managers show. `-o` (output) names the image, which otherwise goes to standard output. Lowercase `-v` is verbose."
   explanationJa: "`-V`（volume ID）は、`blkid` やファイルマネージャーに表示されるラベルを32文字以内で指定します。`-o`（output）は出力先の指定で、省略すると標準出力に書き出されます。小文字の `-v` は詳細表示です。"
@@ -48,10 +50,10 @@
   en: With `mkisofs`, build the image `dvd.iso` from the directory `docs`, adding only the Universal Disk Format to the ISO9660 structures.
   ja: "`mkisofs` を使って、ディレクトリ `docs` から、ISO9660 に Universal Disk Format だけを加えたイメージ `dvd.iso` を作成してください。"
   answers:
-    - mkisofs «any:«-udf¦--udf»¦-o dvd.iso» «docs¦docs/¦./docs»
+    - mkisofs «any:«-udf¦--udf»¦-o «¦./»dvd.iso» «¦./»docs«¦/»
   also:
-    - mkisofs -udf docs > dvd.iso
-    - genisoimage «any:-udf¦-o dvd.iso» docs
+    - mkisofs -udf «¦./»docs«¦/» > dvd.iso
+    - genisoimage «any:-udf¦-o dvd.iso» «¦./»docs«¦/»
   sudo: true
   explanationEn: "`-udf` (Universal Disk Format) makes a bridge image, in which UDF and ISO9660 describe the same files. `-o` (output) names it. A pure, writable UDF filesystem is made with `mkudffs` instead."
   explanationJa: "`-udf`（Universal Disk Format）は、UDF と ISO9660 が同じファイルを指すブリッジ形式のイメージを作成します。`-o`（output）は出力先の指定です。書き込み可能な UDF 単独のファイルシステムは、`mkudffs` で作成します。"
@@ -68,7 +70,9 @@
   answers:
     - cryptsetup luksFormat /dev/sdb1
   also:
-    - cryptsetup «any:«-y¦-v¦-y -v¦-v -y¦-yv¦-vy¦-q¦--verify-passphrase¦--verbose --verify-passphrase¦--type luks2¦--type=luks2¦--type luks»¦luksFormat» /dev/sdb1
+    - cryptsetup «any:«-y¦-v¦-q¦--verify-passphrase¦--verbose¦«opts:-y,--verify-passphrase¦-v,--verbose»¦--type«=¦ »luks«2¦»»¦luksFormat» /dev/sdb1
+    - cryptsetup luksFormat /dev/sdb1 «-y¦-v¦--verify-passphrase¦--verbose¦--type«=¦ »luks«2¦»»
+    - cryptsetup «-y¦-v¦-y -v¦-v -y» «any:luksFormat¦--type luks2» /dev/sdb1
   sudo: true
   explanationEn: "`luksFormat` writes a LUKS header with a new master key and stores the first passphrase in a key slot. Whatever was on the partition becomes unusable. The action is case-sensitive, and current versions create LUKS2."
   explanationJa: "`luksFormat` は、新しいマスターキーを持つ LUKS ヘッダーを書き込み、最初のパスフレーズをキースロットに登録します。パーティションの既存の内容は使えなくなります。アクション名は大文字と小文字が区別され、現在のバージョンでは LUKS2 形式になります。"
@@ -82,9 +86,9 @@
     - cryptsetup open /dev/sdb1 vault
     - cryptsetup luksOpen /dev/sdb1 vault
   also:
-    - cryptsetup «any:open¦«--type luks¦--type=luks¦--type luks2¦--type=luks2»» /dev/sdb1 vault
-    - cryptsetup open /dev/sdb1 vault --type «luks¦luks2»
-    - cryptsetup «any:-v¦«open¦luksOpen»» /dev/sdb1 vault
+    - cryptsetup «¦-v» «any:«open¦luksOpen»¦--type«=¦ »luks«¦2»» /dev/sdb1 vault
+    - cryptsetup «open¦luksOpen» /dev/sdb1 vault «--type«=¦ »luks«¦2»¦-v¦--verbose»
+    - cryptsetup «any:«-v¦--verbose»¦«open¦luksOpen»» /dev/sdb1 vault
   sudo: true
   explanationEn: "`open` takes the encrypted device and then the name of the mapping, and asks for a passphrase. `luksOpen` is the older spelling. Mount the new device under `/dev/mapper/`, not the partition."
   explanationJa: "`open` には暗号化デバイス、マッピング名の順に指定し、パスフレーズを入力します。`luksOpen` は従来からの書き方です。マウントするのはパーティションではなく、`/dev/mapper/` の下に作られたデバイスです。"
@@ -99,6 +103,7 @@
     - cryptsetup «¦-v» luksClose «¦/dev/mapper/»vault
   also:
     - cryptsetup remove «¦/dev/mapper/»vault
+    - cryptsetup «any:«-v¦--verbose»¦«close¦luksClose»» «¦/dev/mapper/»vault
   sudo: true
   explanationEn: "`close`, or the older `luksClose`, takes the mapping's name, removes the device and wipes the key from kernel memory. Unmounting alone leaves the data readable through `/dev/mapper/vault`."
   explanationJa: "`close`（従来の書き方は `luksClose`）にはマッピング名を指定します。デバイスが削除され、カーネルのメモリから鍵が消去されます。アンマウントしただけでは、`/dev/mapper/vault` からデータを読める状態のままです。"
@@ -111,7 +116,8 @@
   answers:
     - cryptsetup luksAddKey /dev/sdb1
   also:
-    - cryptsetup «any:«-y¦-v¦--verify-passphrase¦-S 1¦--key-slot 1¦--key-slot=1»¦luksAddKey» /dev/sdb1
+    - cryptsetup «any:«-y¦-v¦--verify-passphrase¦--verbose¦«opts:-y¦-v»¦«opts:-S,--key-slot=1»»¦luksAddKey» /dev/sdb1
+    - cryptsetup luksAddKey /dev/sdb1 «-y¦-v¦--verify-passphrase¦--verbose¦«opts:-S,--key-slot=1»»
   sudo: true
   explanationEn: "`luksAddKey` asks for an existing passphrase and then stores the new one in a free key slot. `luksChangeKey` replaces a passphrase, and `luksRemoveKey` removes one."
   explanationJa: "`luksAddKey` は、既存のパスフレーズを確認してから、新しいパスフレーズを空いているキースロットに登録します。変更には `luksChangeKey`、削除には `luksRemoveKey` を使います。"
@@ -123,6 +129,8 @@
   ja: ロックされた LUKS ボリューム `/dev/sdb1` について、暗号方式や使用中のキースロットを含むヘッダーの情報を表示してください。
   answers:
     - cryptsetup «¦-v» luksDump /dev/sdb1
+  also:
+    - cryptsetup «any:«-v¦--verbose»¦luksDump» /dev/sdb1
   sudo: true
   explanationEn: "`luksDump` prints the version, UUID, cipher and key slots, and needs no passphrase. It takes the encrypted device, whereas `cryptsetup status` takes the name of an open mapping."
   explanationJa: "`luksDump` は、バージョン、UUID、暗号方式、キースロットを表示します。パスフレーズは不要です。引数は暗号化デバイスで、ロック解除済みのマッピング名を指定する `cryptsetup status` とは異なります。"
