@@ -134,7 +134,7 @@
       noteEn: One chunk from each member makes up a stripe.
       noteJa: 各メンバーのチャンクを1つずつ合わせたものがストライプです。
     - en: The KiB reserved on each member for the superblock
-      ja: 各メンバーのスーパーブロックの大きさ（KiB）
+      ja: 各メンバーでスーパーブロック用に確保する量（KiB）
       noteEn: The superblock's layout follows from `--metadata`.
       noteJa: スーパーブロックの形式は `--metadata` で決まります。
     - en: The MiB of each member that the array uses

@@ -11,6 +11,7 @@
     - mdadm «-C¦--create» /dev/md0 «--level=1 -n 2¦-l 1 --raid-devices=2¦--level=1 --raid-disks=2¦--level 1 --raid-disks 2» /dev/sdb1 /dev/sdc1
     - mdadm «-C¦--create» ««opts:-l=1¦-n=2»¦«opts:--level=1¦--raid-devices=2»» /dev/md0 /dev/sdb1 /dev/sdc1
     - mdadm «--create --verbose /dev/md0¦--create /dev/md0 --verbose¦-Cv /dev/md0¦-C -v /dev/md0» «--level=1 --raid-devices=2¦--level 1 --raid-devices 2¦-l 1 -n 2¦-l1 -n2¦-n 2 -l 1» /dev/sdb1 /dev/sdc1
+    - mdadm --create /dev/md0 «--raid-devices=2 -l 1¦-n 2 --level=1¦--level 1 -n 2¦-l 1 --raid-devices 2» /dev/sdb1 /dev/sdc1
   sudo: true
   explanationEn: "`--create` (`-C`) writes new superblocks and starts the array. `--level` (`-l`) is 1 for a mirror, and `--raid-devices` (`-n`, number) counts the active members. `--spare-devices` (`-x`, extra) would add hot spares."
   explanationJa: "`--create`（`-C`）は、新しいスーパーブロックを書き込んでアレイを起動します。`--level`（`-l`）はミラーリングでは 1 で、`--raid-devices`（`-n`、number）はアクティブなメンバーの数です。ホットスペアは `--spare-devices`（`-x`、extra）で指定します。"
@@ -38,6 +39,7 @@
   also:
     - mdadm «opts:-D,--detail¦-v,--verbose» /dev/md0
     - mdadm «--query --detail¦-Q -D¦-QD» /dev/md0
+    - mdadm «--detail¦-D» /dev/md0 «--verbose¦-v»
   sudo: true
   undocumented: [--misc]
   explanationEn: "`--detail` (`-D`) takes an array and reports what the kernel knows about it. Its counterpart `--examine` (`-E`) takes a member device."
@@ -52,6 +54,8 @@
     - mdadm «¦--misc» «--examine¦-E» /dev/sdc1
   also:
     - mdadm «opts:-E,--examine¦-v,--verbose» /dev/sdc1
+    - mdadm «--examine¦-E» /dev/sdc1 «--verbose¦-v»
+    - mdadm «--query --examine¦-Q -E¦-QE» /dev/sdc1
   sudo: true
   undocumented: [--misc]
   explanationEn: "`--examine` (`-E`) reads the metadata stored on a member: the array's UUID and level, this device's role and its event count. It works whether or not the array is running."
@@ -66,6 +70,8 @@
     - mdadm «¦--manage» /dev/md0 «--fail¦-f¦--set-faulty» /dev/sdb1
   also:
     - mdadm «¦--manage» «--fail¦-f¦--set-faulty» /dev/md0 /dev/sdb1
+    - mdadm /dev/md0 --manage «--fail¦-f¦--set-faulty» /dev/sdb1
+    - mdadm «¦--manage» «any:/dev/md0 «--fail¦-f¦--set-faulty» /dev/sdb1¦«--verbose¦-v»»
   sudo: true
   undocumented: [--manage]
   explanationEn: "`--fail` (`-f`, also `--set-faulty`) stops all I/O to the member, and `/proc/mdstat` marks it `(F)`. Naming the array first selects manage mode, so `--manage` is optional."
@@ -81,6 +87,8 @@
   also:
     - mdadm «¦--manage» «--remove¦-r» /dev/md1 /dev/sdc2
     - mdadm «¦--manage» /dev/md1 «--fail /dev/sdc2 --remove¦-f /dev/sdc2 -r» /dev/sdc2
+    - mdadm /dev/md1 --manage «--remove¦-r» /dev/sdc2
+    - mdadm «¦--manage» «any:/dev/md1 «--remove¦-r» /dev/sdc2¦«--verbose¦-v»»
   sudo: true
   undocumented: [--manage]
   explanationEn: "`--remove` (`-r`) detaches a faulty member or a spare. In place of a device it also takes `failed`, for all faulty members, or `detached`, for those no longer connected."
@@ -95,6 +103,8 @@
     - mdadm «¦--manage» /dev/md0 «--add¦-a¦--add-spare» /dev/sdd1
   also:
     - mdadm «¦--manage» «--add¦-a¦--add-spare» /dev/md0 /dev/sdd1
+    - mdadm /dev/md0 --manage «--add¦-a» /dev/sdd1
+    - mdadm «¦--manage» «any:/dev/md0 «--add¦-a» /dev/sdd1¦«--verbose¦-v»»
   sudo: true
   undocumented: [--manage]
   explanationEn: "`--add` (`-a`) attaches a device to a running array. A degraded array starts rebuilding onto it at once, and a complete one keeps it as a hot spare."
@@ -107,6 +117,10 @@
   ja: "`/dev/md2` のファイルシステムはアンマウント済みです。データを残したままアレイを非アクティブにして、メンバーを解放してください。"
   answers:
     - mdadm «¦--misc¦--manage» «--stop¦-S» /dev/md2
+  also:
+    - mdadm --manage /dev/md2 «--stop¦-S»
+    - mdadm «opts:-S,--stop¦-v,--verbose» /dev/md2
+    - mdadm «--stop¦-S» /dev/md2 «--verbose¦-v»
   sudo: true
   undocumented: [--misc, --manage]
   explanationEn: "`--stop` (`-S`) removes the md device and leaves the superblocks intact, so the array can be assembled again. The lower-case `-s` is `--scan`."
@@ -122,6 +136,7 @@
   also:
     - mdadm «--assemble¦-A» «any:«--scan¦-s»¦«--verbose¦-v»»
     - mdadm «-As¦-As -v¦-Asv¦-Avs»
+    - mdadm «--verbose¦-v» ««--assemble¦-A» «--scan¦-s»¦-As»
   sudo: true
   explanationEn: "`--assemble` (`-A`) starts arrays from the superblocks on their members. `--scan` (`-s`) takes the missing information, here the list of arrays, from the configuration file. The mode option must come before it."
   explanationJa: "`--assemble`（`-A`）は、メンバーのスーパーブロックを基にアレイを起動します。`--scan`（`-s`）は、不足している情報（ここではアレイの一覧）を設定ファイルから補います。モードのオプションは、その前に指定します。"
@@ -137,8 +152,11 @@
   also:
     - mdadm «--detail¦-D¦--examine¦-E» «any:«--scan¦-s»¦«--verbose¦-v»»
     - mdadm «--detail¦--examine» «any:--brief¦--scan»
+    - mdadm «-D¦-E» «any:-b¦-s»
+    - mdadm «--verbose¦-v¦--brief¦--misc» ««--detail¦--examine» --scan¦-«D¦E»s¦-«D¦E» -s»
     - mdadm -«D¦E»«s¦sv¦vs¦sb¦bs»
   sudo: true
+  undocumented: [--misc]
   explanationEn: "`--detail` (`-D`) with `--scan` (`-s`) describes each array in `/proc/mdstat` on one line, ready to append to `mdadm.conf`. `--examine --scan` builds the lines from the members' superblocks, so it includes stopped arrays too."
   explanationJa: "`--detail`（`-D`）と `--scan`（`-s`）を組み合わせると、`/proc/mdstat` にある各アレイが、`mdadm.conf` に追記できる形式で1行ずつ出力されます。`--examine --scan` はメンバーのスーパーブロックから行を生成するため、停止中のアレイも含まれます。"
 
@@ -150,8 +168,8 @@
   answers:
     - mdadm «¦--misc» --zero-superblock /dev/sdb1
   also:
-    - mdadm «¦--misc» --zero-superblock «--force¦-f» /dev/sdb1
-    - mdadm «¦--misc» --zero-superblock /dev/sdb1 «--force¦-f»
+    - mdadm «¦--misc» --zero-superblock «any:«--force¦-f¦--verbose¦-v»¦/dev/sdb1»
+    - mdadm «--misc --force¦--misc -f¦--verbose¦-v» --zero-superblock /dev/sdb1
   sudo: true
   undocumented: [--misc]
   explanationEn: "`--zero-superblock` overwrites the md superblock of a member with zeros. Removing a member or stopping the array leaves the superblock in place. The rest of the device is not wiped."

@@ -65,7 +65,7 @@
   answers:
     - /sys«¦/class»/block/sda/queue/scheduler
   explanationEn: The file lists the available schedulers with the active one in brackets, and writing a name selects it until the next boot. Fast SSDs usually use `none` or `mq-deadline`, which replaced `noop` and `deadline`.
-  explanationJa: このファイルには使用可能なスケジューラーが並び、使用中のものは角かっこで示されます。名前を書き込むと、次回の起動まで有効になります。高速な SSD では通常、`noop` と `deadline` の後継である `none` か `mq-deadline` を使います。
+  explanationJa: このファイルには使用可能なスケジューラーが並び、使用中のものは角かっこで示されます。名前を書き込むと切り替わり、再起動すると元に戻ります。高速な SSD では通常、`noop` と `deadline` の後継である `none` か `mq-deadline` を使います。
 
 - id: 204.2-iscsiadm-discovery
   area: iSCSI administration
@@ -80,6 +80,7 @@
     - iscsiadm -m discoverydb «any:-t «sendtargets¦st»¦-p 192.0.2.10¦«-D¦--discover»»
     - iscsiadm --mode discoverydb «any:--type «sendtargets¦st»¦--portal 192.0.2.10¦--discover»
     - iscsiadm -mdiscovery -t«sendtargets¦st» -p192.0.2.10
+    - iscsiadm --mode=discoverydb «any:--type=«sendtargets¦st»¦--portal=192.0.2.10» --discover
   sudo: true
   explanationEn: "`-m` (mode) selects discovery, `-t` (type) the `sendtargets` method, or `st` for short, and `-p` (portal) the address, on TCP port 3260 by default. Each target found is saved as a node record for later logins."
   explanationJa: "`-m`（mode）で検出モードを、`-t`（type）で `sendtargets`（短縮形は `st`）方式を、`-p`（portal）でアドレスを指定します。デフォルトのポートは TCP の 3260 です。見つかったターゲットは、ログインに使うノードレコードとして保存されます。"
@@ -94,7 +95,10 @@
   also:
     - iscsiadm «any:-m node¦-T iqn.2024-01.com.example:db¦«-l¦--login»»
     - iscsiadm «-m node¦--mode node¦--mode=node» «any:--targetname=iqn.2024-01.com.example:db¦«-l¦--login»»
+    - iscsiadm «-m¦--mode» node «any:--target iqn.2024-01.com.example:db¦«-l¦--login»»
+    - iscsiadm -m node -lT iqn.2024-01.com.example:db
   sudo: true
+  undocumented: [--target]
   explanationEn: "`-m node` works on the records that discovery saved, `-T` (target name) picks one, and `-l` (login) opens the session. The target's LUNs then appear as `/dev/sd*` disks. `-u` (`--logout`) closes it."
   explanationJa: "`-m node` は検出時に保存されたレコードを操作するモードで、`-T`（target name）で対象を選び、`-l`（login）でセッションを確立します。ターゲットの LUN は `/dev/sd*` のディスクとして見えるようになります。切断は `-u`（`--logout`）です。"
 
@@ -108,6 +112,8 @@
   also:
     - iscsiadm «-m¦--mode» session «opts:-P,--print=«0¦1¦2¦3»»
     - iscsiadm «-m¦--mode» session «-o¦--op» show
+    - iscsiadm «opts:-P=«0¦1¦2¦3»» -m session
+    - iscsiadm --mode=session --print=«0¦1¦2¦3»
   sudo: true
   explanationEn: "`-m session` lists the open sessions, whereas `-m node` lists every known target, connected or not. `-P 3` (print level) adds the LUNs and their disk names."
   explanationJa: "`-m session` は確立中のセッションを表示します。これに対して `-m node` は、接続の有無にかかわらず既知のターゲットをすべて表示します。`-P 3`（print level）を付けると、LUN と対応するディスク名も表示されます。"

@@ -104,8 +104,8 @@
 
 - id: 204.3-conf-filter
   area: pv*, vg*, lv* commands
-  en: A host that uses no LVM devices file has this in `lvm.conf`. Which devices does LVM scan for physical volumes?
-  ja: LVM のデバイスファイル（system.devices）を使わないホストで、`lvm.conf` に次の設定があります。LVM が物理ボリュームを探すデバイスはどれですか。
+  en: A host that uses no LVM devices file (`system.devices`) has this in `lvm.conf`. Which devices does LVM scan for physical volumes?
+  ja: LVM のデバイスファイル（`system.devices`）を使わないホストで、`lvm.conf` に次の設定があります。LVM が物理ボリュームを探すデバイスはどれですか。
   listing: |
     devices {
         filter = [ "a|^/dev/sda2$|", "a|^/dev/md|", "r|.*|" ]
@@ -375,7 +375,7 @@
       noteJa: "`o` は、マウントなどでデバイスがオープンされていることを示します。"
     - en: "`build`"
       noteEn: Active but not open, so `-f` deactivates and removes it.
-      noteJa: アクティブですがオープンされていないため、`-f` で確認なしに削除されます。
+      noteJa: アクティブですがオープンされていないため、`-f` で非アクティブ化してから削除されます。
     - en: "`iso`"
       noteEn: The `r` makes its contents read-only but does not prevent removal.
       noteJa: "`r` は内容が読み取り専用という意味で、削除は防げません。"
@@ -396,7 +396,7 @@
       dbsnap swi-aos---  2.00g db     93.41
   options:
     - en: The snapshot becomes invalid
-      ja: スナップショットが無効になり、読み取れなくなる
+      ja: スナップショットが無効になる
       key: true
       noteEn: It can no longer be read, and the origin carries on unharmed.
       noteJa: 読み取れなくなりますが、元のボリュームには影響しません。

@@ -8,6 +8,7 @@
   also:
     - vgcreate vg1 «opts:-s,--physicalextentsize=16«M¦m¦»» /dev/md0
     - lvm vgcreate -s 16M vg1 /dev/md0
+    - vgcreate «any:«-v¦--verbose»¦-s 16«M¦m»» vg1 /dev/md0
   sudo: true
   undocumented: [lvm]
   explanationEn: "`-s` (`--physicalextentsize`) sets the unit in which the group allocates space, 4 MiB by default. Every logical volume is a whole number of extents, and the size is hard to change later."
@@ -21,10 +22,15 @@
   answers:
     - lvcreate «opts:-L,--size=10G¦-n,--name=web» vg0
   also:
-    - lvcreate «any:«-L 10G¦-L10G¦-L 10g»¦-n web¦«vg0¦/dev/vg0»»
-    - lvcreate «any:--size 10«G¦g»¦--name web¦«vg0¦/dev/vg0»»
-    - lvcreate «any:-L10g¦-n web» vg0
-    - lvm lvcreate «any:-L 10G¦-n web» vg0
+    - lvcreate «any:«opts:-L=10«G¦g»»¦-n web¦vg0»
+    - lvcreate «any:«-L¦--size» 10G¦--name web¦vg0»
+    - lvcreate «any:«-L¦--size» 10«g¦GB»¦«-n¦--name» web» vg0
+    - lvcreate «any:«opts:-L=10«G¦g»»¦-n web» /dev/vg0
+    - lvcreate «any:--size 10«G¦g»¦--name web» /dev/vg0
+    - lvcreate /dev/vg0 «any:-L 10G¦-n web»
+    - lvcreate «any:-L 10GiB¦-n web» vg0
+    - lvcreate «any:-L 10G¦-n vg0/web»
+    - «lvcreate -y¦lvcreate -v¦lvm lvcreate» «any:-L 10G¦-n web» vg0
   sudo: true
   undocumented: [lvm]
   explanationEn: "`-L` (`--size`) gives the size and `-n` (name) the name, and the operand is the volume group. The lower-case `-l` takes extents or a percentage such as `100%FREE`. The new device is `/dev/vg0/web`."
@@ -37,6 +43,8 @@
   ja: ボリュームグループ `vg0` に空きがありません。物理ボリューム `/dev/sdd1` を追加してください。
   answers:
     - «vgextend¦vgextend -v¦lvm vgextend» «¦/dev/»vg0 /dev/sdd1
+  also:
+    - vgextend «opts:-v,--verbose¦«¦/dev/»vg0¦/dev/sdd1»
   sudo: true
   explanationEn: "`vgextend` (volume group extend) takes the group first and then the devices. Their extents become free space, which `lvextend` or `lvcreate` can then allocate."
   explanationJa: "`vgextend`（volume group extend）には、グループ名、デバイスの順に指定します。追加されたエクステントは空き領域になり、`lvextend` や `lvcreate` で割り当てられます。"
@@ -49,10 +57,10 @@
   answers:
     - «lvextend¦lvresize» «opts:-r,--resizefs¦-L=+5G¦/dev/vg0/home»
   also:
-    - «lvextend¦lvresize» «opts:-r,--resizefs¦--size=+5G» /dev/vg0/home
-    - «lvextend¦lvresize» «any:-r¦«-L +5G¦-L+5G»¦/dev/vg0/home»
-    - «lvextend¦lvresize» «any:--resizefs¦«-L¦--size» +5G¦/dev/vg0/home»
+    - «lvextend¦lvresize» «any:«-r¦--resizefs»¦«-L +5G¦-L+5G¦--size +5G»¦/dev/vg0/home»
+    - «lvextend¦lvresize» «any:«-r¦--resizefs»¦--size=+5G» /dev/vg0/home
     - «lvextend¦lvresize» «any:-r¦-L +5G» «vg0/home¦/dev/mapper/vg0-home»
+    - lvextend «any:--resizefs¦--size=+5G¦/dev/vg0/home»
   sudo: true
   explanationEn: "`-L +5G` adds to the current size; without the plus sign it would be the new total. `-r` (`--resizefs`) then runs the right tool for the filesystem. `lvresize` takes the same options and can also shrink."
   explanationJa: "`-L +5G` は現在のサイズへの追加で、プラス記号がなければ変更後のサイズの意味になります。`-r`（`--resizefs`）は、続けてファイルシステムに合ったツールを実行します。`lvresize` も同じオプションを使え、縮小にも対応します。"
@@ -64,7 +72,10 @@
   ja: ボリュームグループの未割り当て領域のすべてを、その領域に対する割合の指定で `/dev/vg0/data` に追加してください。ファイルシステムは変更しません。
   answers:
     - «lvextend¦lvresize» «opts:-l,--extents=+100%«FREE¦free»¦«/dev/vg0/data¦vg0/data¦/dev/mapper/vg0-data»»
+  also:
+    - «lvextend -v¦lvm lvextend» -l +100%FREE /dev/vg0/data
   sudo: true
+  undocumented: [lvm]
   explanationEn: "Percentages go with the lower-case `-l` (`--extents`). `%FREE` refers to the group's free space, and the plus sign adds it. Without the plus sign, the amount of free space is taken as the volume's new total size."
   explanationJa: 割合は、小文字の `-l`（`--extents`）で指定します。`%FREE` はグループの空き領域に対する割合で、プラス記号はその分の追加を意味します。プラス記号がないと、空き領域の量が変更後のサイズとして扱われます。
 
@@ -75,6 +86,8 @@
   ja: "`/dev/vg0/data` を拡張しましたが、`df` には以前のサイズが表示されます。ext4 用のツールで、ファイルシステムをボリューム全体まで拡張してください。"
   answers:
     - resize2fs «¦-p» «/dev/vg0/data¦/dev/mapper/vg0-data»
+  also:
+    - resize2fs «/dev/vg0/data¦/dev/mapper/vg0-data» -p
   sudo: true
   explanationEn: "`resize2fs` with no size grows an ext filesystem to the size of its device, and ext4 may stay mounted. For XFS, run `xfs_growfs` on the mount point."
   explanationJa: "`resize2fs` は、サイズを省略すると ext 系のファイルシステムをデバイスのサイズまで拡張します。ext4 はマウントしたままでかまいません。XFS では、マウントポイントを指定して `xfs_growfs` を実行します。"
@@ -94,6 +107,8 @@
   ja: "`/dev/vg0/home` はアンマウント済みで、チェックも終えています。ボリュームを縮小する前に、ext4 用のツールでファイルシステムだけを `8G` に縮小してください。"
   answers:
     - resize2fs «¦-p» «/dev/vg0/home¦/dev/mapper/vg0-home» 8«G¦g»
+  also:
+    - resize2fs «/dev/vg0/home¦/dev/mapper/vg0-home» «8G -p¦8192M»
   sudo: true
   explanationEn: The new size follows the device, with no option. A number without a unit would count filesystem blocks. Afterwards, `lvreduce -L 8G` can safely cut the volume to the same size.
   explanationJa: 変更後のサイズは、オプションを付けずにデバイスの後に指定します。単位を省略すると、ファイルシステムのブロック数とみなされます。この後であれば、`lvreduce -L 8G` でボリュームを同じサイズまで安全に縮小できます。
@@ -112,6 +127,9 @@
   ja: "`/dev/sdb1` の割り当て済みのエクステントをすべて、同じボリュームグループの `/dev/sdd1` へ移してください。"
   answers:
     - «pvmove¦lvm pvmove» «¦-v¦--verbose¦-b¦--background» /dev/sdb1 /dev/sdd1
+  also:
+    - pvmove /dev/sdb1 /dev/sdd1 «-v¦--verbose¦-b¦--background»
+    - pvmove ««opts:-b¦-v»¦«opts:-i=«1¦5¦10»»¦--atomic» /dev/sdb1 /dev/sdd1
   sudo: true
   undocumented: [lvm]
   explanationEn: "`pvmove` (physical volume move) takes the source and then the destination. Without a destination it uses any free extents in the group. The volumes stay usable throughout."
@@ -120,10 +138,12 @@
 - id: 204.3-vgreduce-empty-pv
   area: PV/VG/LV lifecycle and resizing
   command: vgreduce
-  en: The physical volume `/dev/sdb1` no longer holds any extents. Take it, and no other, out of the volume group `vg0`.
+  en: The physical volume `/dev/sdb1` no longer holds any allocated extents. Take it, and no other, out of the volume group `vg0`.
   ja: 物理ボリューム `/dev/sdb1` には、割り当て済みのエクステントがもうありません。この物理ボリュームだけを、ボリュームグループ `vg0` から外してください。
   answers:
     - «vgreduce¦vgreduce -v¦lvm vgreduce» «¦/dev/»vg0 /dev/sdb1
+  also:
+    - vgreduce «opts:-v,--verbose¦«¦/dev/»vg0¦/dev/sdb1»
   sudo: true
   explanationEn: "`vgreduce` (volume group reduce) is the reverse of `vgextend`. The device remains a physical volume that belongs to no group, until `pvremove` wipes its label."
   explanationJa: "`vgreduce`（volume group reduce）は、`vgextend` の逆の操作です。`pvremove` でラベルを消去するまで、デバイスはどのグループにも属さない物理ボリュームとして残ります。"
@@ -136,6 +156,8 @@
   answers:
     - «¦lvm» lvrename «¦/dev/»vg0 lvol0 logs
     - «¦lvm» lvrename «/dev/¦»vg0/lvol0 «/dev/vg0/¦vg0/¦»logs
+  also:
+    - lvrename /dev/mapper/vg0-lvol0 «¦/dev/mapper/vg0-»logs
   sudo: true
   explanationEn: "`lvrename` takes the group, the old name and the new name, or else two paths. `lvol0` is the name that `lvcreate` generates when `-n` is left out."
   explanationJa: "`lvrename` には、グループ名、現在の名前、新しい名前の3つか、2つのパスを指定します。`lvol0` は、`lvcreate` で `-n` を省略したときに自動的に付く名前です。"
@@ -143,14 +165,16 @@
 - id: 204.3-lvcreate-snapshot
   area: LVM snapshots
   command: lvcreate
-  en: Take a snapshot named `snap` of `/dev/vg0/db`, with `2G` of room for changes. End the command with that path.
-  ja: "`/dev/vg0/db` のスナップショットを、名前は `snap`、変更を保存する領域は `2G` で作成してください。このパスはコマンドの最後に指定します。"
+  en: Take a snapshot named `snap` of `/dev/vg0/db`, with `2G` of room for changes. Write the size as given, and end the command with that path.
+  ja: "`/dev/vg0/db` のスナップショットを、名前は `snap`、変更を保存する領域は `2G` で作成してください。サイズはこの表記のまま、パスはコマンドの最後に指定します。"
   answers:
-    - lvcreate «opts:-s¦-L=2G¦-n=snap» /dev/vg0/db
+    - lvcreate «any:-s¦«opts:-L=2«G¦g»»¦-n snap» /dev/vg0/db
   also:
+    - lvcreate «any:-sL« ¦»2«G¦g»¦-n snap» /dev/vg0/db
+    - lvcreate «any:«opts:-L=2«G¦g»»¦-sn snap» /dev/vg0/db
     - lvcreate «any:«-s¦--snapshot»¦«-L¦--size» 2G¦«-n¦--name» snap» /dev/vg0/db
     - lvcreate «any:--snapshot¦--size=2G¦--name=snap» /dev/vg0/db
-    - lvcreate «any:-s¦-L 2g¦-n snap» /dev/vg0/db
+    - lvcreate «any:-s¦-L2G¦-nsnap» /dev/vg0/db
     - lvcreate «any:-s¦-L 2G¦-n snap» vg0/db
   sudo: true
   explanationEn: "With `-s` (snapshot), the operand is the origin volume instead of a group. `-L` (`--size`) reserves the copy-on-write area in the same group, and `-n` (name) names the snapshot."
@@ -163,6 +187,9 @@
   ja: 更新に失敗しました。元のボリュームを、従来型のスナップショット `/dev/vg0/snap` の時点の状態に戻してください。
   answers:
     - «¦lvm» lvconvert «opts:--merge,--mergesnapshot¦«/dev/vg0/snap¦vg0/snap¦/dev/mapper/vg0-snap»»
+  also:
+    - lvconvert «any:«--merge¦--mergesnapshot»¦«-b¦--background¦-v¦--verbose¦-y»» «/dev/¦»vg0/snap
+    - lvconvert --merge «/dev/¦»vg0/snap «-b¦--background¦-v¦--verbose¦-y»
   sudo: true
   undocumented: [lvm]
   explanationEn: "`lvconvert --merge` takes the snapshot, copies its saved blocks back to the origin and then removes it. If either volume is open, the merge waits for the next activation, which for a root filesystem means a reboot."
@@ -177,7 +204,8 @@
     - «¦lvm» vgchange «opts:-a,--activate=y» «¦-v»
   also:
     - «¦lvm» vgchange «opts:-a,--activate=ay»
-    - «¦lvm» vgchange -v «opts:-a=y»
+    - «¦lvm» vgchange «opts:-v,--verbose¦-a,--activate=y»
+    - vgscan «&&¦;» «¦sudo» vgchange «opts:-a=y»
   sudo: true
   undocumented: [lvm]
   explanationEn: "`-a` (activate) takes `y` or `n`, and with no group named it applies to all. In an initramfs that has only the `lvm` binary, type `lvm vgchange -ay`."
