@@ -44,7 +44,7 @@
       noteEn: The seventh field is the process limit.
       noteJa: 第7フィールドはプロセス数の上限です。
     - en: The wake-up interval in seconds
-      ja: サービスを起こす間隔（秒）
+      ja: サービスの起動間隔（秒）
       noteEn: That is the sixth field, used by services such as `pickup` and `qmgr`.
       noteJa: これは第6フィールドで、`pickup` や `qmgr` などが使います。
     - en: The limit on recipients per message
@@ -183,6 +183,14 @@
       noteJa: 465番ポートは、別のサービスである `submissions`（`smtps`）です。
   explanationEn: "`-o name=value` in `master.cf` overrides a parameter for that service only. One Postfix can therefore stay open to other mail servers on port 25 and demand encryption from mail clients on port 587. The `-o` lines start with whitespace because they continue the entry."
   explanationJa: "`master.cf` の `-o 名前=値` は、そのサービスに限ってパラメーターを上書きします。これにより、25番ポートではほかのメールサーバーを広く受け入れ、587番ポートではメールクライアントに暗号化を要求できます。`-o` の行はエントリの継続行なので、空白で始めます。"
+  run:
+    setup: |
+      source /fixtures/helpers.sh
+      configure_mail_host
+      cat "$LISTING" >>/etc/postfix/master.cf
+      backdate_config
+    script: postconf -P '*/inet/smtpd_tls_security_level'
+    assert: expect_output 'submission/inet/smtpd_tls_security_level = encrypt'
 
 - id: 211.1-outbound-tls-missing
   area: Postfix TLS basics
@@ -352,7 +360,7 @@
 - id: 211.1-ehlo-extensions
   area: SMTP dialogue basics
   en: A server sends this reply to a client's greeting. Which conclusions are correct?
-  ja: クライアントのあいさつに対して、サーバーが次の応答を返しました。ここからわかることはどれですか。
+  ja: クライアントが接続後に送った最初のコマンドに対して、サーバーが次の応答を返しました。ここからわかることはどれですか。
   listing: |
     250-mail.example.com
     250-PIPELINING

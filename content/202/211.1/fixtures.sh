@@ -27,7 +27,11 @@ get_parameter() {
 start_postfix() { /usr/lib/postfix/sbin/master -w; }
 
 # Installs 4F2A1C and 7B3D9E in the deferred queue and 9C5E2B in the hold queue.
-populate_queue() { tar -xpf /fixtures/queue.tar -C /var/spool/postfix; }
+populate_queue() {
+  tar -xpf /fixtures/queue.tar -C /var/spool/postfix
+  # postsuper opens maillog_file as the postfix user and exits if it cannot write it.
+  install -o postfix -m 644 /dev/null /var/log/mail.log
+}
 
 list_queue_ids() { find "/var/spool/postfix/$1" -type f -printf '%f\n' | sort | xargs; }
 

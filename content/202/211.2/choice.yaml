@@ -10,6 +10,7 @@
     $ sievec filter.sieve
     filter: line 2: error: unknown command 'fileinto' (only reported once at first occurrence).
     filter: error: validation failed.
+    sievec(aya): Fatal: failed to compile sieve script 'filter.sieve'
   options:
     - en: Add `require "fileinto";` at the top
       ja: 先頭に `require "fileinto";` を追加する

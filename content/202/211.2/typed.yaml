@@ -7,6 +7,7 @@
     - sievec «¦./»filter.sieve
   also:
     - sievec filter.sieve filter.svbin
+    - sievec «./filter.sieve ./filter.svbin¦«quote:filter.sieve»»
   sudo: true
   explanationEn: "`sievec` (Sieve compiler) reports errors with their line numbers, or writes `filter.svbin`. Dovecot compiles users' scripts by itself, but a global script in a directory that it cannot write should be compiled this way."
   explanationJa: "`sievec`（Sieve compiler）は、誤りがあれば行番号とともに報告し、なければ `filter.svbin` を作成します。ユーザーのスクリプトは Dovecot が自動でコンパイルしますが、書き込めないディレクトリにある全体用のスクリプトは、この方法でコンパイルしておきます。"
@@ -28,8 +29,8 @@
   answers:
     - sieve-test filter.sieve msg.eml
   also:
-    - sieve-test ./filter.sieve ./msg.eml
-    - sieve-test -t - filter.sieve msg.eml
+    - sieve-test «¦./»filter.sieve «¦./»msg.eml
+    - sieve-test «-t -¦-t - -Tlevel=matching» filter.sieve msg.eml
   sudo: true
   explanationEn: "`sieve-test` takes the script and then the message, and prints the resulting actions and the implicit keep. It stores nothing unless you add `-e` (execute)."
   explanationJa: "`sieve-test` にスクリプト、メールの順で渡すと、適用されるアクションと暗黙の keep が表示されます。`-e`（execute）を付けない限り、メールは保存されません。"
@@ -44,6 +45,8 @@
   ja: Dovecot の管理ツールで、ユーザー `aya` の Sieve スクリプトの名前と、どれが有効かを表示してください。
   answers:
     - doveadm sieve list «opts:-u=aya»
+  also:
+    - doveadm sieve list -u «quote:aya»
   sudo: true
   explanationEn: "`doveadm sieve list` shows the stored scripts of the user after `-u` (user). A user can have many, but only the one marked `ACTIVE` is started at delivery."
   explanationJa: "`doveadm sieve list` は、`-u`（user）で指定したユーザーのスクリプトを一覧表示します。スクリプトは複数保存できますが、配送時に起動されるのは `ACTIVE` と表示された1つだけです。"
@@ -65,6 +68,7 @@
     - doveadm sieve activate «opts:-u=aya» «quote?:away»
   also:
     - doveadm sieve activate away -u aya
+    - doveadm sieve activate -u «quote:aya» «quote?:away»
   sudo: true
   explanationEn: "`doveadm sieve activate` takes the user after `-u` and the script's name without `.sieve`. It points the link `~/.dovecot.sieve` at that script, so the previous one stops running."
   explanationJa: "`doveadm sieve activate` には、`-u` でユーザーを、続けて `.sieve` を除いたスクリプト名を指定します。リンク `~/.dovecot.sieve` がそのスクリプトを指すようになり、それまでのスクリプトは実行されなくなります。"
@@ -78,11 +82,13 @@
   ja: メールを `INBOX` ではなく既存のメールボックス `Junk` に保存する Sieve の文を1つ、末尾まで省略せずに入力してください。拡張機能は宣言済みです。
   answers:
     - fileinto "Junk"«;¦ ;»
+  also:
+    - fileinto :create "Junk";
   explanationEn: "`fileinto` (file into) takes the mailbox name. Sieve strings go in double quotes, and every action ends with a semicolon."
   explanationJa: "`fileinto`（file into）には、メールボックス名を指定します。Sieve の文字列は二重引用符で囲み、アクションの末尾には必ずセミコロンを付けます。"
   config:
     checker: sieve
-    template: 'require "fileinto"; %KEY%'
+    template: 'require ["fileinto", "mailbox"]; %KEY%'
 
 - id: 211.2-forward-statement
   area: sender/recipient/header/size filter rules

@@ -373,7 +373,7 @@
       noteEn: Dovecot opens no socket for a listener with port `0`.
       noteJa: ポートが `0` のリスナーには、ソケットは作られません。
   explanationEn: "The listeners of `imap-login` and `pop3-login` are defined in `10-master.conf`, and `port = 0` disables one. Here the plain listener, which also serves `STARTTLS`, is off. Only IMAPS remains, where the TLS handshake comes before the greeting."
-  explanationJa: "`imap-login` と `pop3-login` のリスナーは `10-master.conf` で定義し、`port = 0` で無効にします。ここでは、`STARTTLS` にも使われる平文のリスナーが無効です。残るのは、あいさつより先に TLS ハンドシェイクを行う IMAPS だけです。"
+  explanationJa: "`imap-login` と `pop3-login` のリスナーは `10-master.conf` で定義し、`port = 0` で無効にします。ここでは、`STARTTLS` にも使われる平文のリスナーが無効です。残るのは、サーバーのグリーティングより先に TLS ハンドシェイクを行う IMAPS だけです。"
   config:
     checker: dovecot
 
@@ -447,7 +447,7 @@
       noteEn: Moving is `doveadm move`; here `mailbox Trash` says where to search.
       noteJa: 移動は `doveadm move` です。ここでの `mailbox Trash` は検索する場所です。
     - en: Deletes all users' mail put in `Trash` in the last 30 days
-      ja: 全ユーザーの `Trash` から、直近30日のメールを削除する
+      ja: 全ユーザーの `Trash` から、保存後30日以内のメールを削除する
       noteEn: That query would use `savedsince`.
       noteJa: その場合の検索条件は `savedsince` です。
     - en: Deletes only root's mail that has been in `Trash` for over 30 days

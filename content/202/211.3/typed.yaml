@@ -8,6 +8,8 @@
     - dovecot -n
   also:
     - doveadm config -n
+    - doveconf «any:-n¦-c /etc/dovecot/dovecot.conf»
+    - /usr/sbin/dovecot -n
   sudo: true
   explanationEn: "`doveconf` (Dovecot configuration) merges `dovecot.conf` with its included files and reports syntax errors. `-n` (non-default) shows the changed settings, and `-a` (all) shows every one."
   explanationJa: "`doveconf`（Dovecot configuration）は、`dovecot.conf` とインクルードされたファイルをまとめて解釈し、構文の誤りも報告します。`-n`（non-default）は変更された設定だけを、`-a`（all）はすべての設定を表示します。"
@@ -29,6 +31,7 @@
   also:
     - doveadm config «¦-h »protocols
     - doveconf «-n¦-a» protocols
+    - doveconf «¦-h »«quote:protocols»
   sudo: true
   explanationEn: "Given a setting's name, `doveconf` prints its value after all the included files have been applied. `-h` (hide) leaves out the name, and `-d` (default) shows the built-in value instead."
   explanationJa: "`doveconf` に設定項目の名前を渡すと、インクルードされたファイルをすべて反映した値が表示されます。`-h`（hide）は名前を省き、`-d`（default）は組み込みの既定値を表示します。"
@@ -46,6 +49,8 @@
   answers:
     - doveadm reload
     - dovecot reload
+  also:
+    - /usr/sbin/dovecot reload
   sudo: true
   explanationEn: "`doveadm` (Dovecot administration) controls the running server. `reload` makes the master process reread the configuration, for example after a certificate is renewed, and `stop` shuts it down."
   explanationJa: "`doveadm`（Dovecot administration）は、動作中のサーバーを操作します。`reload` は、証明書の更新後などにマスタープロセスに設定を読み直させ、`stop` はサーバーを停止します。"
@@ -66,6 +71,8 @@
   ja: Dovecot 付属のツールで、現在 IMAP または POP3 でログインしているすべてのユーザーを一覧表示してください。
   answers:
     - doveadm who«¦ -1»
+  also:
+    - doveadm who «quote:*»
   sudo: true
   explanationEn: "`doveadm who` shows each user's connection count, protocol, process IDs and client addresses. `-1` prints one line for each connection."
   explanationJa: "`doveadm who` は、ユーザーごとの接続数、プロトコル、プロセス ID、クライアントのアドレスを表示します。`-1` を付けると、接続ごとに1行ずつ表示します。"
@@ -83,6 +90,8 @@
   ja: スマートフォンを紛失した `aya` のパスワードを変更しました。Dovecot 付属のツールで、このユーザーの接続中のセッションをすべて切断してください。
   answers:
     - doveadm kick aya
+  also:
+    - doveadm kick «-f aya¦«quote:aya»»
   sudo: true
   explanationEn: "`doveadm kick` closes the connections of a user, or of an IP address or network. A password change alone does not end sessions that are already logged in."
   explanationJa: "`doveadm kick` は、指定したユーザー、IP アドレス、ネットワークの接続を切断します。パスワードを変更しただけでは、ログイン済みのセッションは終了しません。"
@@ -101,6 +110,8 @@
     - doveadm auth test aya «quote?:secret»
   also:
     - doveadm auth login aya «quote?:secret»
+    - doveadm auth test «'aya' 'secret'¦"aya" "secret"»
+    - doveadm auth test -x service=imap aya «quote?:secret»
   sudo: true
   explanationEn: "`doveadm auth test` asks the running server's `passdb`, with no mail client involved; `auth login` adds the `userdb` lookup. Leave out a real password, and you are prompted for it, which keeps it out of the shell history."
   explanationJa: "`doveadm auth test` は、メールクライアントを使わずに、動作中のサーバーの `passdb` で認証を試します。`auth login` は `userdb` の検索も行います。パスワードを省くと入力を求められるので、実際のパスワードをシェルの履歴に残さずに済みます。"
@@ -140,6 +151,8 @@
     - openssl s_client «-connect ¦»localhost:«993¦imaps»
   also:
     - openssl s_client -connect localhost:«993¦imaps» < /dev/null
+    - openssl s_client -connect 127.0.0.1:993
+    - echo | openssl s_client -connect localhost:«993¦imaps»
   explanationEn: "`s_client` (SSL client) connects to the host and port after `-connect`, prints the certificate and then lets you type IMAP commands. IMAPS is port 993; on port 143 you would add `-starttls imap`."
   explanationJa: "`s_client`（SSL client）は `-connect` のホストとポートに接続して証明書を表示し、続けて IMAP のコマンドを入力できます。IMAPS は993番ポートです。143番ポートの場合は `-starttls imap` を付けます。"
   run:
