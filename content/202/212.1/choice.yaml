@@ -358,6 +358,9 @@
       noteJa: 経路は、転送の有効・無効に関係なく追加できます。
   explanationEn: Every IPv6 interface has the same `fe80::/64` prefix, so the routing table cannot tell where `fe80::1` is. A link-local address is unique only on its own link and always needs the interface with it.
   explanationJa: IPv6 のインターフェースはどれも同じ `fe80::/64` を持つため、ルーティングテーブルからは `fe80::1` の場所を判断できません。リンクローカルアドレスはそのリンク内でだけ一意なので、必ずインターフェースと組にして指定します。
+  run:
+    script: ip -6 route add default via fe80::1 2>&1
+    assert: "expect_output 'Error: Egress device not specified.'"
 
 - id: 212.1-incomplete-private-filter
   area: private, ULA, link-local ranges
@@ -432,7 +435,7 @@
       noteEn: ARP serves IPv4 only and does not pass through these chains.
       noteJa: ARP は IPv4 専用で、これらのチェインも通りません。
     - en: Broadcast packets from the default router
-      ja: ルーターのブロードキャスト
+      ja: デフォルトルーターからのブロードキャスト
       noteEn: IPv6 has no broadcast; it uses multicast.
       noteJa: IPv6 にブロードキャストはなく、マルチキャストを使います。
     - en: UDP packets to port 22

@@ -7,6 +7,8 @@
     - iptables «-P¦--policy» FORWARD DROP
   also:
     - iptables -t filter «-P¦--policy» FORWARD DROP
+    - iptables «--table filter «-P¦--policy» FORWARD DROP¦-P FORWARD DROP -t filter»
+    - «/usr¦»/sbin/iptables -P FORWARD DROP
   sudo: true
   explanationEn: "`-P` (policy) takes a built-in chain and the verdict for packets that no rule decides. It is written without `-j`, and only `ACCEPT` and `DROP` are allowed."
   explanationJa: "`-P`（policy）には、組み込みチェインと、どのルールでも処理が決まらなかったパケットの扱いを指定します。`-j` は付けず、指定できるのは `ACCEPT` と `DROP` だけです。"
@@ -21,10 +23,12 @@
   answers:
     - iptables «any:-t nat¦-L¦-n»
   also:
-    - iptables «any:-t nat¦«-nL¦-nvL¦-vnL¦-L -n -v¦-L -v -n¦-L -nv¦-L -vn¦-n -v -L¦--list -n¦--list --numeric»»
+    - iptables «any:-t nat¦«-nL¦-nvL¦-vnL¦-L -n -v¦-L -v -n¦-L -nv¦-L -vn¦-n -v -L¦-v -n -L¦-nv -L¦-vn -L¦-nL -v¦-n -L -v¦-vL -n¦--list -n¦-n --list¦-L --numeric¦--list --numeric»»
     - iptables -L -t nat «-n -v¦-v -n¦-nv¦-vn»
-    - iptables -t nat «-L -n¦-nL» --line-numbers
-    - iptables «any:--table nat¦--list --numeric»
+    - iptables «any:-t nat¦«-L -n¦-n -L¦-nL¦-nvL¦-vnL¦-L -n -v¦-L -v -n¦-L -nv¦-L -vn»» --line-numbers
+    - iptables «-L -t nat -n«¦ -v» --line-numbers¦-t nat -L --line-numbers -n»
+    - iptables «any:--table nat¦«--list --numeric¦--numeric --list¦--list -n¦-L -n¦-nL»»
+    - «/usr¦»/sbin/iptables -t nat «-L -n¦-nL»
   sudo: true
   explanationEn: "`-t` (table) selects `nat`, `-L` (list) prints its chains, and `-n` (numeric) skips name lookups. Joined, the order is `-nL`: in `-Ln`, the `n` would be read as a chain name."
   explanationJa: "`-t`（table）で `nat` を選び、`-L`（list）でチェインを表示し、`-n`（numeric）で名前解決を省きます。まとめて書く場合は `-nL` の順です。`-Ln` では `n` がチェイン名と解釈されます。"
@@ -40,9 +44,14 @@
   answers:
     - iptables «any:«-L¦--list» INPUT¦--line-numbers»
   also:
-    - iptables «-L¦-nL» INPUT «--line-number¦--line»
-    - iptables «-nL¦-n -L¦-vL¦-nvL¦-vnL¦-t filter -L» INPUT --line-numbers
+    - iptables «-L¦-nL¦-nvL¦-vnL» INPUT «--line-number¦--line-num¦--line»
+    - iptables -L INPUT «-n¦-n -v» «--line-number¦--line»
+    - iptables «any:«-nL¦-n -L¦-vL¦-v -L¦-nvL¦-vnL¦-n -v -L¦-v -n -L¦-nv -L¦-vn -L» INPUT¦--line-numbers»
     - iptables -L INPUT «any:«-n¦-v¦-n -v¦-v -n¦-nv¦-vn»¦--line-numbers»
+    - iptables --line-numbers -L INPUT «-n¦-v¦-n -v¦-nv»
+    - iptables --list INPUT «any:«-n¦--numeric»¦--line-numbers»
+    - iptables -t filter «-L INPUT¦-L INPUT -n¦-L INPUT -n -v¦-nL INPUT¦-nvL INPUT» --line-numbers
+    - «/usr¦»/sbin/iptables -L INPUT «¦-n» --line-numbers
   sudo: true
   explanationEn: "`-L INPUT` (list) prints one chain, and `--line-numbers` adds a `num` column that counts from 1. `-D`, `-I` and `-R` take those numbers."
   explanationJa: "`-L INPUT`（list）で1つのチェインを表示し、`--line-numbers` で 1 から始まる `num` 列を加えます。この番号は `-D`、`-I`、`-R` で使います。"
@@ -61,6 +70,8 @@
     - iptables «-D¦--delete» INPUT 2
   also:
     - iptables -t filter «-D¦--delete» INPUT 2
+    - iptables «--table filter «-D¦--delete» INPUT 2¦-D INPUT 2 -t filter»
+    - «/usr¦»/sbin/iptables -D INPUT 2
   sudo: true
   explanationEn: "`-D` (delete) takes the chain and either a rule number or the full rule. The rules below move up at once, so check the numbers again before deleting another."
   explanationJa: "`-D`（delete）には、チェインと、ルール番号またはルールの内容を指定します。後続のルールの番号はすぐに繰り上がるため、続けて削除するときは番号を確認し直します。"
@@ -76,9 +87,10 @@
   answers:
     - iptables -A INPUT «any:-p tcp --dport 443¦-j ACCEPT»
   also:
-    - iptables -A INPUT -p tcp «-m tcp --dport 443¦--dport=443¦--dport https¦--destination-port 443» -j ACCEPT
-    - iptables «-t filter -A¦--append» INPUT -p tcp --dport 443 -j ACCEPT
-    - iptables --append INPUT --protocol tcp «--dport¦--destination-port» 443 --jump ACCEPT
+    - iptables «¦-t filter» «-A¦--append» INPUT «-p tcp¦-p tcp -m tcp¦-m tcp -p tcp» «--dport 443¦--dport=443¦--dport https¦--destination-port 443» -j ACCEPT
+    - iptables «-A¦--append¦--table filter --append» INPUT «-p¦--protocol» tcp «--dport¦--destination-port» 443 «-j¦--jump» ACCEPT
+    - iptables -A INPUT «-t filter -p tcp --dport 443 -j ACCEPT¦-p tcp -j ACCEPT --dport 443¦-p TCP --dport 443 -j ACCEPT»
+    - «/usr¦»/sbin/iptables -A INPUT -p tcp --dport 443 -j ACCEPT
   sudo: true
   explanationEn: "`-A` (append) adds the rule at the end of the chain. `-p tcp` (protocol) makes `--dport` (destination port) available, and `-j` (jump) names the target."
   explanationJa: "`-A`（append）でチェインの末尾にルールを追加します。`-p tcp`（protocol）を指定すると `--dport`（destination port）が使えるようになり、`-j`（jump）でターゲットを指定します。"
@@ -93,8 +105,8 @@
   answers:
     - ip6tables -A INPUT «any:-p «icmpv6¦ipv6-icmp¦ICMPv6¦58»¦-j ACCEPT»
   also:
-    - ip6tables -t filter -A INPUT -p «icmpv6¦ipv6-icmp» -j ACCEPT
-    - ip6tables --append INPUT --protocol «icmpv6¦ipv6-icmp» --jump ACCEPT
+    - ip6tables «¦-t filter» «-A¦--append» INPUT «-p¦--protocol» «icmpv6¦ipv6-icmp» «-j¦--jump» ACCEPT
+    - «/usr¦»/sbin/ip6tables -A INPUT -p «icmpv6¦ipv6-icmp» -j ACCEPT
   sudo: true
   explanationEn: "`ip6tables` has the syntax of `iptables`: `-A` (append), `-p` (protocol) and `-j` (jump). The protocol is `icmpv6` or `ipv6-icmp`, number 58. Plain `-p icmp` gives no error but matches no ICMPv6 packet."
   explanationJa: "`ip6tables` の書式は `iptables` と同じで、`-A`（append）、`-p`（protocol）、`-j`（jump）を使います。プロトコルは `icmpv6` または `ipv6-icmp`（58 番）です。`-p icmp` はエラーになりませんが、ICMPv6 のパケットには一致しません。"
@@ -110,7 +122,8 @@
     - iptables «any:-t nat¦-A POSTROUTING» «any:-o eth0¦-j MASQUERADE»
   also:
     - iptables -A POSTROUTING -o eth0 «any:-t nat¦-j MASQUERADE»
-    - iptables «-t nat -A¦--table nat -A¦--table nat --append» POSTROUTING «-o eth0 -j¦--out-interface eth0 -j¦--out-interface eth0 --jump» MASQUERADE
+    - iptables «any:«-t¦--table» nat¦«-A¦--append» POSTROUTING» «-o¦--out-interface» eth0 «-j¦--jump» MASQUERADE
+    - «/usr¦»/sbin/iptables -t nat -A POSTROUTING -o eth0 -j MASQUERADE
   sudo: true
   explanationEn: "Source NAT is done in the `POSTROUTING` chain of `-t nat` (table), when the outgoing interface is known. `-o` (out-interface) matches it, and `-j MASQUERADE` uses its address."
   explanationJa: "送信元 NAT は、送信インターフェースが決まった後の `-t nat`（table）の `POSTROUTING` チェインで行います。`-o`（out-interface）でインターフェースを指定し、`-j MASQUERADE` でそのアドレスに変換します。"
@@ -125,9 +138,11 @@
   answers:
     - iptables «any:-t nat¦-A PREROUTING» -p tcp --dport 25 -j DNAT «--to-destination¦--to» 10.0.0.5«¦:25»
   also:
-    - iptables -t nat -A PREROUTING -p tcp «-m tcp --dport¦--destination-port» 25 -j DNAT --to-destination 10.0.0.5«¦:25»
-    - iptables -t nat -A PREROUTING -p tcp --dport 25 -j DNAT --to-destination=10.0.0.5«¦:25»
-    - iptables --table nat --append PREROUTING --protocol tcp «--dport¦--destination-port» 25 --jump DNAT --to-destination 10.0.0.5«¦:25»
+    - iptables «any:-t nat¦-A PREROUTING» «-p tcp -m tcp --dport 25¦-m tcp -p tcp --dport 25¦-p tcp --destination-port 25¦-p tcp --dport smtp» -j DNAT «--to-destination¦--to» 10.0.0.5«¦:25»
+    - iptables -t nat -A PREROUTING -p tcp --dport« ¦=»25 -j DNAT --to-destination=10.0.0.5«¦:25»
+    - iptables «--table nat -A¦--table nat --append¦-t nat --append» PREROUTING -p tcp --dport 25 -j DNAT --to-destination 10.0.0.5«¦:25»
+    - iptables «-t¦--table» nat --append PREROUTING --protocol tcp «--dport¦--destination-port» 25 --jump DNAT --to-destination 10.0.0.5«¦:25»
+    - «/usr¦»/sbin/iptables -t nat -A PREROUTING -p tcp --dport 25 -j DNAT --to-destination 10.0.0.5«¦:25»
   sudo: true
   explanationEn: "The destination must change before routing, so the rule goes in `PREROUTING` of `-t nat`. `-j DNAT` (destination NAT) takes the new address in `--to-destination`; without `:port`, the port stays the same."
   explanationJa: "宛先はルーティングの前に書き換える必要があるため、`-t nat` の `PREROUTING` に追加します。`-j DNAT`（destination NAT）では `--to-destination` で変換後のアドレスを指定し、`:ポート` を省略するとポートは変わりません。"
@@ -142,9 +157,11 @@
   answers:
     - iptables «any:-t nat¦-A PREROUTING» -p tcp --dport 80 -j REDIRECT «--to-ports¦--to-port¦--to» 3128
   also:
-    - iptables -t nat -A PREROUTING -p tcp «-m tcp --dport¦--destination-port» 80 -j REDIRECT «--to-ports¦--to-port» 3128
-    - iptables -t nat -A PREROUTING -p tcp --dport 80 -j REDIRECT «--to-ports¦--to-port»=3128
-    - iptables --table nat --append PREROUTING --protocol tcp «--dport¦--destination-port» 80 --jump REDIRECT «--to-ports¦--to-port» 3128
+    - iptables «any:-t nat¦-A PREROUTING» «-p tcp -m tcp --dport 80¦-m tcp -p tcp --dport 80¦-p tcp --destination-port 80¦-p tcp --dport http» -j REDIRECT «--to-ports¦--to-port¦--to» 3128
+    - iptables -t nat -A PREROUTING -p tcp --dport« ¦=»80 -j REDIRECT «--to-ports¦--to-port»=3128
+    - iptables «--table nat -A¦--table nat --append¦-t nat --append» PREROUTING -p tcp --dport 80 -j REDIRECT «--to-ports¦--to-port» 3128
+    - iptables «-t¦--table» nat --append PREROUTING --protocol tcp «--dport¦--destination-port» 80 --jump REDIRECT «--to-ports¦--to-port» 3128
+    - «/usr¦»/sbin/iptables -t nat -A PREROUTING -p tcp --dport 80 -j REDIRECT «--to-ports¦--to-port» 3128
   sudo: true
   explanationEn: "`-j REDIRECT` is destination NAT to the machine itself, so it goes in `PREROUTING` of `-t nat` and needs only `--to-ports`. This is how web traffic reaches a transparent proxy."
   explanationJa: "`-j REDIRECT` は自ホストへの宛先 NAT なので、`-t nat` の `PREROUTING` に追加し、`--to-ports` だけを指定します。Web の通信を透過型プロキシへ渡すときに使います。"
@@ -160,7 +177,10 @@
     - iptables-save > «¦./»rules.v4
     - iptables-save «opts:-f,--file=rules.v4»
   also:
-    - iptables-save -f ./rules.v4
+    - iptables-save «-f ¦--file ¦--file=»./rules.v4
+    - iptables-save «-c¦--counters» > «¦./»rules.v4
+    - iptables-save «any:-c¦-f rules.v4»
+    - «/usr¦»/sbin/iptables-save > rules.v4
   sudo: true
   explanationEn: "`iptables-save` prints the rules to standard output and stores nothing by itself. Redirect it, or name the file with `-f` (file); `-c` (counters) would include each rule's packet and byte counts."
   explanationJa: "`iptables-save` はルールを標準出力に表示するだけで、自動では保存しません。リダイレクトするか、`-f`（file）でファイルを指定します。`-c`（counters）を付けると、各ルールのパケット数とバイト数も出力されます。"
@@ -168,7 +188,7 @@
     setup: iptables -t nat -A POSTROUTING -o eth0 -j MASQUERADE
     assert: |
       expect_match '^\*nat$' rules.v4
-      expect_match '^-A POSTROUTING -o eth0 -j MASQUERADE$' rules.v4
+      expect_match '^(\[0:0\] )?-A POSTROUTING -o eth0 -j MASQUERADE$' rules.v4
 
 - id: 212.1-restore-ipv6-rules
   area: persisting rule sets
@@ -178,6 +198,9 @@
   answers:
     - ip6tables-restore < «¦./»rules.v6
     - ip6tables-restore «¦./»rules.v6
+  also:
+    - ip6tables-restore «-c¦--counters» «<¦» rules.v6
+    - «/usr¦»/sbin/ip6tables-restore «<¦» rules.v6
   sudo: true
   explanationEn: "`ip6tables-restore` reads the output of `ip6tables-save` from standard input or a named file. Each table is replaced in one step, so a half-loaded rule set is never in force."
   explanationJa: "`ip6tables-restore` は、`ip6tables-save` の出力を標準入力または指定したファイルから読み込みます。テーブルごとに一括で置き換えるため、読み込み途中のルールセットが適用されることはありません。"
@@ -193,7 +216,8 @@
   answers:
     - ip «route¦r¦ro» «add¦a» blackhole 10.9.0.0/16
   also:
-    - ip «-4 route add¦route replace¦route add to» blackhole 10.9.0.0/16
+    - ip «¦-4» «route¦r¦ro» «add¦a¦replace» «¦to» blackhole 10.9.0.0/16
+    - «/usr¦»/sbin/ip route add blackhole 10.9.0.0/16
   sudo: true
   explanationEn: "The route type `blackhole` goes before the prefix and needs no gateway. The types `unreachable` and `prohibit` also discard packets, but answer with an ICMP error."
   explanationJa: "経路の種類 `blackhole` はプレフィックスの前に書き、ゲートウェイは指定しません。`unreachable` と `prohibit` もパケットを破棄しますが、ICMP エラーを返します。"

@@ -41,6 +41,8 @@
   ja: オプションを2つだけ指定して、匿名ログインを拒否し、root 以外の全ユーザーをホームディレクトリ内に制限するように `pure-ftpd` を起動してください。
   answers:
     - «¦/usr/sbin/»pure-ftpd «opts:-E,--noanonymous¦-A,--chrooteveryone»
+  also:
+    - «¦/usr/sbin/»pure-ftpd ««opts:-E¦-A»¦«any:--noanonymous¦--chrooteveryone»» &
   sudo: true
   explanationEn: "`-E` is `--noanonymous`, and `-A` is `--chrooteveryone`. In lower case they differ: `-e` allows only anonymous logins, and `-a` exempts one group from the chroot."
   explanationJa: "`-E` は `--noanonymous`、`-A` は `--chrooteveryone` です。小文字では意味が変わり、`-e` は匿名ログインだけを許可し、`-a` は指定したグループを chroot の対象外にします。"
@@ -52,6 +54,9 @@
   ja: オプションを1つだけ指定して、パッシブモードの転送に `50000` から `50100` までのポートだけを使うように `pure-ftpd` を起動してください。
   answers:
     - «¦/usr/sbin/»pure-ftpd «opts:-p,--passiveportrange=50000:50100»
+  also:
+    - «¦/usr/sbin/»pure-ftpd «opts:-p,--passiveportrange=50000:50100» &
+    - pure-ftpd -p «quote:50000:50100»
   sudo: true
   explanationEn: "`-p` (passive port range) takes the first and last port, separated by a colon. It does not set the listening port, which is the job of `-S`."
   explanationJa: "`-p`（passive port range）には、最初と最後のポートをコロンで区切って指定します。待ち受けポートの指定ではなく、そちらには `-S` を使います。"
@@ -64,7 +69,8 @@
   answers:
     - pure-ftpwho «¦-v¦-n¦-H»
   also:
-    - /usr/sbin/pure-ftpwho
+    - /usr/sbin/pure-ftpwho «¦-v¦-n¦-H»
+    - pure-ftpwho «-s¦«opts:-v¦-n,-H»»
   sudo: true
   explanationEn: "`pure-ftpwho` is `who` for FTP sessions: it shows each one's process ID, user, state, file and client address. ProFTPD has a similar tool named `ftpwho`."
   explanationJa: "`pure-ftpwho` は FTP セッション版の `who` で、プロセス ID、ユーザー、状態、ファイル、クライアントのアドレスを表示します。ProFTPD にも同様の `ftpwho` があります。"

@@ -373,6 +373,10 @@
   explanationEn: When its criteria are met, a `Match` block overrides the global section for that connection. The criteria include `User`, `Group`, `Address` and `LocalPort`. This server thus requires keys from everywhere but the internal network.
   explanationJa: "`Match` ブロックは、条件を満たす接続について全体の設定を上書きします。条件には `User`、`Group`、`Address`、`LocalPort` などを使えます。このサーバーは、内部ネットワーク以外からの接続に鍵を要求します。"
   config: *sshd_checker
+  run:
+    setup: mkdir -p /run/sshd
+    script: for address in 10.1.2.3 203.0.113.9; do sshd -T -f "$LISTING" -C "addr=$address" | grep ^passwordauthentication; done
+    assert: expect_output $'passwordauthentication yes\npasswordauthentication no'
 
 - id: 212.3-disable-all-password-prompts
   area: limiting root, user logins

@@ -7,6 +7,7 @@
     - «¦/usr/sbin/»sshd -t
   also:
     - «¦/usr/sbin/»sshd «-t -f¦-tf» /etc/ssh/sshd_config
+    - «¦/usr/sbin/»sshd -f /etc/ssh/sshd_config -t
   sudo: true
   explanationEn: "`sshd -t` (test) reports the file and line of each error and exits with a non-zero status. Add `-f` (file) to check a copy before you install it."
   explanationJa: "`sshd -t`（test）は、誤りのあるファイルと行を表示し、0 以外のステータスで終了します。`-f`（file）を付けると、配置する前のファイルもチェックできます。"
@@ -23,7 +24,7 @@
   answers:
     - «¦/usr/sbin/»sshd -T
   also:
-    - sshd -T -f /etc/ssh/sshd_config
+    - «¦/usr/sbin/»sshd ««any:-T¦-f /etc/ssh/sshd_config»¦-Tf /etc/ssh/sshd_config»
   sudo: true
   explanationEn: "`-T` (extended test) checks the configuration and prints the result with lower-case keywords. `-C user=alice` (connection) also applies the `Match` blocks for such a connection."
   explanationJa: "`-T`（extended test）は設定をチェックし、項目名を小文字にして結果を出力します。`-C user=alice`（connection）を付けると、その接続に該当する `Match` ブロックも反映されます。"
@@ -40,7 +41,7 @@
     - /usr/sbin/sshd «opts:-p=2222»
   also:
     - /usr/sbin/sshd -o« ¦»Port=2222
-    - /usr/sbin/sshd -o «quote:Port 2222»
+    - /usr/sbin/sshd -o «quote:Port« ¦=»2222»
   sudo: true
   explanationEn: "`-p` (port) overrides the `Port` lines of the configuration. The spare daemon keeps the settings that it started with, so it still lets you in if the main one fails. With `-d` (debug) it would stay in the foreground and serve one connection."
   explanationJa: "`-p`（port）は設定ファイルの `Port` より優先されます。予備のデーモンは起動時の設定を保つため、本来のデーモンに問題が起きてもログインできます。`-d`（debug）を付けると、フォアグラウンドで1接続だけを処理します。"
@@ -59,7 +60,8 @@
     - ssh-keygen «opts:-F=db1»
   also:
     - ssh-keygen -F «quote:db1»
-    - ssh-keygen «any:-F db1¦«-H¦-f ~/.ssh/known_hosts»»
+    - ssh-keygen «any:-F db1¦«-H¦-f «~¦$HOME»/.ssh/known_hosts»»
+    - ssh-keygen «-HF db1¦-H -F db1 -f ~/.ssh/known_hosts»
   explanationEn: "`-F` (find) searches `known_hosts` for a host, hashed or not. `-H` (hash) hashes the names in an existing file, so that an intruder cannot read from it which hosts you use."
   explanationJa: "`-F`（find）は、ハッシュ化の有無に関係なく `known_hosts` からホストを検索します。`-H`（hash）は既存のファイルのホスト名をハッシュ化し、接続先を侵入者に読み取られないようにします。"
   run:
@@ -108,6 +110,9 @@
     - ssh-keyscan «opts:-t=ed25519» db1
   also:
     - ssh-keyscan «any:-H¦-t ed25519» db1
+    - ssh-keyscan -t «ssh-ed25519¦«quote:ed25519»» db1
+    - ssh-keyscan «-Ht ed25519¦«any:-t ed25519¦-p 22»» db1
+    - ssh-keyscan -t ed25519 db1 2>/dev/null
   explanationEn: "`ssh-keyscan` collects public host keys, and `-t` (type) selects the algorithm. It does not authenticate what it receives, so verify the fingerprint before you trust the key."
   explanationJa: "`ssh-keyscan` はホストの公開鍵を収集し、`-t`（type）でアルゴリズムを選びます。取得した鍵が本物かどうかは検証されないため、信頼する前にフィンガープリントを確認します。"
   run:
@@ -126,6 +131,7 @@
     - ssh «opts:-o=ProxyJump=gw1» db1
   also:
     - ssh -o «quote:ProxyJump« ¦=»gw1» db1
+    - ssh db1 -o ProxyJump=gw1
   explanationEn: "`-J` (jump) logs in to `gw1` and has it forward a TCP connection to `db1`, through which your client logs in directly. In `~/.ssh/config` the keyword is `ProxyJump`."
   explanationJa: "`-J`（jump）は、`gw1` にログインして `db1` への TCP 接続を中継させ、その上で手元のクライアントが直接ログインします。`~/.ssh/config` では `ProxyJump` と書きます。"
   run:
@@ -144,8 +150,8 @@
   answers:
     - ssh «opts:-D=1080¦gw1»
   also:
-    - ssh -D «localhost¦127.0.0.1»:1080 gw1
-    - ssh -o DynamicForward=1080 gw1
+    - ssh «any:-D «localhost¦127.0.0.1»:1080¦gw1»
+    - ssh -o «DynamicForward=1080¦«quote:DynamicForward« ¦=»1080»» gw1
   explanationEn: "`-D` (dynamic forwarding) needs no fixed destination, unlike `-L`. Each application names its own through SOCKS, and `gw1` makes the connection."
   explanationJa: "`-D`（dynamic forwarding）では、`-L` と違って宛先を固定しません。アプリケーションが SOCKS で宛先を伝え、`gw1` がそこへ接続します。"
   run:
@@ -181,6 +187,7 @@
     - ssh «opts:-o=ForwardAgent=yes» gw1
   also:
     - ssh -o «quote:ForwardAgent« ¦=»yes» gw1
+    - ssh gw1 -o ForwardAgent=yes
   explanationEn: "`-A` (agent forwarding) creates a socket on `gw1` that leads back to your agent; a lower-case `-a` turns that off. Root on `gw1` can use the socket too, so forward only to hosts that you trust."
   explanationJa: "`-A`（agent forwarding）は、手元のエージェントにつながるソケットを `gw1` 上に作ります。小文字の `-a` は転送を無効にします。`gw1` の root もこのソケットを使えるため、信頼できるホストにだけ転送します。"
   run:

@@ -401,16 +401,16 @@
     -A f2b-sshd -j RETURN
   options:
     - en: Set `port = 2222` in the jail and restart it
-      ja: jail に `port = 2222` を設定して再起動する
+      ja: jail に `port = 2222` を設定し、その jail を再起動する
       key: true
       noteEn: Only packets for the jail's ports are sent to its chain.
       noteJa: jail のチェインに送られるのは、指定したポート宛てのパケットだけです。
     - en: Set `bantime = -1` in the jail and restart it
-      ja: jail に `bantime = -1` を設定して再起動する
+      ja: jail に `bantime = -1` を設定し、その jail を再起動する
       noteEn: Makes the ban permanent, still for port 22 only.
       noteJa: 遮断は無期限になりますが、対象は 22 番ポートのままです。
     - en: Set `backend = systemd` in the jail and restart it
-      ja: jail に `backend = systemd` を設定して再起動する
+      ja: jail に `backend = systemd` を設定し、その jail を再起動する
       noteEn: Changes the log source, although detection already works.
       noteJa: ログの取得元を変える設定ですが、検出はすでに機能しています。
     - en: Delete the chain's `RETURN` rule
@@ -422,8 +422,8 @@
 
 - id: 212.4-read-jail-status
   area: intrusion detection tooling
-  en: Which command printed this?
-  ja: この出力を表示したコマンドはどれですか。
+  en: Which command printed this output, shown without its first line?
+  ja: この出力（先頭の1行は省略）を表示したコマンドはどれですか。
   listing: |
     |- Filter
     |  |- Currently failed: 1
@@ -587,7 +587,7 @@
       noteEn: It carried detailed reports and advisories for products of all vendors.
       noteJa: ベンダーを問わず、詳細な報告や勧告が投稿されていました。
     - en: The bug tracker of the Linux kernel
-      ja: カーネルのバグ管理システム
+      ja: Linux カーネルのバグ管理システム
       noteEn: The kernel uses its own mailing lists and a Bugzilla.
       noteJa: カーネルの開発には、独自のメーリングリストと Bugzilla が使われます。
     - en: The registry that assigns CVE identifiers

@@ -5,6 +5,8 @@
   ja: "`nmap` で TCP のハーフオープンスキャンを明示的に指定し、自分のサーバー `web1` のデフォルトのポートをスキャンしてください。"
   answers:
     - nmap «any:-sS¦web1»
+  also:
+    - nmap «any:-sS¦«-v¦-n¦-Pn¦-T4»» web1
   sudo: true
   explanationEn: "`-sS` (scan, SYN) sends only the first packet of the handshake and judges the port by the reply. It needs root; `-sT` makes full connections and does not."
   explanationJa: "`-sS`（scan、SYN）は、ハンドシェイクの最初のパケットだけを送り、応答でポートの状態を判定します。root 権限が必要です。接続を完了させる `-sT` は、一般ユーザーでも実行できます。"
@@ -20,7 +22,8 @@
   answers:
     - nmap «any:-sU¦-p« ¦»161¦web1»
   also:
-    - nmap -sU -p« ¦»U:161 web1
+    - nmap «any:-sU¦-p« ¦»U:161¦web1»
+    - nmap «any:-sU -p 161¦«-v¦-n¦-Pn»» web1
   sudo: true
   explanationEn: "`-sU` (scan, UDP) selects the protocol and `-p` (port) the port. Without `-sU`, `nmap` scans TCP only, so UDP services are easily missed in an audit."
   explanationJa: "`-sU`（scan、UDP）でプロトコルを、`-p`（port）でポートを指定します。`-sU` がないと TCP しかスキャンされないため、監査では UDP のサービスを見落としがちです。"
@@ -33,12 +36,10 @@
 - id: 212.4-nmap-service-versions
   area: port scanning and probing
   command: nmap
-  en: With `nmap`, identify the software and version behind each open default port of your server `web1`, without OS detection.
-  ja: "`nmap` で、自分のサーバー `web1` のデフォルトのポートのうち、開いているポートのソフトウェアとバージョンを調べてください。OS の検出は行いません。"
+  en: With `nmap` and just one option, identify the software and version behind each open default port of your server `web1`, without OS detection.
+  ja: "`nmap` にオプションを1つだけ付けて、自分のサーバー `web1` のデフォルトのポートのうち、開いているポートのソフトウェアとバージョンを調べてください。OS の検出は行いません。"
   answers:
     - nmap «any:-sV¦web1»
-  also:
-    - nmap «any:-sS¦-sV» web1
   sudo: true
   explanationEn: "`-sV` (scan, version) talks to each open port and compares the answers with known signatures, so it also recognizes a service on an unusual port. `-V` alone prints the version of `nmap`."
   explanationJa: "`-sV`（scan、version）は、開いているポートと通信して応答を既知のパターンと照合するため、標準以外のポートのサービスも識別できます。`-V` だけでは `nmap` 自身のバージョンが表示されます。"
@@ -58,6 +59,8 @@
   answers:
     - nmap «any:-p-¦web1»
     - nmap «any:-p« ¦»1-65535¦web1»
+  also:
+    - nmap -p - web1
   sudo: true
   explanationEn: "`-p` (port) takes a range, and either end may be left out, so `-p-` means 1 to 65535. The default of 1,000 common ports would miss a backdoor on an unusual one."
   explanationJa: "`-p`（port）の範囲は両端とも省略でき、`-p-` は 1 から 65535 までを表します。デフォルトの 1,000 ポートだけでは、珍しいポートのバックドアを見逃します。"
@@ -76,7 +79,8 @@
   answers:
     - nmap «any:«-sn¦-sP»¦10.0.0.0/28»
   also:
-    - nmap «any:-n¦-sn» 10.0.0.0/28
+    - nmap «any:-sn¦«-n¦-v¦-T4»» 10.0.0.0/28
+    - nmap «any:-sP¦-n» 10.0.0.0/28
   sudo: true
   explanationEn: "`-sn` (scan, none) stops after host discovery, which is known as a ping scan. Older versions call it `-sP`. `-Pn` is the opposite: a port scan without discovery."
   explanationJa: "`-sn`（scan、none）はホストの検出だけを行う、いわゆる ping スキャンです。古いバージョンでは `-sP` と書きます。逆に `-Pn` は、ホストの検出を省いてポートスキャンを行います。"
@@ -127,8 +131,11 @@
     - nc -l 9000
     - nc «-l -p¦-lp» 9000
   also:
-    - nc «-lv¦-vl¦-l -v¦-v -l¦-lvp¦-vlp¦-l -v -p¦-v -l -p¦-lvnp¦-lnvp¦-nlvp¦-nvlp¦-lnv¦-lvn» 9000
+    - nc «-lv¦-vl¦-l -v¦-v -l¦-lvp¦-vlp¦-l -v -p¦-v -l -p¦-lvnp¦-lnvp¦-nlvp¦-nvlp¦-lnv¦-lvn¦-nlv¦-nvl¦-lv -p¦-vl -p¦-lnp¦-nlp» 9000
     - nc «-p 9000 -l¦-l -p 9000 -v¦-l 9000 -v¦-l -p9000»
+    - nc -l 0.0.0.0 9000
+    - netcat «-l¦-l -p¦-lp» 9000
+  sudo: true
   explanationEn: "`-l` (listen) makes netcat a server that prints what it receives. OpenBSD netcat takes the port as an operand, while traditional netcat needs `-p` (port)."
   explanationJa: "`-l`（listen）を付けると、netcat は受信した内容を表示するサーバーになります。OpenBSD 版ではポートをそのまま引数に書き、従来版では `-p`（port）が必要です。"
   run:
@@ -159,9 +166,9 @@
   answers:
     - iptables -I INPUT «¦1» «any:-s 203.0.113.9¦-j DROP»
   also:
-    - iptables -I INPUT «¦1» «-s 203.0.113.9/32¦--source 203.0.113.9¦--src 203.0.113.9» -j DROP
-    - iptables -t filter -I INPUT «¦1» -s 203.0.113.9 -j DROP
-    - iptables --insert INPUT «¦1» --source 203.0.113.9 --jump DROP
+    - iptables -I INPUT «¦1» «any:«-s 203.0.113.9/32¦--src 203.0.113.9»¦-j DROP»
+    - iptables «¦-t filter» «-I¦--insert» INPUT «¦1» «-s¦--source» 203.0.113.9«¦/32» «-j¦--jump» DROP
+    - «/usr¦»/sbin/iptables -I INPUT «¦1» -s 203.0.113.9 -j DROP
   sudo: true
   explanationEn: "`-I` (insert) without a number puts the rule first, `-s` (source) matches the address, and `-j DROP` discards. Appended with `-A`, the rule could come too late, after an `ACCEPT`."
   explanationJa: "`-I`（insert）は、番号を省略するとルールを先頭に挿入します。`-s`（source）でアドレスを指定し、`-j DROP` で破棄します。`-A` で末尾に追加すると、先に `ACCEPT` に一致してしまうことがあります。"
@@ -176,6 +183,8 @@
   ja: 動作中の fail2ban サーバーに問い合わせて、有効な jail の数と名前を表示してください。
   answers:
     - fail2ban-client status
+  also:
+    - fail2ban-client -v status
   sudo: true
   explanationEn: "`fail2ban-client status` lists the jails that are running. With a jail name after it, such as `sshd`, it shows that jail's failures and banned addresses."
   explanationJa: "`fail2ban-client status` は、動作中の jail を一覧表示します。後ろに `sshd` などの jail 名を付けると、その jail の失敗の回数と遮断中のアドレスが表示されます。"
@@ -190,6 +199,8 @@
   ja: fail2ban で、ほかの jail は変更せずに、jail `sshd` でだけ `192.0.2.40` の遮断を解除してください。
   answers:
     - fail2ban-client set sshd unbanip 192.0.2.40
+  also:
+    - fail2ban-client -v set sshd unbanip 192.0.2.40
   sudo: true
   explanationEn: "`set JAIL unbanip` removes the address from both the firewall and fail2ban's own records; `banip` does the reverse. `fail2ban-client unban ADDRESS` acts on all jails."
   explanationJa: "`set jail名 unbanip` は、ファイアウォールと fail2ban 自身の記録の両方からアドレスを削除します。手動で遮断するには `banip` を使います。`fail2ban-client unban アドレス` は、すべての jail が対象です。"

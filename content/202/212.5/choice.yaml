@@ -69,7 +69,7 @@
       noteEn: Needing no CA is the attraction of this mode.
       noteJa: 認証局が不要なことが、このモードの利点です。
   explanationEn: A static key is a shared secret that must be copied over a secure channel such as SSH. It is quick to set up for one link but neither scales nor protects past sessions, which is why current OpenVPN deprecates it.
-  explanationJa: 静的鍵は共有の秘密鍵で、SSH などの安全な経路でコピーする必要があります。1本の接続なら手軽ですが、台数を増やせず過去の通信も保護できないため、現在の OpenVPN では非推奨です。
+  explanationJa: 静的鍵は両端で共有する共通鍵で、SSH などの安全な経路でコピーする必要があります。1本の接続なら手軽ですが、台数を増やせず過去の通信も保護できないため、現在の OpenVPN では非推奨です。
 
 - id: 212.5-server-directive-address
   area: OpenVPN server, client setup
@@ -220,7 +220,7 @@
     push "route 192.168.10.0 255.255.255.0"
   options:
     - en: A route to `10.8.0.0/24` via `192.168.10.5` on the LAN's router
-      ja: LAN のルーターの、`192.168.10.5` を経由する `10.8.0.0/24` への経路
+      ja: LAN のルーターに設定する、`192.168.10.5` 経由の `10.8.0.0/24` への経路
       key: true
       noteEn: Brings the replies back to the VPN server.
       noteJa: 応答が VPN サーバーに戻るようになります。

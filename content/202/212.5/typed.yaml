@@ -8,6 +8,7 @@
     - openvpn «any:--genkey¦--secret «¦./»static.key»
   also:
     - openvpn --genkey «tls-auth¦tls-crypt» static.key
+    - /usr/sbin/openvpn --genkey «secret¦--secret» static.key
   sudo: true
   explanationEn: "`--genkey` (generate key) writes a random 2048-bit key. OpenVPN 2.5 and later take the key type `secret` and the file name; up to 2.4 the form is `--genkey --secret FILE`. The same kind of key serves `tls-auth`."
   explanationJa: "`--genkey`（generate key）は、ランダムな2048ビットの鍵を書き出します。OpenVPN 2.5 以降は鍵の種類 `secret` とファイル名を続け、2.4 までは `--genkey --secret ファイル` と書きます。同じ形式の鍵を `tls-auth` にも使います。"
@@ -22,6 +23,8 @@
   answers:
     - openvpn --config «¦./»office.conf
     - openvpn «¦./»office.conf
+  also:
+    - /usr/sbin/openvpn «--config¦» «¦./»office.conf
   sudo: true
   explanationEn: "`--config` (configuration) names the file, and may be left out when the file is the only argument. Each directive in the file is a command-line option without its two hyphens."
   explanationJa: "`--config`（configuration）で設定ファイルを指定します。引数がファイルだけなら `--config` は省略できます。ファイル内のディレクティブは、コマンドラインオプションから先頭の2つのハイフンを除いたものです。"
@@ -39,6 +42,9 @@
   ja: カレントディレクトリの `office.conf` で OpenVPN を起動してください。OpenVPN 自身のオプションでバックグラウンドに移行させます。
   answers:
     - openvpn «any:--config «¦./»office.conf¦--daemon»
+  also:
+    - /usr/sbin/openvpn «any:--config office.conf¦--daemon»
+    - openvpn «any:--config office.conf¦--daemon office»
   sudo: true
   explanationEn: "`--daemon` detaches the process and sends its messages to syslog. With a second option on the command line, `--config` can no longer be left out."
   explanationJa: "`--daemon` はプロセスを端末から切り離し、メッセージを syslog に送ります。ほかのオプションと併用する場合、`--config` は省略できません。"
@@ -55,6 +61,8 @@
   ja: OpenVPN 付属のテンプレートユニットを使い、`/etc/openvpn/server/office.conf` で設定したサーバーが OS の起動時に毎回開始されるようにしてください。今すぐには開始しません。
   answers:
     - systemctl enable openvpn-server@office«¦.service»
+  also:
+    - systemctl enable «quote:openvpn-server@office«¦.service»»
   sudo: true
   explanationEn: "The instance name after `@` is the file name without `.conf`. `openvpn-server@` reads `/etc/openvpn/server/` and `openvpn-client@` reads `/etc/openvpn/client/`, while Debian's older `openvpn@` reads `/etc/openvpn/` itself."
   explanationJa: "`@` の後のインスタンス名は、ファイル名から `.conf` を除いたものです。`openvpn-server@` は `/etc/openvpn/server/`、`openvpn-client@` は `/etc/openvpn/client/`、Debian の従来の `openvpn@` は `/etc/openvpn/` 直下のファイルを読み込みます。"
@@ -68,6 +76,8 @@
   ja: OpenVPN がデータチャネルの暗号化に使える暗号方式を一覧表示してください。
   answers:
     - openvpn --show-ciphers
+  also:
+    - /usr/sbin/openvpn --show-ciphers
   sudo: true
   explanationEn: "`--show-ciphers` prints the names that `cipher` and `data-ciphers` accept. `--show-digests` lists the values for `auth`, and `--show-tls` the cipher suites of the control channel."
   explanationJa: "`--show-ciphers` は、`cipher` や `data-ciphers` に指定できる名前を表示します。`auth` に指定できる値は `--show-digests`、制御チャネルの暗号スイートは `--show-tls` で確認します。"
