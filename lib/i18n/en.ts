@@ -148,6 +148,7 @@ export const en = {
     slip: {
       "letter-case": "Only the letter case is wrong.",
       "missing-operand": "Only an operand is missing.",
+      "surplus-words": "You typed more than the task asks for.",
     },
     retype: "Type it once more",
     check: "Check",

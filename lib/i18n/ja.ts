@@ -142,6 +142,7 @@ export const ja: Translations = {
     slip: {
       "letter-case": "大文字・小文字だけが違います。",
       "missing-operand": "引数が足りないだけです。",
+      "surplus-words": "問題で求められていない指定が含まれています。",
     },
     retype: "もう一度入力する",
     check: "確認",

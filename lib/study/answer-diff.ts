@@ -10,7 +10,7 @@ export interface DiffSegment {
   isDifferent: boolean;
 }
 
-export type Slip = "letter-case" | "missing-operand";
+export type Slip = "letter-case" | "missing-operand" | "surplus-words";
 
 export interface AnswerComparison {
   /** Joined, these give the input character for character. */
@@ -22,42 +22,41 @@ export interface AnswerComparison {
 // Whole words are compared, since a diff by letter scatters marks over unrelated commands.
 const TOKEN_PATTERN = /[a-z0-9ａ-ｚ０-９]+|\s+|./gisu;
 
-/** An operand is a word that the prompt gives as code, which rules out verbs and `sudo`. */
-function lacksOnlyOperands(
-  command: string,
-  answer: string,
-  promptCode: string[],
-): boolean {
-  const typedWords = command.split(" ");
-  let matchedCount = 0;
-  for (const word of answer.split(" ")) {
-    if (word === typedWords[matchedCount]) matchedCount += 1;
-    else if (matchedCount === 0 || !promptCode.includes(word.replace(/^['"]|['"]$/g, "")))
-      return false;
+/** The words to drop from `longer` to get `shorter`, or null when that is not all that differs. */
+function findSurplusWords(longer: string, shorter: string): string[] | null {
+  const [longerProgram, ...longerWords] = longer.split(" ");
+  const [shorterProgram, ...remainingWords] = shorter.split(" ");
+  if (longerProgram !== shorterProgram) return null;
+  const surplusWords: string[] = [];
+  for (const word of longerWords) {
+    if (word === remainingWords[0]) remainingWords.shift();
+    else surplusWords.push(word);
   }
-  return matchedCount === typedWords.length;
+  return remainingWords.length === 0 ? surplusWords : null;
 }
 
 function findNearestAnswer(
   command: string,
-  question: TypedQuestion,
+  { acceptedAnswers, promptEn }: TypedQuestion,
 ): { answer: string; slip: Slip | null } {
-  const { acceptedAnswers, promptEn } = question;
-  const lowerCaseCommand = command.toLowerCase();
-  const caseMatches = acceptedAnswers.filter(
-    (answer) => answer.toLowerCase() === lowerCaseCommand,
-  );
-  if (caseMatches.length > 0)
-    return { answer: closest(command, caseMatches), slip: "letter-case" };
-
-  const promptCode = splitInlineCode(promptEn).flatMap(({ text, isCode }) =>
+  // An operand is a word that the prompt gives as code, which rules out verbs and options.
+  const operands = splitInlineCode(promptEn).flatMap(({ text, isCode }) =>
     isCode ? text.split(" ") : [],
   );
-  const completion = acceptedAnswers.find((answer) =>
-    lacksOnlyOperands(command, answer, promptCode),
-  );
-  if (completion) return { answer: completion, slip: "missing-operand" };
-
+  const isOperand = (word: string): boolean =>
+    operands.includes(word.replace(/^['"]|['"]$/g, ""));
+  const slipTests: [Slip, (answer: string) => boolean][] = [
+    ["letter-case", (answer) => answer.toLowerCase() === command.toLowerCase()],
+    [
+      "missing-operand",
+      (answer) => findSurplusWords(answer, command)?.every(isOperand) ?? false,
+    ],
+    ["surplus-words", (answer) => findSurplusWords(command, answer) !== null],
+  ];
+  for (const [slip, matchesSlip] of slipTests) {
+    const answers = acceptedAnswers.filter(matchesSlip);
+    if (answers.length > 0) return { answer: closest(command, answers), slip };
+  }
   return { answer: closest(command, acceptedAnswers), slip: null };
 }
 

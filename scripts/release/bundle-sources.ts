@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-export const EXPORT_DIRECTORY = "dist";
+const EXPORT_DIRECTORY = "dist";
 export const PLATFORMS = ["android", "ios", "web"];
 
 /** The source files in a platform's bundles, read from the source maps of `npm run build`. */

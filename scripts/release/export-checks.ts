@@ -4,12 +4,7 @@ import path from "node:path";
 import { test } from "node:test";
 
 import licenseNotices from "@/assets/licenses.json";
-import {
-  EXPORT_DIRECTORY,
-  findBundledPackages,
-  listBundleSources,
-  PLATFORMS,
-} from "./bundle-sources";
+import { findBundledPackages, listBundleSources, PLATFORMS } from "./bundle-sources";
 
 for (const platform of PLATFORMS) {
   test(`the ${platform} bundle holds nothing from dev/, test/, scripts/ or content/`, () => {

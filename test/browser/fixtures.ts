@@ -11,8 +11,8 @@ import { createEnvironment } from "../support/environment";
 export { expect };
 
 export const test = baseTest.extend({
-  // Playwright reads a fixture's dependencies from its first parameter's pattern.
   serverUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a pattern here.
     async ({}, provideValue) => {
       const server = await serveExport("dev/dist");
       await provideValue(server.url);

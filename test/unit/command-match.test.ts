@@ -143,6 +143,7 @@ describe("comparison with the nearest answer", () => {
   test.each([
     ["df -H /var", "letter-case"],
     ["df -h", "missing-operand"],
+    ["df -h -i /var", "surplus-words"],
     ["df /var", null],
     ["-h /var", null],
     ["du -h", null],
