@@ -417,8 +417,8 @@
 
 - id: 209.1-nmbd-not-running
   area: Samba commands and daemons
-  en: Shares on this standalone server open by IP address, but `nmblookup fs1` on the same subnet finds nothing. These are all its listening sockets. Which daemon has to be started?
-  ja: このスタンドアロンサーバーの共有は IP アドレスでは開けますが、同じサブネットから `nmblookup fs1` を実行しても見つかりません。待ち受け中のソケットはこれですべてです。起動する必要があるデーモンはどれですか。
+  en: Shares on this standalone server open by IP address, but `nmblookup fs1` on the same subnet finds nothing. These are all its listening IPv4 sockets. Which daemon has to be started?
+  ja: このスタンドアロンサーバーの共有は IP アドレスでは開けますが、同じサブネットから `nmblookup fs1` を実行しても見つかりません。待ち受け中の IPv4 ソケットはこれですべてです。起動する必要があるデーモンはどれですか。
   listing: |
     # ss -4tuln
     Netid State  Recv-Q Send-Q Local Address:Port Peer Address:Port
@@ -469,8 +469,8 @@
 
 - id: 209.1-smbstatus-open-file
   area: Samba commands and daemons
-  en: Given this `smbstatus` output (columns trimmed), which command ends only the session that has `budget.ods` open?
-  ja: この `smbstatus` の出力（一部の列は省略）のとき、`budget.ods` を開いているセッションだけを終了させるコマンドはどれですか。
+  en: Given this `smbstatus` output (shortened), which command ends only the session that has `budget.ods` open?
+  ja: "`smbstatus` の出力は次のとおりです（一部省略）。`budget.ods` を開いているセッションだけを終了させるコマンドはどれですか。"
   listing: |
     PID     Username     Group        Machine
     ----------------------------------------------
@@ -813,20 +813,20 @@
         force user = www-data
   options:
     - en: Her own password; `www-data` owns it
-      ja: パスワードは `aya`、所有者は `www-data`
+      ja: "`aya` のパスワード、所有者は `www-data`"
       key: true
       noteEn: The identity is switched after she has been admitted.
       noteJa: 接続が許可された後で、ユーザーが切り替わります。
     - en: Her own password; `aya` owns it
-      ja: パスワードは `aya`、所有者も `aya`
+      ja: "`aya` のパスワード、所有者も `aya`"
       noteEn: That is the behavior without `force user`.
       noteJa: "`force user` がない場合の動作です。"
     - en: The password of `www-data`; `www-data` owns it
-      ja: パスワードは `www-data`、所有者も `www-data`
+      ja: "`www-data` のパスワード、所有者も `www-data`"
       noteEn: That is the effect of a user name map, which acts before authentication.
       noteJa: 認証の前に適用されるユーザー名マップを使った場合の動作です。
     - en: The password of `www-data`; `aya` owns it
-      ja: パスワードは `www-data`、所有者は `aya`
+      ja: "`www-data` のパスワード、所有者は `aya`"
       noteEn: "`force user` plays no part in authentication."
       noteJa: "`force user` は認証には関与しません。"
   explanationEn: "`force user` applies to one share: users authenticate as themselves, and every file operation then runs as the forced account. `username map` is global and replaces the name for the whole session. `force group` does the same as `force user` for the primary group."
@@ -926,7 +926,7 @@
 - id: 209.1-ad-member-settings
   area: user/share/AD security modes
   en: A file server is to become a Kerberos-enabled member of the Active Directory domain `corp.example.com`. Its `[global]` section already has `workgroup = CORP`. Which lines should be added?
-  ja: ファイルサーバーを、Active Directory ドメイン `corp.example.com` の Kerberos を使うメンバーにします。`[global]` セクションには、すでに `workgroup = CORP` があります。追加する行はどれですか。
+  ja: ファイルサーバーを Active Directory ドメイン `corp.example.com` のメンバーにして、Kerberos 認証を使います。`[global]` セクションには、すでに `workgroup = CORP` があります。追加する行はどれですか。
   options:
     - en: "`security = ads`"
       key: true

@@ -26,7 +26,9 @@
     - testparm «-v¦--verbose»
     - testparm «opts:-s,--suppress-prompt¦-v,--verbose»
   also:
-    - testparm «-v¦-sv¦-vs¦-s -v¦-v -s» /etc/samba/smb.conf
+    - testparm «opts:-v,--verbose¦/etc/samba/smb.conf»
+    - testparm «opts:-s,--suppress-prompt¦-v,--verbose» /etc/samba/smb.conf
+    - testparm /etc/samba/smb.conf «opts:-s¦-v»
   sudo: true
   explanationEn: "`-v` (verbose) adds the parameters that `smb.conf` does not set, which shows the defaults of the installed version. Add `-s` (suppress prompt) when the output goes to a pipe."
   explanationJa: "`-v`（verbose）を付けると `smb.conf` に書かれていないパラメーターも表示され、インストールされているバージョンのデフォルト値を確認できます。出力をパイプに渡すときは `-s`（suppress prompt）も付けます。"
@@ -43,7 +45,8 @@
     - smbpasswd -a rin
     - pdbedit «-a -u¦-a¦-au¦--create --user¦--create» rin
   also:
-    - pdbedit «-u rin -a¦--create --user=rin»
+    - smbpasswd «rin -a¦«opts:-L¦-a» rin»
+    - pdbedit «opts:-a,--create¦-u,--user=rin»
   sudo: true
   explanationEn: "`-a` (add) creates the Samba account and asks for its password, which is separate from the Linux one. Without `-a`, `smbpasswd rin` only changes the password of an existing Samba account."
   explanationJa: "`-a`（add）は Samba のアカウントを作成し、Linux とは別に管理されるパスワードの入力を求めます。`-a` のない `smbpasswd rin` は、既存の Samba アカウントのパスワードを変更するだけです。"
@@ -60,6 +63,8 @@
   ja: Samba のパスワード変更ツールで、データベースのエントリーは残したまま、`ken` の SMB ログオンを一時的に禁止してください。
   answers:
     - smbpasswd -d ken
+  also:
+    - smbpasswd «ken -d¦«opts:-L¦-d» ken»
   sudo: true
   explanationEn: "`-d` (disable) sets the account flag `D`, and logons then fail with `NT_STATUS_ACCOUNT_DISABLED`. `-e` (enable) clears it. The Linux account is not affected."
   explanationJa: "`-d`（disable）はアカウントフラグ `D` を設定し、以後のログオンは `NT_STATUS_ACCOUNT_DISABLED` で失敗します。`-e`（enable）で元に戻せます。Linux のアカウントには影響しません。"
@@ -76,7 +81,8 @@
     - smbpasswd -x ken
     - pdbedit «-x -u¦-x¦-xu¦--delete --user¦--delete» ken
   also:
-    - pdbedit «-u ken -x¦--delete --user=ken»
+    - smbpasswd «ken -x¦«opts:-L¦-x» ken»
+    - pdbedit «opts:-x,--delete¦-u,--user=ken»
   sudo: true
   explanationEn: "`-x` deletes the entry, in both `smbpasswd` and `pdbedit`. Do not confuse it with `smbpasswd -d`, which stands for disable."
   explanationJa: "`smbpasswd` でも `pdbedit` でも、エントリーの削除は `-x` です。無効化（disable）を意味する `smbpasswd -d` と混同しないようにします。"
@@ -91,6 +97,8 @@
   ja: Samba のローカルのアカウントデータベースを編集するツールで、登録されている全ユーザーを1行ずつ一覧表示してください。
   answers:
     - pdbedit «-L¦--list»
+  also:
+    - pdbedit «opts:-L,--list¦-w,--smbpasswd-style»
   sudo: true
   explanationEn: "`pdbedit` (password database edit) works with any `passdb backend`. `-L` (list) prints each name, UID and full name, and `-v` (verbose) adds the SID, account flags and password dates."
   explanationJa: "`pdbedit`（password database edit）は、どの `passdb backend` でも使えます。`-L`（list）はユーザー名、UID、フルネームを表示し、`-v`（verbose）を加えると SID、アカウントフラグ、パスワードの日付も表示します。"
@@ -126,7 +134,8 @@
   answers:
     - smbcontrol smbd debug 3
   also:
-    - smbcontrol smbd debug «"3"¦all:3¦"all:3"»
+    - smbcontrol smbd debug «quote?:3¦all:3»
+    - smbcontrol all debug 3
   sudo: true
   explanationEn: "The `debug` message sets the log level of the destination, here `smbd`, and `debuglevel` asks for the present one. The change is not saved; the permanent setting is `log level` in `smb.conf`."
   explanationJa: "`debug` メッセージは宛先（ここでは `smbd`）のログレベルを設定し、`debuglevel` は現在の値を問い合わせます。この変更は保存されません。恒久的な設定には `smb.conf` の `log level` を使います。"
@@ -143,6 +152,8 @@
   ja: Samba サーバーで、クライアントが開いてロックしているファイルの表だけを表示してください。
   answers:
     - smbstatus «-L¦--locks»
+  also:
+    - smbstatus «opts:-L¦-n»
   sudo: true
   explanationEn: "`smbstatus` prints three tables: sessions, shares in use and locked files. `-L` (locks) keeps only the last. Its PID column leads to the user and client in the session table."
   explanationJa: "`smbstatus` は、セッション、使用中の共有、ロックされたファイルの3つの表を出力します。`-L`（locks）は、ロックの表だけを表示します。PID をセッションの表と照らし合わせると、ユーザーとクライアントがわかります。"
@@ -162,6 +173,8 @@
   ja: Samba の接続状況を報告するツールで、現在クライアントが接続している共有の表だけを表示してください。
   answers:
     - smbstatus «-S¦--shares»
+  also:
+    - smbstatus «opts:-S¦-n»
   sudo: true
   explanationEn: "`-S` (shares) lists each connection to a share with its PID, client and start time. Shares that nobody is using do not appear. The lowercase `-s` names a configuration file instead."
   explanationJa: "`-S`（shares）は、共有への各接続を PID、クライアント、接続時刻とともに表示します。誰も使っていない共有は表示されません。小文字の `-s` は設定ファイルの指定です。"
@@ -179,10 +192,11 @@
   answers:
     - smbclient «any:-L «fs1¦//fs1»¦-N»
   also:
-    - smbclient -NL «fs1¦//fs1»
-    - smbclient «any:-L //fs1/¦-N»
-    - smbclient «any:--list«=¦ »fs1¦--no-pass»
-    - smbclient -L «fs1¦//fs1» --no-pass
+    - smbclient -NL «fs1¦//fs1¦//fs1/»
+    - smbclient «any:«-L //fs1/¦-Lfs1¦-L \\\\fs1¦-L '\\fs1'»¦-N»
+    - smbclient «any:--list«=¦ »«fs1¦//fs1»¦--no-pass»
+    - smbclient --list«=¦ »fs1 -N
+    - smbclient «any:-L «fs1¦//fs1»¦«--no-pass¦-U%¦-U %»»
   explanationEn: "`-L` (list) takes the server's name and prints its browseable shares. `-N` (no password) skips the prompt, so the session is anonymous or a guest's. The name must follow `-L` directly."
   explanationJa: "`-L`（list）にサーバー名を指定すると、ブラウズ可能な共有が表示されます。`-N`（no password）はパスワードの入力を省略し、匿名またはゲストとして接続します。サーバー名は `-L` の直後に書きます。"
   run:
@@ -201,6 +215,7 @@
   also:
     - smbclient «opts:-U,--user=aya¦//fs1/docs»
     - smbclient «any:«//fs1/docs/¦\\\\fs1\\docs¦'\\fs1\docs'»¦-U aya»
+    - smbclient «any:«quote://fs1/docs»¦-U aya»
   explanationEn: "A share is written `//server/share`; forward slashes avoid the shell's handling of backslashes. `-U` (user) names the account. At the `smb: \\>` prompt, use `ls`, `get`, `put` and `quit`."
   explanationJa: "共有は `//サーバー/共有名` の形式で指定します。スラッシュを使えば、シェルでバックスラッシュをエスケープせずに済みます。`-U`（user）はアカウントの指定で、接続後は `smb: \\>` プロンプトで `ls`、`get`、`put`、`quit` を使います。"
   run:
@@ -217,6 +232,8 @@
   ja: Samba の名前問い合わせツールで、`192.168.1.30` のホストが登録している NetBIOS 名を表示してください。
   answers:
     - nmblookup «opts:-A,--lookup-by-ip¦192.168.1.30»
+  also:
+    - nmblookup «opts:-S¦-A» 192.168.1.30
   explanationEn: "`nmblookup NAME` resolves a NetBIOS name to an address. `-A` (address) goes the other way: it sends a node status query to the address and prints that host's name table."
   explanationJa: "`nmblookup 名前` は、NetBIOS 名からアドレスを調べます。`-A`（address）はその逆で、指定したアドレスにノードステータスを問い合わせ、そのホストの名前テーブルを表示します。"
   run:
@@ -250,9 +267,10 @@
   answers:
     - net ads join «-U ¦-U¦--user=¦--user »«Administrator¦administrator»
   also:
-    - net «-U ¦-U¦--user=»«Administrator¦administrator» ads join
-    - net ads -U «Administrator¦administrator» join
-    - net join «¦ads »-U «Administrator¦administrator»
+    - net «-U ¦-U¦--user=¦--user »«Administrator¦administrator» ads join
+    - net ads «-U ¦-U¦--user=¦--user »«Administrator¦administrator» join
+    - net ads join -U «quote:Administrator¦administrator»
+    - net join «¦ads »«-U ¦-U¦--user=¦--user »«Administrator¦administrator»
   sudo: true
   explanationEn: "`ads` (Active Directory services) selects the protocol, `join` creates the computer account, and `-U` (user) names a domain account that may do so. `net ads leave` undoes it."
   explanationJa: "`ads`（Active Directory services）でプロトコルを選び、`join` でコンピューターアカウントを作成します。`-U`（user）には、その権限を持つドメインのアカウントを指定します。脱退するには `net ads leave` を使います。"
@@ -264,6 +282,8 @@
   ja: "`net` ツールで、このサーバーの Active Directory ドメインへの参加が現在も有効かどうかだけを確認してください。"
   answers:
     - net ads testjoin
+  also:
+    - net «any:ads testjoin¦«-P¦--machine-pass»»
   undocumented: [testjoin]
   sudo: true
   explanationEn: "`testjoin` logs on with the stored password of the computer account and prints `Join is OK` if that works. `net ads info` shows the controller in use and the clock offset."
@@ -290,9 +310,13 @@
     - mount -t «cifs¦smb3» «any://fs1/docs /mnt«¦/»¦-o «username¦user»=aya»
     - mount.cifs «any://fs1/docs /mnt«¦/»¦-o «username¦user»=aya»
   also:
-    - mount -o «username¦user»=aya -t cifs //fs1/docs /mnt«¦/»
+    - mount -o «username¦user»=aya -t «cifs¦smb3» //fs1/docs /mnt«¦/»
     - mount //fs1/docs /mnt«¦/» «any:-t cifs¦-o «username¦user»=aya»
-    - mount.smb3 //fs1/docs /mnt -o «username¦user»=aya
+    - mount -t cifs «any:«//fs1/docs/¦«quote://fs1/docs»» /mnt¦-o «username¦user»=aya»
+    - mount -t cifs «any://fs1/docs /mnt¦-o ««quote:«username¦user»=aya»¦«username¦user»=«quote:aya»»»
+    - mount --types«=¦ »cifs «any://fs1/docs /mnt¦--options«=¦ »username=aya»
+    - mount.smb3 «any://fs1/docs /mnt¦-o «username¦user»=aya»
+    - «/usr¦»/sbin/mount.cifs //fs1/docs /mnt -o «username¦user»=aya
   sudo: true
   explanationEn: "`-t cifs` (type) makes `mount` call `mount.cifs` from cifs-utils, which handles SMB2 and SMB3 too. `-o username=` (options) names the account on the server. Leaving out `password=` keeps the password out of the shell history."
   explanationJa: "`-t cifs`（type）を指定すると、`mount` は cifs-utils の `mount.cifs` を呼び出します。SMB2 や SMB3 もこれで扱えます。`-o username=`（options）はサーバー側のアカウントの指定で、`password=` を省けばパスワードがシェルの履歴に残りません。"
@@ -314,6 +338,8 @@
   answers:
     - valid users« = ¦=¦ =¦= »@sales
     - valid users« = ¦=»+sales
+  also:
+    - valid users« = ¦=»«"@sales"¦@"sales"¦"+sales"¦+"sales"»
   explanationEn: "`valid users` lists who may connect. `@` marks a group, looked up as a netgroup and then as a Linux group, and `+` means a Linux group only. A user who is also in `invalid users` is refused."
   explanationJa: "`valid users` には、接続を許可するユーザーを列挙します。`@` はグループの指定で、ネットグループ、Linux のグループの順に検索され、`+` は Linux のグループだけを検索します。`invalid users` にも含まれるユーザーは拒否されます。"
   config: { checker: samba, template: "[sales]\npath = /srv\n%KEY%" }

@@ -282,12 +282,20 @@
     $ rpcinfo -p nfs1
        program vers proto   port  service
         100000    4   tcp    111  portmapper
+        100000    3   tcp    111  portmapper
+        100000    2   tcp    111  portmapper
         100000    4   udp    111  portmapper
+        100000    3   udp    111  portmapper
+        100000    2   udp    111  portmapper
         100024    1   udp  41562  status
         100024    1   tcp  52817  status
         100003    3   tcp   2049  nfs
         100227    3   tcp   2049  nfs_acl
+        100021    1   udp  38204  nlockmgr
+        100021    3   udp  38204  nlockmgr
         100021    4   udp  38204  nlockmgr
+        100021    1   tcp  44391  nlockmgr
+        100021    3   tcp  44391  nlockmgr
         100021    4   tcp  44391  nlockmgr
   options:
     - en: "`rpc.mountd`"
