@@ -156,7 +156,7 @@
       noteEn: Clients in 10.0.1.0/24 receive this pair.
       noteJa: 10.0.1.0/24 のクライアントが受け取る組み合わせです。
   explanationEn: Options outside every block are global defaults. For each option the most specific scope wins, so a `host` overrides its `subnet`, which overrides the global value. Values from different scopes are not merged.
-  explanationJa: どのブロックにも属さないオプションは、全体のデフォルトになります。オプションごとに最も狭いスコープが優先され、`host`、`subnet`、グローバルの順に適用されます。異なるスコープの値が結合されることはありません。
+  explanationJa: どのブロックにも属さないオプションは、全体のデフォルトになります。オプションごとに最も狭いスコープの値が使われ、`host`、`subnet`、グローバルの順に優先されます。異なるスコープの値が結合されることはありません。
   config:
     checker: dhcpd
 

@@ -24,8 +24,8 @@ table:
     en: Name servers, separated by commas
     ja: DNS サーバー（カンマ区切り）
   - code: default-lease-time, max-lease-time
-    en: Seconds granted without a request, and the upper limit
-    ja: 要求がないときのリース期間と、その上限（秒）
+    en: Seconds granted when the client names no length, and the upper limit
+    ja: 期間の指定がないときのリース期間と、期間の上限（秒）
   - code: hardware ethernet, fixed-address
     en: The MAC address and reserved address of a `host`
     ja: "`host` の MAC アドレスと固定アドレス"

@@ -9,6 +9,8 @@
     - dhcpd «any:-t¦-cf /etc/dhcp/dhcpd.conf»
     - dhcpd «any:-4¦-t»
     - /usr/sbin/dhcpd -t
+    - dhcpd «any:-4¦-t¦-cf /etc/dhcp/dhcpd.conf»
+    - /usr/sbin/dhcpd -t -cf /etc/dhcp/dhcpd.conf
   sudo: true
   explanationEn: "`-t` (test) parses `dhcpd.conf`, reports errors with their line numbers and exits. Run it before every restart, because `dhcpd` cannot reload and does not start with a broken file."
   explanationJa: "`-t`（test）は `dhcpd.conf` を解析し、エラーを行番号付きで報告して終了します。`dhcpd` には再読み込みの機能がなく、設定に誤りがあると起動しないため、再起動の前に必ず実行します。"
@@ -24,6 +26,8 @@
   ja: "`new6.conf` は、ISC のサーバー用に作成した DHCPv6 の設定の下書きです。サービスを起動せずに構文を検査してください。"
   answers:
     - dhcpd «any:-6¦-t¦-cf «¦./»new6.conf»
+  also:
+    - /usr/sbin/dhcpd «any:-6¦-t» -cf «¦./»new6.conf
   sudo: true
   explanationEn: "`-6` selects DHCPv6, without which `subnet6` is rejected. `-t` (test) only parses, and `-cf` (config file) names the file. The options of `dhcpd` cannot be joined."
   explanationJa: "`-6` で DHCPv6 を選びます。これがないと `subnet6` はエラーになります。`-t`（test）は解析だけを行い、`-cf`（config file）はファイルを指定します。`dhcpd` のオプションは連結できません。"
@@ -44,6 +48,9 @@
     - dhcpd «¦-4» «any:-d¦-f» eth1
     - dhcpd eth1 «any:-d¦-f»
     - dhcpd «any:-4¦-d» eth1
+    - dhcpd «any:-d¦-f» -4 eth1
+    - dhcpd «¦-4» «any:«-d¦-d -f¦-f -d»¦-cf /etc/dhcp/dhcpd.conf» eth1
+    - /usr/sbin/dhcpd «-d¦-d -f¦-f -d» eth1
   sudo: true
   explanationEn: "`-d` (debug) logs to standard error and implies `-f` (foreground). Interfaces are plain operands; with none, `dhcpd` listens on every broadcast interface that has a subnet declaration."
   explanationJa: "`-d`（debug）はログを標準エラー出力に出し、`-f`（foreground）の動作も含みます。インターフェイスは引数として並べます。省略すると、サブネット宣言のあるすべてのブロードキャストインターフェイスで待ち受けます。"
@@ -72,6 +79,9 @@
   ja: ルーター上で、DHCPv4 の要求をサーバー `10.0.0.5` へ転送する ISC のプログラムを起動してください。すべてのインターフェイスで待ち受けさせます。
   answers:
     - dhcrelay «¦-4» 10.0.0.5
+  also:
+    - dhcrelay «-d¦-q¦«any:-4¦«-d¦-q»»» 10.0.0.5
+    - /usr/sbin/dhcrelay «¦-4» 10.0.0.5
   sudo: true
   explanationEn: "`dhcrelay` (DHCP relay) takes the servers as operands and listens on all broadcast interfaces by default. If you restrict it with `-i` (interface), name the interface toward the server too, since the replies arrive there."
   explanationJa: "`dhcrelay`（DHCP relay）は転送先のサーバーを引数に取り、デフォルトではすべてのブロードキャストインターフェイスで待ち受けます。`-i`（interface）で限定する場合は、応答が届くサーバー側のインターフェイスも指定します。"
@@ -85,6 +95,8 @@
     - radvd «-c¦--configtest»
   also:
     - radvd «any:«-c¦--configtest»¦«-C ¦--config ¦--config=»/etc/radvd.conf»
+    - radvd -cC /etc/radvd.conf
+    - /usr/sbin/radvd «-c¦--configtest»
   sudo: true
   explanationEn: "`radvd` (router advertisement daemon) parses `/etc/radvd.conf` and exits when given `-c` (configtest). An upper-case `-C` (config) names another file."
   explanationJa: "`radvd`（router advertisement daemon）に `-c`（configtest）を付けると、`/etc/radvd.conf` を解析して終了します。大文字の `-C`（config）は、別の設定ファイルを指定するオプションです。"
@@ -101,6 +113,8 @@
     - arp «-n¦¦-a¦-e¦-an¦-na¦-a -n¦-n -a¦-en¦-ne¦-v¦-vn¦--numeric» 192.168.10.143
   also:
     - arp 192.168.10.143 -n
+    - arp «-nv¦-e -n¦-n -e¦-v -n¦-n -v» 192.168.10.143
+    - /usr/sbin/arp «¦-n¦-a» 192.168.10.143
   sudo: true
   explanationEn: "`arp` with an address prints that one entry of the ARP cache, and `-n` (numeric) skips the name lookup. It works only for hosts on the same link; for a relayed client, read the MAC address from `dhcpd.leases`."
   explanationJa: "`arp` にアドレスを渡すと、ARP キャッシュのそのエントリーだけを表示します。`-n`（numeric）は名前解決を省きます。調べられるのは同じリンク上のホストだけなので、リレー経由のクライアントは `dhcpd.leases` で確認します。"

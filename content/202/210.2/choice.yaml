@@ -92,6 +92,13 @@
       noteJa: ここへ直接進むのは `success=3` の場合です。
   explanationEn: The bracket syntax maps each return value to an action, and a number means "skip that many rules". `default=ignore` lets any other result fall through. Each password source thus jumps over `pam_deny` on success, and a user whom none accepts runs into it.
   explanationJa: 角かっこの書式では戻り値ごとに動作を指定し、数値は「続く行をその数だけ飛ばす」ことを表します。`default=ignore` により、それ以外の結果では次の行へ進みます。どちらかの認証に成功すれば `pam_deny` を飛び越え、すべて失敗すると `pam_deny` で拒否されます。
+  run:
+    setup: |
+      source /fixtures/pam-helpers.sh
+      # pam_echo replaces each module after pam_unix and prints that module's name.
+      sed -E '2,$ s/pam_\w+\.so/pam_echo.so &/' "$LISTING" > stack
+      install_su_stack stack
+    script: print_login_result alice secret | grep -m 1 '^pam_'
 
 - id: 210.2-account-type
   area: PAM stacks and modules
@@ -416,10 +423,10 @@
   listing: |
     # faillock --user alice
     alice:
-    When                Type  Source      Valid
-    2025-03-07 10:48:45 SVC   su              V
-    2025-03-07 10:48:52 SVC   su              V
-    2025-03-07 10:49:00 SVC   su              V
+    When                Type  Source                                           Valid
+    2025-03-07 10:48:45 SVC   su                                                   V
+    2025-03-07 10:48:52 SVC   su                                                   V
+    2025-03-07 10:49:00 SVC   su                                                   V
   options:
     - en: From about 10:59
       ja: 10:59 ごろから
@@ -575,7 +582,7 @@
 - id: 210.2-sssd-no-enumeration
   area: LDAP logins through SSSD
   en: On a host that uses SSSD, LDAP users can log in and `getent passwd hana` prints her entry. Yet plain `getent passwd` lists only local accounts. Why?
-  ja: SSSD を使うホストで、LDAP ユーザーはログインでき、`getent passwd hana` でもエントリーが表示されます。しかし、引数なしの `getent passwd` ではローカルのアカウントしか表示されません。理由はどれですか。
+  ja: SSSD を使うホストで、LDAP ユーザーはログインでき、`getent passwd hana` でもエントリーが表示されます。しかし、ユーザー名を付けない `getent passwd` ではローカルのアカウントしか表示されません。理由はどれですか。
   options:
     - en: Enumeration is off by default
       ja: デフォルトでは列挙が無効である

@@ -5,6 +5,8 @@
   ja: パスワードを何度も間違えた `alice` が PAM にロックされました。`pam_tally2` の後継のツールで、このユーザーの失敗記録だけを消去してください。
   answers:
     - faillock «any:--user alice¦--reset»
+  also:
+    - /usr/sbin/faillock «any:--user alice¦--reset»
   sudo: true
   explanationEn: "`faillock` manages the records of `pam_faillock`. `--user` selects the account and `--reset` clears its failures. Without `--reset` it only shows them, and without `--user` it acts on everyone."
   explanationJa: "`faillock` は `pam_faillock` の記録を管理します。`--user` でアカウントを選び、`--reset` で失敗記録を消去します。`--reset` がなければ表示だけを行い、`--user` がなければ全ユーザーが対象になります。"
@@ -26,6 +28,10 @@
   ja: "`/etc/passwd` と `/etc/shadow` の書式が正しく、互いに整合していることを、読み取り専用モードで検査してください。"
   answers:
     - pwck «-r¦--read-only» «¦/etc/passwd /etc/shadow»
+  also:
+    - pwck /etc/passwd /etc/shadow «-r¦--read-only»
+    - pwck «opts:-r¦-q» «¦/etc/passwd /etc/shadow»
+    - /usr/sbin/pwck -r
   sudo: true
   explanationEn: "`pwck` (password check) finds wrong field counts, duplicate names and accounts without a shadow entry, which `pam_unix` cannot authenticate. `-r` (read-only) reports without offering repairs. `grpck` does the same for groups."
   explanationJa: "`pwck`（password check）は、フィールド数の誤り、名前の重複、シャドウのエントリーがなく `pam_unix` で認証できないアカウントなどを検出します。`-r`（read-only）では修正せずに報告だけを行います。グループの検査には `grpck` を使います。"
@@ -42,6 +48,7 @@
     - vipw «-s¦--shadow»
   also:
     - vipw «-ps¦-sp¦-p -s¦-s -p»
+    - /usr/sbin/vipw -s
   sudo: true
   explanationEn: "`vipw` (vi passwd) takes the same lock as `passwd` and `useradd` before it starts the editor. `-s` (shadow) selects `/etc/shadow` instead of `/etc/passwd`."
   explanationJa: "`vipw`（vi passwd）は、`passwd` や `useradd` と同じロックを取得してからエディターを起動します。`-s`（shadow）を付けると、`/etc/passwd` ではなく `/etc/shadow` が対象になります。"
@@ -57,15 +64,16 @@
   area: local password databases
   command: chpasswd
   en: Each line of `new.txt` has the form `user:password`, in clear text. Set the passwords of all these existing local accounts in one go.
-  ja: "`new.txt` の各行には、平文で `user:password` の形式が書かれています。これらの既存のローカルアカウントのパスワードを一括で設定してください。"
+  ja: "`new.txt` の各行は `user:password` の形式で、パスワードは平文です。これらの既存のローカルアカウントのパスワードを一括で設定してください。"
   answers:
     - chpasswd < «¦./»new.txt
     - cat new.txt | chpasswd
   also:
-    - cat new.txt | sudo chpasswd
-  sudo: true
+    - «¦sudo» «¦/usr/sbin/»chpasswd < «¦./»new.txt
+    - cat «¦./»new.txt | «¦sudo» chpasswd
+    - sudo cat «¦./»new.txt | sudo chpasswd
   explanationEn: "`chpasswd` (change passwords) reads the pairs from standard input and takes no file operand. On Debian it goes through the `password` stack of `/etc/pam.d/chpasswd`. With `-e` (encrypted) it takes ready-made hashes instead."
-  explanationJa: "`chpasswd`（change passwords）は標準入力から組を読み込み、ファイル名の引数は取りません。Debian では `/etc/pam.d/chpasswd` の `password` のスタックを経由します。`-e`（encrypted）を付けると、ハッシュ化済みの値を受け付けます。"
+  explanationJa: "`chpasswd`（change passwords）は標準入力からユーザー名とパスワードの組を読み込み、ファイル名の引数は取りません。Debian では `/etc/pam.d/chpasswd` の `password` のスタックを経由します。`-e`（encrypted）を付けると、ハッシュ化済みの値を受け付けます。"
   run:
     setup: |
       useradd alice
@@ -80,7 +88,7 @@
   answers:
     - getent «opts:-s,--service=«files¦passwd:files»¦passwd hana»
   also:
-    - getent passwd -s files hana
+    - getent passwd «opts:-s,--service=files» hana
   explanationEn: "`getent` (get entries) normally follows `nsswitch.conf`, where the first source that knows the name wins. `-s` (service) overrides the sources for one query, so `-s files` and `-s sss` show where an account comes from."
   explanationJa: "`getent`（get entries）は通常 `nsswitch.conf` に従い、最初に名前が見つかった情報源の結果を返します。`-s`（service）はその検索に限って情報源を指定するので、`-s files` と `-s sss` を比べればアカウントの出どころが分かります。"
   run:
@@ -98,7 +106,8 @@
   answers:
     - pam-auth-update --enable mkhomedir
   also:
-    - pam-auth-update --package --enable mkhomedir
+    - pam-auth-update «any:«--package¦--force»¦--enable mkhomedir»
+    - /usr/sbin/pam-auth-update --enable mkhomedir
   sudo: true
   explanationEn: "`pam-auth-update` builds the `common-*` files from the profiles in `/usr/share/pam-configs/` and works out the `success=N` jumps. `--enable` turns a profile on without the menu. Red Hat's counterpart is `authselect`."
   explanationJa: "`pam-auth-update` は `/usr/share/pam-configs/` のプロファイルから `common-*` を生成し、`success=N` の値も計算します。`--enable` を使うと、メニューを開かずにプロファイルを有効にできます。Red Hat 系でこれに当たるのは `authselect` です。"
@@ -113,6 +122,8 @@
   answers:
     - sss_cache «-E¦--everything»
     - sssctl cache-expire «-E¦--everything»
+  also:
+    - /usr/sbin/sss_cache -E
   sudo: true
   explanationEn: "`sss_cache` invalidates cached records, so that SSSD fetches them again at the next lookup. `-E` (everything) covers all kinds, while `-u` (user) and `-g` (group) take a single name."
   explanationJa: "`sss_cache` はキャッシュされたレコードを無効にし、次回の検索時に SSSD が取得し直すようにします。`-E`（everything）はすべての種類が対象で、`-u`（user）と `-g`（group）は名前を1つ指定します。"

@@ -295,8 +295,8 @@
 
 - id: 210.3-delete-non-leaf
   area: adding, changing, deleting entries
-  en: Why does this deletion fail?
-  ja: この削除が失敗する理由はどれですか。
+  en: Why does this deletion fail (output shortened)?
+  ja: この削除が失敗する理由はどれですか（出力は一部省略）。
   listing: |
     $ ldapdelete -x -D cn=admin,dc=example,dc=com -W \
         ou=old,dc=example,dc=com

@@ -252,6 +252,14 @@
       noteJa: 最上位はサフィックスの `dc=example,dc=com` です。
   explanationEn: "`olcRootDN` names a database's superuser, who is exempt from access rules and limits. With `olcRootPW` set it needs no entry, which is how an empty database gets its first one. `slapd.conf` calls the two `rootdn` and `rootpw`."
   explanationJa: "`olcRootDN` はデータベースの管理者を指定し、この DN はアクセス制御や各種の制限を受けません。`olcRootPW` があればエントリーは不要なので、空のデータベースにも最初のエントリーを追加できます。`slapd.conf` では `rootdn` と `rootpw` に当たります。"
+  run:
+    setup: *running-server
+    script: |
+      grep '^olcAccess' "$LISTING" | replace_access_rules
+      printf 'dn: ou=staff,dc=example,dc=com\nobjectClass: organizationalUnit\n' | modify_as_admin -a
+    assert: |
+      ldapsearch -x -b ou=staff,dc=example,dc=com
+      expect_failure ldapsearch -x -b cn=admin,dc=example,dc=com
 
 - id: 210.4-password-access-rule
   area: slapd access rules
@@ -577,7 +585,7 @@
     - en: "`0`"
       noteEn: "`replace` removes the attribute only when no value follows."
       noteJa: "`replace` で属性が消えるのは、値を1つも書かなかった場合です。"
-  explanationEn: A modify record has three kinds of step. `add` appends values, `replace` sets the complete list, and `delete` removes the named values, or the whole attribute when none is named.
+  explanationEn: A modify record has three main kinds of step. `add` appends values, `replace` sets the complete list, and `delete` removes the named values, or the whole attribute when none is named.
   explanationJa: 変更レコードの操作は主に3種類です。`add` は値を追加し、`replace` は値の一覧全体を置き換えます。`delete` は指定した値を削除し、値を書かなければ属性ごと削除します。
   run:
     setup: *running-server
@@ -662,8 +670,8 @@
 
 - id: 210.4-double-colon
   area: LDIF change records
-  en: In this `slapcat` output, what does the double colon after `userPassword` say about the value?
-  ja: この `slapcat` の出力で、`userPassword` の後ろの2つのコロンは、値について何を示していますか。
+  en: In this `slapcat` output (shortened), what does the double colon after `userPassword` say about the value?
+  ja: この `slapcat` の出力（一部省略）で、`userPassword` の後ろの2つのコロンは、値について何を示していますか。
   listing: |
     dn: uid=ken,ou=people,dc=example,dc=com
     objectClass: inetOrgPerson
@@ -697,7 +705,7 @@
 - id: 210.4-inherited-must
   area: OIDs, attributes, object classes
   en: "`inetOrgPerson` descends from the class below and adds no required attribute. Which attributes must every `inetOrgPerson` entry have?"
-  ja: "`inetOrgPerson` は次のクラスを継承しており、必須属性は追加していません。`inetOrgPerson` のエントリーに必ず必要な属性はどれですか。"
+  ja: "`inetOrgPerson` は次のクラスを継承しており、必須属性は追加していません。`inetOrgPerson` のエントリーが必ず持つ属性はどれですか。"
   listing: |
     objectclass ( 2.5.6.6 NAME 'person'
         DESC 'RFC2256: a person'

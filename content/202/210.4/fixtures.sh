@@ -66,6 +66,12 @@ start_slapd() {
   wait_for_slapd
 }
 
+# Gives the files to the daemon's account, which is openldap on Debian and ldap on Red Hat systems.
+prepare_daemon_accounts() {
+  chown -R openldap: /var/lib/ldap /etc/ldap/slapd.d
+  getent passwd openldap | sed 's/^openldap:x/ldap:*/' >> /etc/passwd
+}
+
 modify_as_admin() {
   ldapmodify -x -D cn=admin,dc=example,dc=com -w secret "$@"
 }

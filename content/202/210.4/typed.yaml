@@ -2,10 +2,15 @@
   area: slapd administration
   command: slapcat
   en: Export the database with the suffix `dc=example,dc=com` to `data.ldif`, straight from its files. Select the database by its suffix.
-  ja: サフィックスが `dc=example,dc=com` のデータベースを、ファイルから直接 `data.ldif` に書き出してください。データベースはサフィックスで指定します。
+  ja: サフィックスが `dc=example,dc=com` のデータベースの内容を、データベースファイルから直接読み出して `data.ldif` に書き出してください。データベースはサフィックスで指定します。
   answers:
     - slapcat «any:-b «quote?:dc=example,dc=com»¦-l data.ldif»
     - slapcat -b «quote?:dc=example,dc=com» > data.ldif
+  also:
+    - slapcat «any:-b «quote?:dc=example,dc=com»¦-l ./data.ldif»
+    - slapcat -b «quote?:dc=example,dc=com» > ./data.ldif
+    - slapcat -v «any:-b «quote?:dc=example,dc=com»¦-l data.ldif»
+    - /usr/sbin/slapcat -b «quote?:dc=example,dc=com» -l data.ldif
   sudo: true
   explanationEn: "`slapcat` writes a database as LDIF, operational attributes included. `-b` (base) selects it by suffix and `-l` (LDIF file) names the output. With the `mdb` backend this is safe while `slapd` runs."
   explanationJa: "`slapcat` は、データベースを運用属性も含めて LDIF で出力します。`-b`（base）はサフィックスによる選択、`-l`（LDIF file）は出力先の指定です。`mdb` バックエンドなら、`slapd` の稼働中でも安全に実行できます。"
@@ -22,12 +27,16 @@
     - slapcat «opts:-n=0»
     - slapcat -b «quote?:cn=config»
   also:
-    - slapcat «any:-n 0¦-F /etc/ldap/slapd.d»
+    - slapcat «any:«-n 0¦-n0¦-b «quote?:cn=config»»¦-F /etc/«ldap¦openldap»/slapd.d«¦/»»
+    - /usr/sbin/slapcat «-n 0¦-n0¦-b cn=config»
   sudo: true
   explanationEn: "`-n` (number) selects a database, and the configuration is always number 0. Plain `slapcat` dumps only the first data database, so a full backup needs both."
   explanationJa: "`-n`（number）はデータベースを番号で選びます。設定のデータベースは常に 0 番です。オプションなしの `slapcat` は最初のデータ用データベースだけを出力するため、完全なバックアップには両方が必要です。"
   run:
-    setup: *stopped-server
+    setup: &both-config-paths |
+      source /fixtures/install-directory.sh
+      # Red Hat systems keep the configuration in /etc/openldap.
+      ln -s ldap /etc/openldap
     assert: "expect_match '^olcSuffix: dc=example,dc=com'"
 
 - id: 210.4-slapadd-by-number
@@ -39,9 +48,12 @@
     - slapadd «any:-n« ¦»1¦-l «¦./»data.ldif»
     - slapadd -l «¦./»data.ldif
   also:
-    - slapadd «¦-n 1¦-n1» < data.ldif
-    - slapadd «-v¦-q» «¦-n 1» -l data.ldif
-  sudo: true
+    - «¦sudo¦sudo -u openldap¦sudo -u ldap» slapadd «¦-v¦-q» «¦-n 1¦-n1» -l «¦./»data.ldif
+    - sudo «¦-u openldap¦-u ldap» slapadd -l «¦./»data.ldif -n« ¦»1
+    - «¦sudo» slapadd -n« ¦»1 «any:«-v¦-q»¦-l data.ldif»
+    - «¦sudo¦sudo -u openldap¦sudo -u ldap» slapadd «¦-n 1¦-n1» < data.ldif
+    - cat data.ldif | «¦sudo» slapadd «¦-n 1¦-n1»
+    - «¦sudo» /usr/sbin/slapadd «¦-n 1» -l data.ldif
   explanationEn: "`slapadd` writes entries directly into the database files. `-l` (LDIF file) names the input, and `-n` (number) the database, by default the first data one. Afterwards make sure that the daemon's user owns the files."
   explanationJa: "`slapadd` は、エントリーをデータベースファイルに直接書き込みます。`-l`（LDIF file）で入力を、`-n`（number）でデータベースを指定し、省略時は最初のデータ用データベースが対象です。実行後は、ファイルの所有者がデーモンの実行ユーザーであることを確認します。"
   run:
@@ -49,6 +61,7 @@
       source /fixtures/install-directory.sh
       rm /var/lib/ldap/*
       cp /fixtures/data.ldif .
+      prepare_daemon_accounts
     assert: expect_equal "$(slapcat | grep -c '^dn:')" 4
 
 - id: 210.4-slapadd-restore-config
@@ -59,9 +72,12 @@
   answers:
     - slapadd «any:-n« ¦»0¦-F slapd.d¦-l config.ldif»
   also:
-    - slapadd «any:-n 0¦-F «slapd.d/¦./slapd.d»» -l config.ldif
-    - slapadd -n 0 -F ./slapd.d -l ./config.ldif
-    - slapadd -n 0 -F slapd.d < config.ldif
+    - slapadd «any:-n« ¦»0¦-F «slapd.d/¦./slapd.d¦./slapd.d/»¦-l config.ldif»
+    - slapadd «any:-n« ¦»0¦-F ./slapd.d«¦/»» -l ./config.ldif
+    - slapadd -n« ¦»0 -l ./config.ldif -F ./slapd.d«¦/»
+    - slapadd «any:-n« ¦»0¦-F «¦./»slapd.d» < config.ldif
+    - slapadd «-v¦-q» «any:-n« ¦»0¦-F slapd.d» -l config.ldif
+    - /usr/sbin/slapadd «any:-n 0¦-F slapd.d» -l config.ldif
   sudo: true
   explanationEn: "`-n 0` (number) selects the configuration database, `-F` the directory that stores it, and `-l` (LDIF file) the dump. Restore the configuration first, since it defines the databases that the data goes into."
   explanationJa: "`-n 0`（number）で設定のデータベースを、`-F` でその保存先ディレクトリを、`-l`（LDIF file）でダンプを指定します。データの格納先は設定で定義されるため、設定を先に復元します。"
@@ -79,16 +95,16 @@
   answers:
     - slapindex «¦-v¦-q¦-n 1¦-n1» uid
   also:
-    - sudo «¦-u openldap¦-u ldap» slapindex «¦-v¦-n 1» uid
+    - sudo «¦-u openldap¦-u ldap» slapindex «¦-v¦-q¦-n 1¦-n1» uid
+    - «¦sudo¦sudo -u openldap¦sudo -u ldap» slapindex «any:«-v¦-q»¦-n 1» uid
+    - «¦sudo» /usr/sbin/slapindex uid
   explanationEn: "`slapindex` regenerates indexes from the stored entries. Attribute names as operands limit it to those, and each must already have an index configured. With no operand it rebuilds them all."
   explanationJa: "`slapindex` は、格納済みのエントリーからインデックスを作り直します。引数に属性名を指定するとその属性だけが対象になりますが、インデックスが設定済みである必要があります。引数がなければすべてを再構築します。"
   run:
     setup: |
       source /fixtures/install-directory.sh
       cp /fixtures/stale-index.mdb /var/lib/ldap/data.mdb
-      chown -R openldap: /var/lib/ldap /etc/ldap/slapd.d
-      # Red Hat systems name the daemon's account ldap.
-      getent passwd openldap | sed 's/^openldap:x/ldap:*/' >> /etc/passwd
+      prepare_daemon_accounts
     assert: |
       start_slapd
       expect_match '^dn:' <(ldapsearch -x uid=aya)
@@ -103,12 +119,15 @@
     - slaptest «¦-u¦-v¦-u -v¦-v -u¦-uv»
     - slapd «-T test¦-Ttest¦-T t¦-Tt»
   also:
-    - slaptest «¦-u» -F /etc/ldap/slapd.d
+    - slaptest -vu
+    - slaptest «¦-u¦-v» -F /etc/«ldap¦openldap»/slapd.d«¦/»
+    - slaptest -F /etc/«ldap¦openldap»/slapd.d«¦/» -u
+    - /usr/sbin/slaptest «¦-u»
   sudo: true
   explanationEn: "`slaptest` parses the configuration and opens the databases, then prints `config file testing succeeded`. With `-u` (dry run) it passes even when a database cannot be opened yet."
   explanationJa: "`slaptest` は設定を解析してデータベースを開き、問題がなければ `config file testing succeeded` と表示します。`-u`（ドライラン）を付けると、データベースをまだ開けない状態でも検査できます。"
   run:
-    setup: *stopped-server
+    setup: *both-config-paths
     assert: expect_match 'config file testing succeeded' "$ERR"
 
 - id: 210.4-slaptest-convert
@@ -119,7 +138,9 @@
   answers:
     - slaptest «any:-f slapd.conf¦-F slapd.d«¦/»»
   also:
-    - slaptest «any:-f ./slapd.conf¦-F ./slapd.d«¦/»»
+    - slaptest «any:-f «¦./»slapd.conf¦-F «¦./»slapd.d«¦/»»
+    - slaptest «any:-v¦-f slapd.conf -F slapd.d«¦/»»
+    - /usr/sbin/slaptest -f slapd.conf -F slapd.d«¦/»
   sudo: true
   explanationEn: Lower-case `-f` names a configuration file and upper-case `-F` a configuration directory. Given both, `slaptest` reads the file and writes the directory. With `-u` it would only check, and write nothing.
   explanationJa: 小文字の `-f` は設定ファイル、大文字の `-F` は設定ディレクトリの指定です。両方を指定すると、`slaptest` はファイルを読んでディレクトリに書き出します。`-u` を付けると検査だけになり、何も出力されません。
@@ -155,9 +176,13 @@
   answers:
     - ldapmodify «any:-Y EXTERNAL¦-H ldapi://«/¦»¦-f log.ldif»
   also:
-    - ldapmodify «-Q -Y EXTERNAL¦-Y EXTERNAL -Q¦-Y external» -H ldapi:/// -f log.ldif
-    - ldapmodify -Y EXTERNAL -H ldapi:/// < log.ldif
-    - ldapadd -Y EXTERNAL -H ldapi:/// -f log.ldif
+    - ldapmodify «any:-Q¦-Y EXTERNAL¦-H ldapi://«/¦»» -f log.ldif
+    - ldapmodify «any:«-Y external¦-YEXTERNAL¦-QY EXTERNAL¦-Q -Y external»¦-H ldapi://«/¦»» -f log.ldif
+    - ldapmodify «any:-Y «EXTERNAL¦external»¦-H ldapi://«/¦»» «-f ./log.ldif¦< log.ldif»
+    - ldapmodify -Q -Y EXTERNAL -H ldapi:/// «-f ./log.ldif¦< log.ldif»
+    - ldapmodify «any:-Y EXTERNAL¦-H «quote:ldapi:///»» -f log.ldif
+    - ldapmodify -v «any:-Y EXTERNAL¦-H ldapi:///» -f log.ldif
+    - ldapadd «¦-Q» «any:-Y EXTERNAL¦-H ldapi:///» -f log.ldif
   sudo: true
   explanationEn: "`-H ldapi:///` connects through the local socket, where the kernel tells the server your UID and GID. `-Y EXTERNAL` selects the SASL mechanism that uses them, so no password is needed, and `-f` (file) names the LDIF."
   explanationJa: "`-H ldapi:///` でローカルのソケットに接続すると、カーネルが UID と GID をサーバーに伝えます。`-Y EXTERNAL` はその情報で認証する SASL の機構なので、パスワードは不要です。LDIF は `-f`（file）で指定します。"
@@ -177,6 +202,9 @@
     - slapschema «¦-v¦-c¦-n 1¦-n1»
   also:
     - slapd -T schema
+    - slapschema «opts:-c¦-v»
+    - slapschema «any:«-c¦-v»¦-n« ¦»1»
+    - /usr/sbin/slapschema
   sudo: true
   explanationEn: The server checks an entry only when it is written, so a schema change can leave old entries invalid. `slapschema` reads them all and reports each violation. `slaptest` checks the configuration but not the data.
   explanationJa: サーバーがエントリーを検査するのは書き込み時だけなので、スキーマを変更すると既存のエントリーが不適合になることがあります。`slapschema` は全エントリーを読み、違反を報告します。`slaptest` が検査するのは設定で、データではありません。
