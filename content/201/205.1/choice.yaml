@@ -59,6 +59,17 @@
       noteJa: IPv4 アドレスは追加した時点で使用できます。
   explanationEn: "The last word of each `inet` line is the address's label, and `ifconfig` reports only the first IPv4 address of each label. Adding the address with `label eth0:2` would make it visible. Use `ip addr` when you need the complete list."
   explanationJa: "`inet` 行の末尾はアドレスのラベルで、`ifconfig` はラベルごとに最初の IPv4 アドレスしか表示しません。`label eth0:2` を付けて追加すれば表示されます。すべてのアドレスを確認するには `ip addr` を使います。"
+  run:
+    setup: |
+      ip link add eth0 type veth peer name eth1
+      ip address add 192.168.1.10/24 brd + dev eth0
+      ip address add 192.168.1.11/24 brd + dev eth0 label eth0:1
+      ip address add 192.168.1.12/24 dev eth0
+    script: ifconfig -a
+    assert: |
+      expect_match 'inet 192\.168\.1\.10 '
+      expect_match 'inet 192\.168\.1\.11 '
+      expect_no_match 'inet 192\.168\.1\.12 '
 
 - id: 205.1-ifconfig-classful-mask
   area: wired interface setup
@@ -134,8 +145,8 @@
 
 - id: 205.1-connected-route
   area: wired interface setup
-  en: An old script runs `ifconfig eth0 192.168.1.10 netmask 255.255.255.0 up`, then `route add -net 192.168.1.0/24 dev eth0`. What happens on a current kernel if the `route` command is removed?
-  ja: 古いスクリプトが `ifconfig eth0 192.168.1.10 netmask 255.255.255.0 up` に続けて `route add -net 192.168.1.0/24 dev eth0` を実行しています。現在のカーネルで `route` コマンドを削除するとどうなりますか。
+  en: An old script runs `ifconfig eth0 192.168.1.10 netmask 255.255.255.0 up`, then `route add -net 192.168.1.0/24 dev eth0`. What happens on a current kernel if the `route` command is removed from the script?
+  ja: 古いスクリプトが `ifconfig eth0 192.168.1.10 netmask 255.255.255.0 up` に続けて `route add -net 192.168.1.0/24 dev eth0` を実行しています。スクリプトから `route` コマンドを削除すると、現在のカーネルではどうなりますか。
   options:
     - en: The subnet stays reachable, as the kernel adds that route
       ja: カーネルが経路を追加するので、サブネットには到達できる
@@ -186,6 +197,13 @@
       noteJa: その場合は MAC アドレスの代わりに `(incomplete)` と表示されます。
   explanationEn: "`C` means complete, `M` permanent and `P` published. A permanent entry is not updated by ARP traffic, so it cuts the host off if the neighbour's network card is replaced. It still disappears at reboot."
   explanationJa: "`C` は解決済み、`M` は永続、`P` は公開を表します。永続エントリーは ARP の通信で更新されないため、相手のネットワークカードを交換すると通信できなくなります。ただし再起動すると消えます。"
+  run:
+    setup: |
+      ip link add eth0 type veth peer name eth1
+      ifconfig eth0 192.168.1.10/24
+      arp -s 192.168.1.30 52:54:00:ab:cd:30
+    script: arp -n
+    assert: expect_match '^192\.168\.1\.30 +ether +52:54:00:ab:cd:30 +CM +eth0'
 
 - id: 205.1-neighbour-stale
   area: wired interface setup
@@ -262,6 +280,22 @@
       noteJa: ホストは自分自身のアドレスを解決しません。
   explanationEn: ARP resolves only the next hop on the local link. A packet for another network keeps the target's IP address but travels in a frame addressed to the gateway, so remote hosts do not appear in the cache.
   explanationJa: ARP で解決するのは同じリンク上のネクストホップだけです。別のネットワーク宛てのパケットは、宛先 IP アドレスはそのままでゲートウェイ宛てのフレームで送られるため、遠隔のホストはキャッシュに現れません。
+  run:
+    setup: |
+      ip netns add peer
+      ip link add eth0 type veth peer name peer0 netns peer
+      nsenter --net=/run/netns/peer ip -batch - <<'BATCH'
+      address add 192.168.1.1/24 dev peer0
+      address add 192.0.2.80/32 dev peer0
+      link set peer0 address 52:54:00:ab:cd:01 up
+      BATCH
+      ifconfig eth0 192.168.1.10/24
+      ip route add default via 192.168.1.1
+      ping -c 1 192.0.2.80
+    script: arp -n
+    assert: |
+      expect_match '^192\.168\.1\.1 +ether +52:54:00:ab:cd:01 '
+      expect_no_match '192\.0\.2\.80'
 
 - id: 205.1-ifconfig-minus-arp
   area: wired interface setup
@@ -518,7 +552,7 @@
       noteJa: ネットワーク名の指定で、これらのアクセスポイントすべてに共通です。
     - en: "`nwid`"
       noteEn: It sets the network ID of hardware older than 802.11.
-      noteJa: 802.11 以前のハードウェアで使うネットワーク ID を設定します。
+      noteJa: 802.11 より前のハードウェアで使うネットワーク ID を設定します。
     - en: "`nick`"
       noteEn: It sets a cosmetic name for this station.
       noteJa: この端末の表示用の名前を設定します。
@@ -528,7 +562,7 @@
 - id: 205.1-regulatory-domain
   area: joining wireless networks
   en: "A laptop in Japan cannot use channel 13, which is legal there, and `iw reg get` prints `country US: DFS-FCC`. Which command addresses the cause?"
-  ja: "日本国内のノート PC で、合法であるチャンネル13が使えず、`iw reg get` は `country US: DFS-FCC` と表示します。原因に対処するコマンドはどれですか。"
+  ja: "日本国内のノート PC で、国内では認められているチャンネル13が使えず、`iw reg get` は `country US: DFS-FCC` と表示します。原因に対処するコマンドはどれですか。"
   options:
     - en: "`iw reg set JP`"
       key: true

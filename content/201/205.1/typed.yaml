@@ -6,6 +6,9 @@
   answers:
     - ifconfig eth0:1 «¦inet» 10.0.0.5 netmask 255.255.255.0 «¦up»
     - ifconfig eth0:1 «¦inet» 10.0.0.5/24 «¦up»
+  also:
+    - «/sbin/¦/usr/sbin/»ifconfig eth0:1 10.0.0.5« netmask 255.255.255.0¦/24» «¦up»
+    - ifconfig eth0:1 10.0.0.5 netmask 255.255.255.0 broadcast 10.0.0.255 «¦up»
   sudo: true
   explanationEn: An alias is the interface name, a colon and a label. Without `:1`, `ifconfig` would replace the main address of `eth0`.
   explanationJa: エイリアスは、インターフェイス名にコロンとラベルを付けて表します。`:1` を付けないと、`eth0` の元のアドレスが置き換わります。
@@ -30,6 +33,9 @@
   ja: ストレージ用ネットワークではジャンボフレームを使います。net-tools のコマンドで、`eth1` が最大 `9000` バイトのパケットを扱えるようにしてください。
   answers:
     - ifconfig eth1 mtu 9000 «¦up»
+  also:
+    - «/sbin/¦/usr/sbin/»ifconfig eth1 mtu 9000 «¦up»
+    - ifconfig eth1 «up¦inet» mtu 9000
   sudo: true
   explanationEn: "`mtu` (maximum transmission unit) sets the largest packet size. The switch and the other hosts on the link must support the same size."
   explanationJa: "`mtu`（maximum transmission unit）で最大のパケットサイズを設定します。同じリンク上のスイッチや他のホストも、このサイズに対応している必要があります。"
@@ -44,6 +50,10 @@
   ja: iproute2 のコマンド1つで、`eth1` から IPv4 と IPv6 のアドレスをすべて削除してください。
   answers:
     - ip «addr¦address¦a¦add» «flush¦f» «dev¦» eth1
+  also:
+    - ip ad «flush¦f» «dev¦» eth1
+    - ip «addr¦a¦ad» fl «dev¦» eth1
+    - «ip -s¦ip -s -s¦/sbin/ip» «addr¦address¦a» flush «dev¦» eth1
   sudo: true
   explanationEn: "`addr flush` deletes all addresses that match, here those of one device (`dev`). The link stays up, but the routes that depended on the addresses go too."
   explanationJa: "`addr flush` は条件に一致するアドレスをすべて削除します。ここでは `dev`（device）で対象を指定しています。リンクは有効なままですが、アドレスに依存する経路も消えます。"
@@ -61,7 +71,9 @@
   answers:
     - ip «-6¦» «addr¦address¦a» «add¦a» 2001:db8::10/64 dev eth0
   also:
-    - ip «-6¦» «addr¦address¦a» add dev eth0 2001:db8::10/64
+    - ip «-6¦» «addr¦address¦a¦ad¦add» «add¦a¦replace» «any:2001:db8::10/64¦dev eth0»
+    - «/sbin/ip¦/sbin/ip -6¦ip -f inet6¦ip -family inet6» «addr¦address» add 2001:db8::10/64 dev eth0
+    - ip «-6¦» «addr¦address» add local 2001:db8::10/64 dev eth0
   sudo: true
   explanationEn: "`addr add` works the same way for both protocols. `-6` selects IPv6, and may be left out because the address already shows its family."
   explanationJa: "`addr add` の使い方は IPv4 でも IPv6 でも同じです。`-6` は IPv6 の指定ですが、アドレスの形式から判別できるので省略できます。"
@@ -76,6 +88,9 @@
   ja: "`eth1` は停止しています。iproute2 のコマンドで、名前を `lan0` に変更してください。"
   answers:
     - ip «link¦l» «set¦s» «¦dev» eth1 name lan0
+  also:
+    - «ip li¦/sbin/ip link» set «¦dev» eth1 name lan0
+    - ip «link¦l» set name lan0 dev eth1
   sudo: true
   explanationEn: "`link set` changes a property of the device, and `name` gives the new name. A lasting name needs a udev rule or a systemd `.link` file."
   explanationJa: "`link set` はデバイスの属性を変更し、`name` で新しい名前を指定します。名前を永続化するには udev ルールか systemd の `.link` ファイルが必要です。"
@@ -92,6 +107,9 @@
   ja: net-tools のコマンドで、`192.168.1.1` と MAC アドレス `52:54:00:12:34:56` の対応を静的に登録してください。インターフェイスは指定しません。
   answers:
     - arp «¦-n¦-v» «-s¦--set» 192.168.1.1 52:54:00:12:34:56
+  also:
+    - «/sbin/¦/usr/sbin/»arp -s 192.168.1.1 52:54:00:12:34:56
+    - arp «-ns¦-sn¦-vs¦-sv¦-H ether -s» 192.168.1.1 52:54:00:12:34:56
   sudo: true
   explanationEn: "`-s` (set) takes the IP address and then the hardware address. The entry does not expire, but it is lost at reboot."
   explanationJa: "`-s`（set）には IP アドレス、ハードウェアアドレスの順に指定します。このエントリーは期限切れになりませんが、再起動すると消えます。"
@@ -124,10 +142,10 @@
   answers:
     - ip «¦-4» «neigh¦neighbor¦neighbour¦n» flush dev eth0
   also:
-    - ip «n¦neigh» f dev eth0
-    - ip «ne¦nei» flush dev eth0
-    - ip «-s¦-s -s» «neigh¦n» flush dev eth0
-    - ip neigh flush «all dev eth0¦dev eth0 all»
+    - ip «¦-4» «n¦neigh» «f¦fl» dev eth0
+    - ip «¦-4» «ne¦nei¦neig» flush dev eth0
+    - «ip -s¦ip -s -s¦ip -4 -s¦ip -s -4¦/sbin/ip» «neigh¦neighbor¦neighbour¦n» flush dev eth0
+    - ip «¦-s¦-s -s» «neigh¦neighbor¦neighbour¦n» flush «any:all¦dev eth0»
   sudo: true
   explanationEn: "`neigh` (neighbour) is the table of ARP and IPv6 neighbour entries, and `flush` empties it for the device after `dev`. Permanent entries are kept."
   explanationJa: "`neigh`（neighbour）は ARP と IPv6 の近隣エントリーのテーブルで、`flush` は `dev` で指定したデバイスの分を消去します。永続エントリーは残ります。"
@@ -144,6 +162,8 @@
   ja: nl80211 ベースの無線ツールで、`wlan0` の現在の接続の SSID、信号強度、ビットレートを表示してください。
   answers:
     - iw «dev¦» wlan0 link
+  also:
+    - «/sbin/¦/usr/sbin/»iw «dev¦» wlan0 link
   sudo: true
   explanationEn: "`dev` (device) selects the interface, and `link` reports its connection, or `Not connected.` if there is none. `station dump` gives more counters but no SSID."
   explanationJa: "`dev`（device）でインターフェイスを指定し、`link` で接続状態を表示します。未接続なら `Not connected.` と表示されます。`station dump` は統計が詳しい一方、SSID は表示しません。"
@@ -155,6 +175,8 @@
   ja: wireless-tools の後継のコマンドで、`wlan0` をオープンなネットワーク `Guest` に参加させてください。
   answers:
     - iw «dev¦» wlan0 connect «¦-w» «quote?:Guest»
+  also:
+    - «/sbin/¦/usr/sbin/»iw «dev¦» wlan0 connect «quote?:Guest»
   sudo: true
   undocumented: [-w]
   explanationEn: "`connect` takes the SSID, optionally followed by a frequency and a BSSID. It only associates; the address still has to come from DHCP or `ip`."
@@ -168,6 +190,7 @@
   answers:
     - iwconfig wlan0 essid «quote?:Lab»
   also:
+    - «/sbin/¦/usr/sbin/»iwconfig wlan0 essid «quote?:Lab»
     - iwconfig wlan0 essid -- «quote?:Lab»
     - iwconfig wlan0 «any:mode «managed¦Managed»¦essid «quote?:Lab»»
   sudo: true
@@ -182,6 +205,8 @@
   answers:
     - iwlist wlan0 «channel¦chan»
     - iwlist wlan0 «frequency¦freq»
+  also:
+    - «/sbin/¦/usr/sbin/»iwlist wlan0 «channel¦chan¦frequency¦freq»
   sudo: true
   explanationEn: "`iwlist` takes the interface and then a category. `channel` and `frequency` are synonyms that print each channel with its frequency."
   explanationJa: "`iwlist` にはインターフェイス、情報の種類の順に指定します。`channel` と `frequency` は同じ意味で、各チャンネルとその周波数を表示します。"

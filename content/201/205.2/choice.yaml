@@ -29,6 +29,14 @@
       noteJa: 予備の追加ではなく、最初の経路の上書きになります。
   explanationEn: "`ip route add` refuses a route whose destination and metric are already in the table. With different metrics both are kept, and the lower one wins. The kernel does not monitor the upstream path, so the standby takes over only when the first route is removed, as when `eth0` is set down."
   explanationJa: "`ip route add` は、宛先とメトリックが同じ経路がすでにあると失敗します。メトリックが異なれば両方が登録され、小さいほうが使われます。カーネルは上流の状態を監視しないため、予備に切り替わるのは `eth0` の無効化などで最初の経路が消えたときです。"
+  run:
+    setup: source /fixtures/network.sh
+    script: ip route add default via 10.0.0.1 metric 200
+    assert: |
+      expect_match '^default via 10\.0\.0\.1 .*metric 200' <(ip route)
+      expect_match 'via 192\.168\.1\.1 ' <(ip route get 192.0.2.80)
+      expect_failure ip route add default via 10.0.0.1 dev eth1
+      expect_failure ip route add default via 10.0.0.1 proto static
 
 - id: 205.2-reject-route
   area: editing routes
@@ -44,7 +52,7 @@
     192.168.1.0   0.0.0.0       255.255.255.0   U     0      0      0 eth0
   options:
     - en: It gets an error, and no packet is sent
-      ja: 直ちにエラーになる
+      ja: 送信されずエラーになる
       key: true
       noteEn: "`!` marks a reject route, which makes the lookup fail."
       noteJa: "`!` は拒否経路を示し、経路の検索が失敗します。"
@@ -62,11 +70,17 @@
       noteJa: ハイフンは、この経路がそもそもゲートウェイを持たないことを表します。
   explanationEn: "`route add -net 10.66.0.0/16 reject` creates this entry, which `ip route` shows as `unreachable`. It takes part in longest-prefix matching like any route, so it keeps traffic for that network away from the default gateway."
   explanationJa: "このエントリーは `route add -net 10.66.0.0/16 reject` で作成され、`ip route` では `unreachable` と表示されます。通常の経路と同じく最長一致の対象になるため、そのネットワーク宛ての通信がデフォルトゲートウェイに流れるのを防げます。"
+  run:
+    setup: |
+      source /fixtures/network.sh
+      route add -net 10.66.0.0/16 reject
+    script: ip route get 10.66.3.4
+    assert: expect_match 'No route to host' "$ERR"
 
 - id: 205.2-netmask-mismatch
   area: editing routes
-  en: Why is this route refused?
-  ja: この経路の追加が拒否される理由はどれですか。
+  en: Why is this route refused? The usage text after the error is omitted.
+  ja: この経路の追加が拒否される理由はどれですか。エラーに続く使用法の表示は省略しています。
   listing: |
     # route add -net 10.20.1.0 netmask 255.255.0.0 gw 10.0.0.1
     route: netmask doesn't match route address
@@ -85,7 +99,7 @@
       noteEn: Routing is classless, and any prefix length is allowed.
       noteJa: ルーティングはクラスレスで、任意のプレフィックス長を使えます。
     - en: The mask differs from that of the interface
-      ja: マスクが自ホストのものと違うため
+      ja: マスクがインターフェイスのものと異なるため
       noteEn: A route's mask is independent of the interface's mask.
       noteJa: 経路のマスクは、インターフェイスのマスクとは無関係です。
   explanationEn: "The destination of a network route must be a network address, with every host bit zero. Either `10.20.0.0` with `255.255.0.0` or `10.20.1.0` with `255.255.255.0` would be accepted."
@@ -249,7 +263,7 @@
 - id: 205.2-source-address-selection
   area: wired, multi-homed interface setup
   en: A client on this host connects to `192.0.2.80` without binding to an address. Which source address do its packets have when they leave?
-  ja: このホストのクライアントが、アドレスをバインドせずに `192.0.2.80` に接続します。送出されるパケットの送信元アドレスはどれですか。
+  ja: このホスト上のクライアントプログラムが、アドレスをバインドせずに `192.0.2.80` に接続します。送出されるパケットの送信元アドレスはどれですか。
   listing: |
     # ip route
     default via 192.168.1.1 dev eth0
@@ -564,6 +578,13 @@
       noteJa: 解決済みになるには応答が必要ですが、キャプチャーにはありません。
   explanationEn: A working neighbour answers `who-has` with a `Reply` that has `is-at` and its MAC address. Repeated requests with no reply mean that the host is off, or on another segment or VLAN. The ping itself is never sent.
   explanationJa: 正常なら、`who-has` に対して `is-at` と MAC アドレスを含む `Reply` が返ります。応答がなく要求だけが繰り返される場合は、相手が停止しているか、別のセグメントや VLAN にいます。ping のパケット自体は送信されません。
+  run:
+    setup: |
+      source /fixtures/network.sh
+      run_on_peer ip link set peer0 arp off
+      expect_failure ping -c 1 192.168.1.20
+    script: arp -n
+    assert: expect_match '^192\.168\.1\.20 +\(incomplete\)'
 
 - id: 205.2-tcpdump-exclude-ssh
   area: capturing and inspecting traffic
@@ -623,7 +644,7 @@
       noteEn: "`-p` keeps the interface out of promiscuous mode."
       noteJa: "`-p` はプロミスキャスモードにしないためのオプションです。"
     - en: The pseudo-interface `any`
-      ja: 疑似デバイス `any` の指定
+      ja: 疑似インターフェイス `any` の指定
       noteEn: "`-i any` merges only this host's own interfaces."
       noteJa: "`-i any` は自ホストのインターフェイスをまとめて対象にするだけです。"
     - en: IP forwarding on the workstation

@@ -6,7 +6,8 @@
   answers:
     - route add «-host¦» 192.0.2.80«¦/32» «gw¦gateway» 10.0.0.1
   also:
-    - route add -net 192.0.2.80 netmask 255.255.255.255 gw 10.0.0.1
+    - route add -net 192.0.2.80 «any:netmask 255.255.255.255¦gw 10.0.0.1»
+    - «/sbin/route¦/usr/sbin/route¦route -n¦route -4» add «-host¦» 192.0.2.80 gw 10.0.0.1
   sudo: true
   explanationEn: "`-host` marks the target as one address, so no netmask is needed, and `gw` (gateway) names the next hop. `route -n` shows the entry with the flags `UGH`."
   explanationJa: "`-host` は宛先が1つのアドレスであることを示すのでネットマスクは不要で、`gw`（gateway）でネクストホップを指定します。`route -n` ではフラグ `UGH` で表示されます。"
@@ -23,8 +24,9 @@
     - ip «route¦r¦ro» replace «default¦0.0.0.0/0» via 10.0.0.1
     - ip «route¦r¦ro» change «default¦0.0.0.0/0» via 10.0.0.1
   also:
-    - ip «route¦r» «rep¦chg¦c» default via 10.0.0.1
-    - ip -4 route «replace¦change» default via 10.0.0.1
+    - ip «route¦r¦ro» «rep¦repl¦r¦chg¦ch¦c» default via 10.0.0.1
+    - ip «route¦r» «replace¦change» «0/0¦to default» via 10.0.0.1
+    - «ip -4¦/sbin/ip» «route¦r» «replace¦change» «default¦0.0.0.0/0» via 10.0.0.1
   sudo: true
   explanationEn: "`replace` overwrites the route in one step, or creates it if it is missing; `change` requires it to exist. Unlike `del` followed by `add`, neither leaves a remote session without a route."
   explanationJa: "`replace` は経路を一度に上書きし、なければ作成します。`change` は既存の経路が必要です。`del` してから `add` する方法と違い、リモート接続中に経路が途切れません。"
@@ -39,6 +41,9 @@
   ja: iproute2 のコマンドで、IPv6 ネットワーク `2001:db8:5::/48` にルーター `2001:db8::1` 経由で到達できるようにしてください。
   answers:
     - ip «-6¦» «route¦r¦ro» «add¦a¦replace» 2001:db8:5::/48 via 2001:db8::1
+  also:
+    - «/sbin/ip¦/sbin/ip -6¦ip -f inet6¦ip -family inet6» route add 2001:db8:5::/48 via 2001:db8::1
+    - ip «-6¦» route add to 2001:db8:5::/48 via 2001:db8::1
   sudo: true
   explanationEn: "`route add` takes the prefix and, after `via`, the next hop. `-6` is optional here, but is needed to list the result with `ip -6 route`."
   explanationJa: "`route add` にはプレフィックスを指定し、`via` の後にネクストホップを書きます。ここでは `-6` を省略できますが、結果を表示するときは `ip -6 route` とする必要があります。"
@@ -54,8 +59,8 @@
   answers:
     - ip «rule¦ru» add from 10.0.0.10«¦/32» «table¦lookup» 100
   also:
-    - ip -4 rule add from 10.0.0.10«¦/32» «table¦lookup» 100
-    - ip rule add «table¦lookup» 100 from 10.0.0.10«¦/32»
+    - ip «¦-4» «rule¦ru» «add¦a» «any:from 10.0.0.10«¦/32»¦«table¦lookup» 100»
+    - /sbin/ip rule add from 10.0.0.10«¦/32» «table¦lookup» 100
   sudo: true
   explanationEn: "`ip rule` edits the routing policy. `from` matches the source address, and `table` (or `lookup`) names the table to search, so that replies leave by the uplink that owns the address."
   explanationJa: "`ip rule` はルーティングポリシーを編集します。`from` で送信元アドレスを、`table`（または `lookup`）で検索するテーブルを指定し、応答がそのアドレスの回線から出るようにします。"
@@ -79,8 +84,10 @@
   answers:
     - ip «route¦r¦ro» «show¦list¦s¦sh¦ls» table 100
   also:
-    - ip -4 «route¦r» «show¦list¦s» table 100
-    - ip r «s¦l» t 100
+    - ip «¦-4» «route¦r¦ro» «show¦list¦s¦sh¦ls¦l» «table¦t» 100
+    - ip «route¦r» «show¦list¦s» tab 100
+    - /sbin/ip route «show¦list» table 100
+  sudo: true
   explanationEn: "`table` selects a routing table by number or name. Without it, `ip route show` lists only `main`; `table all` lists every table."
   explanationJa: "`table` でルーティングテーブルを番号または名前で指定します。省略すると `ip route show` は `main` だけを表示し、`table all` ならすべてのテーブルを表示します。"
   run:
@@ -97,9 +104,10 @@
   answers:
     - ping «opts:-c=1¦-I=eth1¦192.0.2.80»
   also:
-    - ping -I eth1 192.0.2.80 «-c 1¦-c1»
-    - ping «-c 1¦-c1» 192.0.2.80 -I eth1
-    - «sudo ping¦ping -4¦ping -n» «any:«-c 1¦-c1»¦-I eth1» 192.0.2.80
+    - ping «any:«-c 1¦-c1»¦«-I eth1¦-Ieth1»¦192.0.2.80»
+    - ping «any:«-4¦-n»¦«-c 1¦-c1»¦-I eth1» 192.0.2.80
+    - ping «any:«-nc 1¦-nc1»¦-I eth1» 192.0.2.80
+  sudo: true
   explanationEn: "`-I` (interface) takes an interface name or a source address, and `-c` (count) limits the number of requests. Lowercase `-i` is the interval."
   explanationJa: "`-I`（interface）にはインターフェイス名または送信元アドレスを指定し、`-c`（count）で回数を指定します。小文字の `-i` は送信間隔です。"
   run:
@@ -118,8 +126,11 @@
   answers:
     - ip «-s¦-s -s» «link¦l» «show¦sh¦list¦ls» «¦dev» eth1
   also:
-    - ip «-stats¦-statistics¦--stats¦-s -h¦-h -s» link show «¦dev» eth1
-    - ip -s «addr¦a» show «¦dev» eth1
+    - ip «-stats¦-statistics¦--stats¦--statistics¦-s -h¦-h -s¦-s -d¦-d -s¦-s -s -h¦-s -s -d» «link¦l» show «¦dev» eth1
+    - ip «-s¦-s -s» «addr¦address¦a» «show¦s» «¦dev» eth1
+    - /sbin/ip -s link show «¦dev» eth1
+    - ip stats show dev eth1 group link
+  sudo: true
   explanationEn: "`-s` (statistics) is a global option, so it goes before `link`. Given twice, it breaks the errors down by cause."
   explanationJa: "`-s`（statistics）は全体に対するオプションなので、`link` の前に書きます。2回指定すると、エラーの内訳も表示されます。"
   run:
@@ -137,10 +148,13 @@
   answers:
     - ss «opts:-t,--tcp¦-n,--numeric» «quote?:dst 192.168.1.20»
   also:
-    - ss «-tan¦-tna¦-ant¦-atn¦-nat¦-nta¦-tnp¦-ntp¦-tanp¦-antp» dst 192.168.1.20
-    - ss «-tn¦-nt» «dst 192.168.1.20/32¦dst = 192.168.1.20¦dst == 192.168.1.20¦'( dst 192.168.1.20 )'»
-    - ss «-tn¦-nt» state «established¦connected¦all» dst 192.168.1.20
-    - ss dst 192.168.1.20 «-tn¦-nt»
+    - ss «-tan¦-tna¦-ant¦-atn¦-nat¦-nta¦-tnp¦-ntp¦-tpn¦-npt¦-ptn¦-pnt¦-tanp¦-tnap¦-antp¦-atnp¦-natp¦-anpt¦-4tn¦-tn4¦-4 -tn¦-t -a -n¦-t -n -a¦-t -n -p» «quote?:dst 192.168.1.20»
+    - ss «-tn¦-nt» «quote?:dst 192.168.1.20/32¦dst = 192.168.1.20¦dst == 192.168.1.20»
+    - ss «-tn¦-nt¦-tan¦-ant» «quote:( dst 192.168.1.20 )»
+    - ss «-tn¦-nt¦-t -n» state «established¦connected¦all» «quote?:dst 192.168.1.20»
+    - ss «-tn¦-nt» state established «quote:( dst 192.168.1.20 )»
+    - ss dst 192.168.1.20 «-tn¦-nt¦-t -n¦-n -t»
+    - sudo ss «-tn¦-nt¦-t -n¦-n -t¦-tan¦-ant¦-tnp¦-ntp¦-tanp¦-antp¦--tcp --numeric» «quote?:dst 192.168.1.20»
   explanationEn: "`-t` selects TCP and `-n` numeric output. The filter `dst` (destination) matches the peer address, whichever side opened the connection; `src` matches the local one."
   explanationJa: "`-t` は TCP、`-n` は数値表示（numeric）の指定です。フィルターの `dst`（destination）は、どちらから接続したかに関係なく相手のアドレスに一致し、`src` はローカルのアドレスに一致します。"
   run:
@@ -160,8 +174,10 @@
   answers:
     - lsof «¦-n¦-nP¦-Pn¦-n -P» -i« ¦»@192.168.1.20
   also:
-    - lsof «-ni¦-nPi¦-Pni» @192.168.1.20
-    - lsof -i« ¦»@192.168.1.20 «-n¦-nP¦-n -P»
+    - lsof «-ni¦-Pi¦-nPi¦-Pni¦-P -i¦-P -n -i»« ¦»@192.168.1.20
+    - lsof -i« ¦»@192.168.1.20 «-n¦-P¦-nP¦-Pn¦-n -P¦-P -n»
+    - lsof «¦-n¦-nP» -i« ¦»4@192.168.1.20
+    - lsof «¦-n¦-nP» -i «quote:@192.168.1.20»
   sudo: true
   explanationEn: "`-i` (Internet) takes an address of the form `[protocol][@host][:port]`. The `@` introduces the host, as the colon introduces the port."
   explanationJa: "`-i`（Internet）には `[protocol][@host][:port]` の形式でアドレスを指定します。ポートの前にコロンを付けるのと同様に、ホストの前には `@` を付けます。"
@@ -172,14 +188,16 @@
 - id: 205.2-tcpdump-write
   area: capturing and inspecting traffic
   command: tcpdump
-  en: With the classic command-line packet sniffer, save all the raw packets seen on `eth1` to `out.pcap` until you interrupt it.
-  ja: 定番のコマンドラインのパケットキャプチャーツールで、中断するまでの間、`eth1` のすべてのパケットをそのまま `out.pcap` に保存してください。
+  en: With the classic command-line packet sniffer, save all the raw packets seen on `eth1` to `out.pcap` until you interrupt it. No other options are needed.
+  ja: 定番のコマンドラインのパケットキャプチャーツールで、中断するまでの間、`eth1` のすべてのパケットをそのまま `out.pcap` に保存してください。ほかのオプションは不要です。
   answers:
     - tcpdump «any:«-i eth1¦-ieth1¦--interface=eth1¦--interface eth1»¦-w out.pcap»
   also:
-    - tcpdump «-ni¦-nni¦-n -i¦-nn -i¦-s 0 -i¦-s0 -i» eth1 -w out.pcap
-    - tcpdump -i eth1 «-n¦-nn¦-s 0¦-s0» -w out.pcap
-    - tcpdump -i eth1 -w ./out.pcap
+    - tcpdump «any:«-ni¦-nni¦-vi» eth1¦-w out.pcap»
+    - tcpdump «any:«-n¦-nn¦-v¦-U¦-s 0¦-s0»¦-i eth1¦-w out.pcap»
+    - tcpdump «any:«-n¦-nn»¦«-s 0¦-s0»¦-i eth1» -w out.pcap
+    - tcpdump «any:«-ni¦-nni» eth1¦«-s 0¦-s0»» -w out.pcap
+    - tcpdump «-i eth1 -w ./out.pcap¦-ieth1 -wout.pcap»
   sudo: true
   explanationEn: "`-i` (interface) chooses where to capture, and `-w` (write) stores the packets in pcap format for `tcpdump -r` or Wireshark. Redirecting with `>` would save only the text summaries."
   explanationJa: "`-i`（interface）でキャプチャーする場所を指定し、`-w`（write）で `tcpdump -r` や Wireshark で読める pcap 形式に保存します。`>` でリダイレクトすると、要約のテキストしか残りません。"
@@ -203,8 +221,10 @@
   answers:
     - tcpdump «-r¦-nr¦-n -r¦-nn -r» lan.pcap «quote?:src «host ¦»192.168.1.20»
   also:
-    - tcpdump «-nnr lan.pcap¦-r lan.pcap -n¦-r lan.pcap -nn» src «host¦» 192.168.1.20
-    - tcpdump -r lan.pcap «quote?:ip src «host ¦»192.168.1.20»
+    - tcpdump «-nnr lan.pcap¦-r lan.pcap -n¦-r lan.pcap -nn¦-r ./lan.pcap» «quote?:src «host ¦»192.168.1.20»
+    - tcpdump «-r¦-nr¦-n -r¦-nn -r» lan.pcap «quote?:ip src «host ¦»192.168.1.20»
+    - tcpdump «¦-n¦-nn» «quote?:src «host ¦»192.168.1.20» -r lan.pcap
+  sudo: true
   explanationEn: "`-r` (read) takes packets from a file instead of an interface. In the filter, `src` (source) limits `host` to one direction."
   explanationJa: "`-r`（read）はインターフェイスの代わりにファイルからパケットを読み込みます。フィルターの `src`（source）は、`host` を送信元に限定します。"
   run:
@@ -223,8 +243,9 @@
   answers:
     - nmap «any:«-sn¦-sP»¦192.168.1.20/30»
   also:
-    - nmap «-sn -n¦-n -sn» 192.168.1.20/30
-    - nmap -sn 192.168.1.20-23
+    - nmap «any:«-sn¦-sP»¦«-n¦-v¦-PR»» 192.168.1.20/30
+    - nmap -sn 192.168.1.20/30 -n
+    - nmap «-sn¦-sP¦-n -sn¦-sn -n» 192.168.1.20-23
   sudo: true
   explanationEn: "`-sn` (no port scan) stops after host discovery; older versions call it `-sP`, the ping scan. On the local link, root's discovery uses ARP."
   explanationJa: "`-sn`（no port scan）はホストの検出だけで終了します。古いバージョンでは `-sP`（ping スキャン）でした。同じリンク上の対象には、root で実行すると ARP が使われます。"
@@ -251,8 +272,10 @@
     - «quote?:udp port «53¦domain»»
     - «quote?:udp «and¦&&» port «53¦domain»»
   also:
-    - «quote?:port 53 «and¦&&» udp»
-    - «quote?:udp src or dst port 53¦udp and (src port 53 or dst port 53)¦udp src port 53 or udp dst port 53»
+    - «quote?:port «53¦domain» «and¦&&» udp»
+    - «quote?:udp «¦and »«src or dst¦dst or src» port 53¦udp and (port 53)»
+    - «quote?:udp and («src port 53 or dst¦dst port 53 or src» port 53)»
+    - «quote?:udp «src port 53 or udp dst¦dst port 53 or udp src» port 53»
   explanationEn: "`port 53` matches both directions, over TCP as well as UDP. The protocol qualifier `udp` in front narrows it."
   explanationJa: "`port 53` は TCP と UDP の両方について、両方向に一致します。前にプロトコル修飾子 `udp` を付けて絞り込みます。"
 

@@ -71,11 +71,11 @@
       noteEn: A name that does not map back to the client is not trusted.
       noteJa: クライアントのアドレスに戻らない名前は信用されません。
     - en: Its `/etc/hostname` holds only `pc7`
-      ja: "`/etc/hostname` に `pc7` としか書かれていない"
+      ja: クライアントの `/etc/hostname` に `pc7` としか書かれていない
       noteEn: The server never sees what the client calls itself.
       noteJa: クライアントが自分に付けた名前は、サーバーには伝わりません。
     - en: Its `/etc/resolv.conf` has no `search` line
-      ja: "`/etc/resolv.conf` に `search` 行がない"
+      ja: クライアントの `/etc/resolv.conf` に `search` 行がない
       noteEn: That affects only the client's own lookups of short names.
       noteJa: 影響するのは、クライアント自身による短い名前の解決だけです。
   explanationEn: A name pattern makes the server look up the client's address in reverse, and then confirm the name with a forward lookup. If either step fails, the pattern does not match. Address patterns keep working when DNS does not.
@@ -84,7 +84,7 @@
 - id: 205.3-wrappers-ipv6-pattern
   area: host allow/deny files
   en: Clients are refused by TCP wrappers since they began to connect over IPv6. Which line of `/etc/hosts.allow` admits the network `2001:db8::/64` to `sshd`?
-  ja: クライアントが IPv6 で接続するようになってから、TCP ラッパーに拒否されています。ネットワーク `2001:db8::/64` に `sshd` への接続を許可する `/etc/hosts.allow` の行はどれですか。
+  ja: クライアントが IPv6 で接続するようになってから、TCP ラッパーに拒否されています。ネットワーク `2001:db8::/64` から `sshd` への接続を許可する `/etc/hosts.allow` の行はどれですか。
   options:
     - en: "`sshd: [2001:db8::]/64`"
       key: true
@@ -133,6 +133,17 @@
       noteJa: 同じ LAN のホストには、そもそもゲートウェイは不要です。
   explanationEn: "`via` shows that the kernel takes a destination to be remote. When that happens to part of the local network, the netmask is too narrow. A mask that is too wide has the opposite effect: the host sends ARP requests for addresses behind a router."
   explanationJa: "`via` は、カーネルが宛先を別のネットワークとみなしていることを示します。LAN の一部でこうなる場合は、ネットマスクの範囲が狭すぎます。逆に広すぎると、ルーターの先にあるアドレスに ARP 要求を送ってしまいます。"
+  run:
+    setup: |
+      source /fixtures/network.sh
+      ifconfig eth0 netmask 255.255.255.128
+      ip route replace default via 192.168.1.1
+    script: |
+      ip route get 192.168.1.20
+      ip route get 192.168.1.200
+    assert: |
+      expect_match '^192\.168\.1\.20 dev eth0 src 192\.168\.1\.10 '
+      expect_match '^192\.168\.1\.200 via 192\.168\.1\.1 dev eth0 '
 
 - id: 205.3-ifup-already-configured
   area: fixing interface settings
@@ -174,11 +185,11 @@
       noteEn: Both devices answer ARP requests, and they take turns in the cache.
       noteJa: 両方の機器が ARP 要求に応答し、キャッシュの内容が入れ替わります。
     - en: The client has two default gateways
-      ja: デフォルトゲートウェイが2つある
+      ja: クライアントにデフォルトゲートウェイが2つある
       noteEn: Gateways play no part in traffic within the subnet.
       noteJa: サブネット内の通信にゲートウェイは関係しません。
     - en: The server's name has two address records in DNS
-      ja: DNS にアドレスレコードが2つある
+      ja: DNS にサーバー名のアドレスレコードが2つある
       noteEn: That would give two IP addresses, not two MAC addresses for one.
       noteJa: その場合に2つになるのは、MAC アドレスではなく IP アドレスです。
     - en: The server and the switch use different MTUs
@@ -245,7 +256,7 @@
       noteEn: This changes when the stanza is applied, not what it does.
       noteJa: 設定が適用されるタイミングが変わるだけです。
     - en: Move the `eth1` stanza to a separate file
-      ja: "`eth1` の設定を `interfaces.d` のファイルに移す"
+      ja: "`eth1` の設定ブロックを別のファイルに移動する"
       noteEn: The same commands would run, with the same conflict.
       noteJa: 同じコマンドが実行され、同じ競合が起きます。
   explanationEn: "`gateway` does not describe an interface's own router: it adds the host's default route. A second one with the same metric conflicts with the first. Reach networks behind `10.0.0.1` with specific routes instead."
@@ -334,7 +345,7 @@
       noteEn: That shows different addresses within one hop.
       noteJa: その場合は、同じホップの中に異なるアドレスが現れます。
     - en: A firewall silently drops the probes
-      ja: ファイアウォールがパケットを破棄している
+      ja: ファイアウォールが応答せずにパケットを破棄している
       noteEn: Unanswered probes are shown as asterisks.
       noteJa: 応答のないパケットはアスタリスクで表示されます。
     - en: The local host lacks a default route
@@ -501,7 +512,7 @@
       noteEn: The kernel would send a reset and keep no state.
       noteJa: その場合、カーネルはリセットを返し、状態を保持しません。
     - en: "`/etc/hosts.deny` lists the branch's network"
-      ja: "`/etc/hosts.deny` に支社が記載されている"
+      ja: "`/etc/hosts.deny` に支社のネットワークが記載されている"
       noteEn: TCP wrappers act only after the handshake completes.
       noteJa: TCP ラッパーが働くのは、ハンドシェイクの完了後です。
   explanationEn: "`SYN-RECV` means that a SYN was received and answered, and the handshake awaits its last packet. For one network, suspect the return route or a filter. From many random addresses, it suggests a SYN flood."
@@ -736,7 +747,7 @@
       noteEn: The kernel keeps them and marks their routes `linkdown`.
       noteJa: カーネルはアドレスを保持し、経路に `linkdown` と付けるだけです。
     - en: Addresses added with `ip` expire after a minute
-      ja: "`ip` で追加したアドレスは、1分間使われないと有効期限が切れる"
+      ja: "`ip` で追加したアドレスは、1分後に有効期限が切れる"
       noteEn: Their lifetime is `forever` unless one is given.
       noteJa: 指定しない限り、有効期間は `forever` です。
     - en: The DHCP server revoked the unknown address

@@ -6,8 +6,11 @@
   answers:
     - traceroute «any:«-T¦--tcp¦-M tcp»¦«-p 443¦--port=443»» 192.0.2.80
   also:
-    - traceroute «-Tp 443¦-T -p443¦-n -T -p 443¦-nT -p 443¦-Tn -p 443¦-T -n -p 443¦-T -p 443 -n¦-T -O syn -p 443» 192.0.2.80
-    - traceroute «192.0.2.80 -T¦-T 192.0.2.80» -p 443
+    - traceroute «any:-T¦«-p 443¦-p443»¦192.0.2.80»
+    - traceroute «any:-n¦-T¦«-p 443¦-p443»» 192.0.2.80
+    - traceroute «-Tp¦-nTp¦-Tnp» 443 192.0.2.80
+    - traceroute «-nT¦-Tn¦-4 -T¦-T -O syn» -p« ¦»443 192.0.2.80
+    - traceroute «-n --tcp¦--module=tcp» --port=443 192.0.2.80
   sudo: true
   explanationEn: "`-T` (TCP) sends SYN packets, and `-p` (port) replaces the default port 80. The probes look like the start of a real connection, so firewalls treat them like the service's traffic."
   explanationJa: "`-T`（TCP）は SYN パケットを送信し、`-p`（port）でデフォルトのポート80を変更します。実際の接続の開始と同じに見えるため、ファイアウォールでもそのサービスの通信と同様に扱われます。"
@@ -28,9 +31,11 @@
     - traceroute6 «any:«-m 5¦-m5¦--max-hops=5»¦2001:db8::1»
     - traceroute «-6¦» «any:«-m 5¦-m5¦--max-hops=5»¦2001:db8::1»
   also:
-    - traceroute -m 5 -6 2001:db8::1
-    - «traceroute6¦traceroute -6» «-n -m 5¦-m 5 -n» 2001:db8::1
-    - sudo «traceroute6¦traceroute -6» -m 5 2001:db8::1
+    - traceroute «-m 5¦-m5» -6 2001:db8::1
+    - traceroute «-6m 5¦-6nm 5¦«-6n¦-n -6» -m« ¦»5» 2001:db8::1
+    - «traceroute6¦traceroute -6¦traceroute» «any:-n¦«-m 5¦-m5¦--max-hops=5»» 2001:db8::1
+    - «traceroute6¦traceroute -6¦traceroute» -nm 5 2001:db8::1
+  sudo: true
   explanationEn: "`traceroute6` is the same as `traceroute -6`. `-m` (max hops) lowers the limit from 30, which saves waiting on a path that ends in silence."
   explanationJa: "`traceroute6` は `traceroute -6` と同じです。`-m`（max hops）で上限をデフォルトの30から下げると、途中から応答のない経路で待たずに済みます。"
   run:
@@ -47,8 +52,9 @@
   answers:
     - route «del¦delete» «¦-net» default «gw¦gateway» 192.168.1.254
   also:
-    - route del -net «0.0.0.0/0¦0.0.0.0¦0.0.0.0 netmask 0.0.0.0» gw 192.168.1.254
-    - route del -net 0.0.0.0 gw 192.168.1.254 netmask 0.0.0.0
+    - route «del¦delete» -net «0.0.0.0/0¦0.0.0.0¦0.0.0.0 netmask 0.0.0.0» gw 192.168.1.254
+    - route «del¦delete» -net 0.0.0.0 gw 192.168.1.254 netmask 0.0.0.0
+    - «/sbin/route¦/usr/sbin/route¦route -n¦route -4» «del¦delete» default gw 192.168.1.254
   sudo: true
   explanationEn: "`del default` alone removes the first default route that matches. Adding `gw` (gateway) and the address picks the intended one."
   explanationJa: "`del default` だけでは、最初に一致したデフォルトルートが削除されます。`gw`（gateway）とアドレスを付けて、対象を特定します。"
@@ -61,15 +67,21 @@
 - id: 205.3-mtr-report
   area: fixing routes
   command: mtr
-  en: With the tool that combines ping and traceroute, print a non-interactive report of `20` cycles for `192.0.2.80`.
-  ja: ping と traceroute の機能を併せ持つツールで、`192.0.2.80` について `20` 回分の測定結果を、対話画面を使わずにレポートとして表示してください。
+  en: With the tool that combines ping and traceroute, print a non-interactive report of `20` cycles for `192.0.2.80`. No other options are needed.
+  ja: ping と traceroute の機能を併せ持つツールで、`192.0.2.80` について `20` 回分の測定結果を、対話画面を使わずにレポートとして表示してください。ほかのオプションは不要です。
   answers:
     - mtr «opts:-r,--report,-w,--report-wide¦-c,--report-cycles=20¦192.0.2.80»
   also:
-    - mtr «-rw -c¦-wr -c¦-rwc¦-r -w -c¦-rn -c¦-nr -c¦-rnc¦-nrc¦-n -r -c¦-r -n -c»« ¦»20 192.0.2.80
+    - mtr -«rw¦wr¦rn¦nr¦wn¦nw¦rwn¦rnw¦nrw¦wrn»«c¦ -c»« ¦»20 192.0.2.80
+    - mtr «any:«-r¦--report»¦-n¦-c 20» 192.0.2.80
+    - mtr «-r -w -c 20¦-r -c 20 -w¦-r -w -n -c 20¦-c 20 -rn¦-c 20 -rw¦-n -r -c20¦-r -n -c20» 192.0.2.80
+    - mtr «any:--no-dns¦--report --report-cycles«=¦ »20» 192.0.2.80
     - mtr «-r¦--report» 192.0.2.80 -c 20
-    - mtr -r -c 20 «-n¦-w» 192.0.2.80
-  sudo: true
+    - mtr -c 20 192.0.2.80 «-r¦--report»
+    - sudo mtr -«r¦w¦rw¦rn¦nr¦rwn»«c¦ -c» 20 192.0.2.80
+    - sudo mtr «any:«-r¦--report»¦«-c 20¦-c20¦--report-cycles=20¦--report-cycles 20»» 192.0.2.80
+    - sudo mtr «-rc20¦-rwc20¦-rnc20¦-n -r -c 20¦-r -n -c 20¦-r -c 20 -n¦-r -w -c 20¦--report-wide -c 20» 192.0.2.80
+    - sudo mtr 192.0.2.80 «opts:-r,--report¦-c,--report-cycles=20»
   explanationEn: "`-r` (report) prints one table at the end instead of a live display, and `-c` (cycles) sets how many probes go to each hop. The default is 10."
   explanationJa: "`-r`（report）は画面を更新し続ける代わりに、最後に表を1つ出力します。`-c`（cycles）は各ホップに送るパケット数で、デフォルトは10です。"
 
@@ -80,6 +92,8 @@
   ja: "`eth0` のアドレスは正しいものの、マスクが誤っています。net-tools のコマンドで、マスクだけを `255.255.255.0` に変更してください。"
   answers:
     - ifconfig eth0 «¦inet» netmask 255.255.255.0 «¦up»
+  also:
+    - «/sbin/¦/usr/sbin/»ifconfig eth0 netmask 255.255.255.0 «¦up»
   sudo: true
   explanationEn: "`netmask` can be given without an address. The kernel removes and re-adds the address to apply it, so check afterwards that the default route still exists."
   explanationJa: "`netmask` はアドレスなしでも指定できます。適用時にカーネルがアドレスを付け直すため、実行後にデフォルトルートが残っているかを確認します。"
@@ -97,7 +111,11 @@
   answers:
     - ip «-br¦-brief¦--brief» «addr¦address¦a¦add» «¦show¦s¦list»
   also:
-    - ip «-br -c¦-c -br» «addr¦address¦a» «¦show»
+    - ip -br «addr¦address¦a¦ad» «¦show¦sh¦ls¦l»
+    - «ip --br¦ip -bri¦/sbin/ip -br» «addr¦address¦a» «¦show»
+    - ip «any:-br¦-c» «addr¦address¦a» «¦show»
+    - ip «any:-brief¦«-c¦-color»» «addr¦address¦a»
+    - sudo ip «-br¦-brief¦--brief» «addr¦address¦a» «¦show»
   explanationEn: "`-br` (brief) goes before the object and reduces the output to columns. `ip -br link` does the same for MAC addresses and flags."
   explanationJa: "`-br`（brief）はオブジェクトの前に書き、出力を表形式に要約します。`ip -br link` なら MAC アドレスとフラグが同様に表示されます。"
   run:
@@ -111,6 +129,8 @@
   ja: systemd のないホストで、専用のコマンドを使い、ファイルは変更せずに実行中のシステムの名前を `db2` に変更してください。
   answers:
     - hostname «quote?:db2»
+  also:
+    - «/bin/¦/usr/bin/»hostname db2
   sudo: true
   explanationEn: With an argument, `hostname` sets the kernel's host name. The next boot restores the name stored in `/etc/hostname` or the distribution's equivalent.
   explanationJa: "`hostname` に引数を付けると、カーネルのホスト名が設定されます。次の起動時には、`/etc/hostname` やそれに相当するファイルの名前に戻ります。"
@@ -125,8 +145,10 @@
   answers:
     - ss «-t¦--tcp¦-tn¦-nt¦-t -n¦-ta¦-at¦-t -a¦-tan¦-ant¦-atn¦-tna¦-nat¦-tp¦-tnp¦-ntp¦-tanp¦-antp» state «close-wait¦CLOSE-WAIT»
   also:
-    - sudo ss «-t¦-tn¦-tp¦-tnp¦-tan¦-tanp» state close-wait
-    - ss state close-wait -t
+    - ss «-n -t¦-a -t¦-nta¦-pt¦-tap¦-atp¦-tpn¦-ptn¦-npt¦-tnap¦-atnp¦-natp¦-t -a -n¦-t -n -p¦-to¦-tno¦-t -o¦--tcp --all¦--tcp --numeric¦-A tcp» state «close-wait¦CLOSE-WAIT»
+    - ss «-t¦-tn¦-tan» state «quote:close-wait»
+    - ss state «close-wait¦CLOSE-WAIT» «-t¦-tn¦-nt¦-tan¦--tcp»
+  sudo: true
   explanationEn: "`-t` selects TCP, and `state` filters by connection state, written with a hyphen. Add `-p` (processes) to see which program fails to close them."
   explanationJa: "`-t` は TCP の指定で、`state` は接続状態で絞り込みます。状態名はハイフンでつなぎます。`-p`（processes）を加えると、ソケットを閉じていないプログラムが分かります。"
   run:
@@ -144,6 +166,8 @@
   ja: パケットの損失が疑われます。net-tools のコマンドで、パイプを使わずに、再送セグメント数などカーネルの TCP のプロトコル統計を表示してください。UDP の統計は除きます。
   answers:
     - netstat «opts:-s,--statistics¦-t,--tcp»
+  also:
+    - netstat «-stn¦-snt¦-nst¦-tsn¦-nts¦-tns»
   sudo: true
   explanationEn: "`-s` (statistics) prints counters for each protocol instead of sockets, and `-t` selects TCP. A quickly rising `segments retransmitted` points to loss."
   explanationJa: "`-s`（statistics）はソケットの代わりにプロトコルごとの統計を表示し、`-t` で TCP を選びます。`segments retransmitted` が急増していれば、損失が起きています。"
@@ -161,7 +185,9 @@
   answers:
     - grep «¦-i¦-F» «quote?:dhclient» /var/log/syslog
   also:
-    - cat /var/log/syslog | grep «¦-i» dhclient
+    - «grep -e¦grep -E¦grep -a¦egrep¦fgrep» «quote?:dhclient» /var/log/syslog
+    - grep «quote?:dhclient» < /var/log/syslog
+    - cat /var/log/syslog | grep «¦-i» «quote?:dhclient»
   sudo: true
   explanationEn: On Debian and Ubuntu, rsyslog writes nearly everything to `/var/log/syslog`; Red Hat and SUSE use `/var/log/messages`. Repeated `DHCPDISCOVER` lines with no `DHCPOFFER` mean that no server answers.
   explanationJa: Debian や Ubuntu では rsyslog がほぼすべてを `/var/log/syslog` に書き込み、Red Hat や SUSE では `/var/log/messages` を使います。`DHCPDISCOVER` だけが続いて `DHCPOFFER` がなければ、サーバーが応答していません。
