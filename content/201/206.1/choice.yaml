@@ -186,6 +186,15 @@
       noteJa: "`make` は空行を無視します。"
   explanationEn: "A rule is a `target: prerequisites` line followed by recipe lines, each of which starts with a tab. Browsers and editors often turn tabs into spaces. `make` then cannot parse the line and reports `missing separator`."
   explanationJa: "ルールは「ターゲット: 依存ファイル」の行と、それに続くタブで始まるレシピの行で構成されます。ブラウザーやエディターは、タブをスペースに変換することがよくあります。その場合、`make` は行を解釈できず `missing separator` と報告します。"
+  run:
+    setup: |
+      touch main.c
+      printf 'CC = gcc\n\nprobe: main.c\n    $(CC) -o probe main.c\n' > Makefile
+    script: make
+    assert: |
+      expect_equal "$(cat "$ERR")" 'Makefile:4: *** missing separator.  Stop.'
+      sed -i '4s/^ */\t/' Makefile
+      expect_equal "$(make -n)" 'gcc -o probe main.c'
 
 - id: 206.1-rebuild-after-header-change
   area: building with make
@@ -340,6 +349,19 @@
       noteJa: "`.rej` は、適用に失敗したハンクだけを収めた別のファイルです。"
   explanationEn: "`patch` locates each hunk by its context lines, so an offset only means that the text had moved. A hunk whose context is not found goes to a `.rej` file to be applied by hand, while the other hunks stay applied. `--dry-run` reveals such failures before any file changes."
   explanationJa: "`patch` は前後の行を手がかりに各ハンク（変更のまとまり）の位置を探すため、offset は位置がずれていたことを示すだけです。該当箇所が見つからないハンクは手作業で適用できるよう `.rej` ファイルに保存され、ほかのハンクは適用されたままになります。`--dry-run` を使うと、ファイルを変更する前にこうした失敗を確認できます。"
+  run:
+    setup: |
+      mkdir -p a/src b/src src
+      seq 70 > a/src/net.c
+      sed 's/^12$/first/; s/^60$/second/' a/src/net.c > b/src/net.c
+      diff -u a/src/net.c b/src/net.c > fix.patch || true
+      seq -2 70 | sed 's/^60$/conflict/' > src/net.c
+    script: patch -p1 < fix.patch
+    assert: |
+      expect_match '^Hunk #1 succeeded at 12 \(offset 3 lines\)'
+      expect_match '^Hunk #2 FAILED at 57'
+      expect_match first src/net.c
+      expect_no_match second src/net.c
 
 - id: 206.1-patch-already-applied
   area: extracting source archives

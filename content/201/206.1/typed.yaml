@@ -7,6 +7,7 @@
     - ./configure --prefix=/opt/probe
   also:
     - «./¦sh ¦sh ./¦bash ¦bash ./»configure --prefix«=¦ »«quote?:/opt/probe«¦/»»
+    - ./configure «quote:--prefix=/opt/probe»
   sudo: true
   # The option belongs to configure, which has no manual page, and not to the shell.
   undocumented: [--prefix]
@@ -83,9 +84,14 @@
     - patch «any:-p1¦--dry-run» < fix.patch
     - patch «any:-p1¦--dry-run¦-i fix.patch»
   also:
-    - patch «any:«-p1¦-p 1¦--strip=1¦--strip 1¦-Np1»¦--dry-run» < «¦./»fix.patch
+    - patch «any:«-p1¦-p 1¦--strip=1¦--strip 1¦-Np1¦-N -p1»¦--dry-run» < fix.patch
     - patch «any:«-p1¦-p 1¦--strip=1¦-Np1»¦--dry-run¦«-i ¦-i ./¦--input=¦--input »fix.patch»
+    - patch «any:--strip 1¦--dry-run» «-i¦--input» fix.patch
+    - patch «any:«-p1¦-p 1¦--strip=1¦--strip 1¦-Np1»¦--dry-run» < ./fix.patch
+    - patch «-p1¦-p 1» < fix.patch --dry-run
     - patch --dry-run src/net.c «¦< ¦-i »fix.patch
+    - patch --dry-run -i fix.patch src/net.c
+    - patch src/net.c fix.patch --dry-run
     - patch «any:-p1¦--dry-run» src/net.c «¦< »fix.patch
   explanationEn: "`-p1` (path strip) removes the first component, `a/` or `b/`, from the names in the patch. `--dry-run` reports the result of each hunk and writes nothing. The patch comes from standard input or from `-i` (input)."
   explanationJa: "`-p1`（path strip）は、パッチ内のファイル名から先頭の1階層（`a/` や `b/`）を取り除きます。`--dry-run` は各ハンクの適用結果を報告するだけで、何も書き込みません。パッチは標準入力または `-i`（input）で渡します。"
@@ -106,10 +112,13 @@
   answers:
     - install -m 750 probe /usr/local/sbin
   also:
-    - install «-m ¦-m¦--mode=¦--mode »«750¦0750» «¦./»probe /usr/local/sbin«¦/¦/probe»
-    - install probe /usr/local/sbin«¦/¦/probe» «-m ¦-m¦--mode=»«750¦0750»
+    - install «-m ¦-m¦--mode=¦--mode »«750¦0750» probe /usr/local/sbin«¦/¦/probe»
+    - install «-m ¦-m¦--mode=»«750¦0750» ./probe /usr/local/sbin«¦/¦/probe»
+    - install probe /usr/local/sbin«¦/¦/probe» «-m 750¦-m 0750¦-m750¦--mode=750»
     - install «any:«-m ¦-m»«750¦0750»¦-t /usr/local/sbin«¦/»» probe
-    - install «-Dm¦-Dm ¦-D -m »«750¦0750» probe /usr/local/sbin/probe
+    - install --mode=«750¦0750» «-t ¦--target-directory=»/usr/local/sbin«¦/» probe
+    - install «-Dm¦-Dm ¦-D -m ¦-D -m»«750¦0750» probe /usr/local/sbin/probe
+    - install «-v -m¦-vm¦-p -m¦-c -m» 750 probe /usr/local/sbin«¦/¦/probe»
   sudo: true
   explanationEn: "`install` copies a file and sets its attributes in one step. `-m` (mode) replaces the default `755`; `-o` (owner) and `-g` (group) would set the ownership too."
   explanationJa: "`install` は、ファイルのコピーと属性の設定を一度に行います。`-m`（mode）で既定の `755` 以外のモードを指定します。`-o`（owner）と `-g`（group）を使えば、所有者とグループも設定できます。"
@@ -122,8 +131,8 @@
 - id: 206.1-uname-machine
   area: configure script options
   command: uname
-  en: A build script chooses its `configure` options by hardware name, such as `x86_64` or `aarch64`. Print only that name, in the way that POSIX specifies.
-  ja: ビルドスクリプトで、`x86_64` や `aarch64` などのハードウェア名に応じて `configure` のオプションを選びます。POSIX で規定された方法で、この名前だけを表示してください。
+  en: A build script chooses its `configure` options by hardware name, such as `x86_64` or `aarch64`. Print only that name, with a utility that POSIX defines.
+  ja: ビルドスクリプトで、`x86_64` や `aarch64` などのハードウェア名に応じて `configure` のオプションを選びます。POSIX で規定されたコマンドで、この名前だけを表示してください。
   answers:
     - uname «-m¦--machine»
   explanationEn: "`-m` (machine) prints the hardware name that the kernel reports. GNU `uname` also has `-p` (processor) and `-i` (hardware platform), but they are not portable and often print `unknown`."
@@ -140,13 +149,14 @@
     - tar -xzf probe.tgz --strip-components=1
   also:
     - tar «-¦»«xf¦xvf¦xzf¦zxf¦xzvf¦xvzf¦zxvf¦xaf» probe.tgz «--strip-components¦--strip»«=¦ »1
-    - tar --strip-components«=¦ »1 -«xf¦xvf¦xzf¦zxf¦xzvf¦xvzf¦zxvf» probe.tgz
-    - tar «xfz¦xvfz¦-x -f¦-x -z -f» probe.tgz --strip-components«=¦ »1
-    - tar -«xf¦xzf» ./probe.tgz --strip-components=1
-    - tar -«xf¦xzf» probe.tgz «any:--strip-components=1¦-C .»
-    - tar «-x¦-xz» --strip-components=1 -f probe.tgz
-    - tar --extract «¦--gzip »--file«=¦ »probe.tgz --strip-components=1
-  sudo: true
+    - tar «--strip-components¦--strip»«=¦ »1 -«xf¦xvf¦xzf¦zxf¦xzvf¦xvzf¦zxvf» probe.tgz
+    - tar «xfz¦xvfz¦xfv¦xzfv¦-xavf¦-xpf¦-xzpf¦-xpzf¦-x -f¦-xz -f¦-x -z -f» probe.tgz --strip-components«=¦ »1
+    - tar «-¦»«xf¦xzf» ./probe.tgz --strip-components=1
+    - tar «-¦»«xf¦xvf¦xzf¦xzvf» probe.tgz «any:--strip-components=1¦-C .»
+    - tar «-x¦-xz¦-xzv» --strip-components«=¦ »1 -f probe.tgz
+    - tar --extract «¦--gzip »«any:--file«=¦ »probe.tgz¦--strip-components=1»
+    - sudo tar «-¦»«xf¦xvf¦xzf¦zxf¦xzvf¦xvzf¦zxvf» probe.tgz «--strip-components=¦--strip-components ¦--strip=»1
+    - sudo tar --strip-components=1 -«xf¦xvf¦xzf¦xzvf» probe.tgz
   explanationEn: "`-x` (extract) unpacks, `-z` selects gzip and `-f` (file) names the archive. `--strip-components=1` removes one leading directory from each name, much as `-p1` does for `patch`."
   explanationJa: "`-x`（extract）は展開、`-z` は gzip 形式、`-f`（file）はアーカイブの指定です。`--strip-components=1` は、`patch` の `-p1` と同じように、各ファイル名から先頭のディレクトリを1階層取り除きます。"
   run:

@@ -26,7 +26,7 @@
   ja: 更新の多いデータベースサーバーのデータディレクトリを毎晩 `tar` でアーカイブしていますが、`file changed as we read it` という警告がよく出ます。確実に復元できるバックアップにするための変更はどれですか。
   options:
     - en: Archive a dump made by the database's own tool
-      ja: データベース付属のツールで作成したダンプを保存する
+      ja: データベースに付属するツールでダンプを作成し、それをアーカイブする
       key: true
       noteEn: A tool such as `pg_dump` exports the data as of a single point in time.
       noteJa: "`pg_dump` などのツールは、ある一時点のデータを書き出します。"
@@ -39,7 +39,7 @@
       noteEn: "`rsync` also reads the changing files one after another."
       noteJa: "`rsync` も、更新中のファイルを1つずつ順に読み取ります。"
     - en: Give `tar` the `--ignore-failed-read` option
-      ja: "`--ignore-failed-read` を付ける"
+      ja: "`tar` に `--ignore-failed-read` を付ける"
       noteEn: It affects how `tar` reports problems, not what ends up in the archive.
       noteJa: "`tar` による問題の報告方法が変わるだけで、アーカイブの内容は変わりません。"
   explanationEn: A file-level copy reads each part at a different moment, so the files of a running database do not match one another. Use the database's dump tool, stop the service, or copy from an atomic snapshot such as one made by LVM.
@@ -287,6 +287,7 @@
   listing: |
     # rsync -ain --delete /srv/www/ /backup/www/
     *deleting   old.css
+    .d..t...... ./
     >f.st...... index.html
     >f+++++++++ new.css
     .f...p..... run.sh
@@ -310,6 +311,18 @@
       noteJa: "`p` はパーミッションの違いです。所有者の違いは `o` で示されます。"
   explanationEn: "`-n` (dry run) changes nothing, and `-i` (itemize) prints one line for each difference. Together they show how far a mirror is from its source. Run such a preview before any command with `--delete`."
   explanationJa: "`-n`（dry run）は何も変更せず、`-i`（itemize）は相違点を1行ずつ表示します。組み合わせると、ミラーとコピー元の違いを確認できます。`--delete` を使う前には、このように結果を確認します。"
+  run:
+    setup: |
+      mkdir -p /srv/www /backup
+      touch -d yesterday /srv/www/{index.html,old.css,run.sh} /srv/www
+      cp -a /srv/www /backup
+      echo edited > /srv/www/index.html
+      mv /srv/www/old.css /srv/www/new.css
+      chmod +x /srv/www/run.sh
+    script: rsync -ain --delete /srv/www/ /backup/www/
+    assert: |
+      expect_output "$(printf '%s\n' '*deleting   old.css' '.d..t...... ./' '>f.st...... index.html' '>f+++++++++ new.css' '.f...p..... run.sh')"
+      expect_equal "$(ls /backup/www | xargs)" 'index.html old.css run.sh'
 
 - id: 206.2-link-dest-expiry
   area: selective, hand-run backups
@@ -446,6 +459,19 @@
       noteJa: フルバックアップになるのは、スナップショットファイルが存在しないか空の場合です。
   explanationEn: "`-g` (`--listed-incremental`) archives what has changed since the state in the snapshot file, and then updates that file. Reusing one file gives a chain of incremental backups. Starting each time from a copy of the full backup's file gives differential backups."
   explanationJa: "`-g`（`--listed-incremental`）は、スナップショットファイルに記録された状態からの変更分をアーカイブし、そのファイルを更新します。同じファイルを使い続けると増分バックアップになります。毎回フルバックアップ時のファイルのコピーを使うと、差分バックアップになります。"
+  run:
+    script: |
+      # The delays keep each file's timestamps clearly apart from the start times of the backups.
+      create_file() { sleep 0.05; touch "/srv/$1"; sleep 0.05; }
+      create_file sunday
+      tar -g full.snar -cf sun.tar /srv
+      create_file monday
+      cp full.snar work.snar
+      tar -g work.snar -cf mon.tar /srv
+      create_file tuesday
+      cp full.snar work.snar
+      tar -g work.snar -cf tue.tar /srv
+    assert: expect_equal "$(tar -tf tue.tar | grep day | xargs)" 'srv/monday srv/tuesday'
 
 - id: 206.2-tar-compare-limits
   area: checking backup archives

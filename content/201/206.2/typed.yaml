@@ -6,9 +6,10 @@
   answers:
     - mt -f /dev/nst0 rewind
   also:
-    - mt «opts:-f,--file=/dev/nst0» rewind
+    - mt «opts:-f,--file=/dev/nst0¦rewind»
     - mt -f /dev/nst0 asf 0
-    - mt-st -f /dev/nst0 rewind
+    - «mt-st¦mt-gnu» -f /dev/nst0 rewind
+    - TAPE=/dev/nst0 mt rewind
   sudo: true
   explanationEn: "`mt` (magnetic tape) controls a tape drive, and `-f` (file) names its device. `rewind` returns to the beginning of the tape; `offline` would also eject it."
   explanationJa: "`mt`（magnetic tape）はテープドライブを操作するコマンドで、`-f`（file）でデバイスを指定します。`rewind` はテープを先頭まで巻き戻します。`offline` では、巻き戻した後にテープが排出されます。"
@@ -22,8 +23,9 @@
     - mt -f /dev/nst0 fsf 2
     - mt -f /dev/nst0 asf 2
   also:
-    - mt «opts:-f,--file=/dev/nst0» «fsf¦asf» 2
-    - mt-st -f /dev/nst0 «fsf¦asf» 2
+    - mt «opts:-f,--file=/dev/nst0¦«fsf¦asf» 2»
+    - «mt-st¦mt-gnu» -f /dev/nst0 «fsf¦asf» 2
+    - TAPE=/dev/nst0 mt «fsf¦asf» 2
   sudo: true
   explanationEn: "`fsf 2` (forward space files) skips two file marks and stops at the first block of the third file. `asf 2` (absolute) reaches the same position from anywhere. With `/dev/st0`, the tape would rewind as soon as `mt` exits."
   explanationJa: "`fsf 2`（forward space files）はファイルマークを2つ越え、3つ目のファイルの最初のブロックで止まります。`asf 2`（absolute）なら、どの位置からでも同じ場所に移動します。`/dev/st0` を使うと、`mt` の終了と同時に巻き戻されてしまいます。"
@@ -37,8 +39,10 @@
     - mt -f /dev/nst0 eod
     - mt -f /dev/nst0 eom
   also:
-    - mt «opts:-f,--file=/dev/nst0» eom
+    - mt «opts:-f,--file=/dev/nst0¦eom»
     - «mt¦mt-st» -f /dev/nst0 «eod¦seod»
+    - mt-gnu -f /dev/nst0 eom
+    - TAPE=/dev/nst0 mt «eod¦seod¦eom»
   sudo: true
   explanationEn: The `mt` of the mt-st package calls this operation `eod` (end of data), and GNU `mt` calls it `eom` (end of media). Writing at any earlier position makes everything after that position unreadable.
   explanationJa: この操作は、mt-st パッケージの `mt` では `eod`（end of data）、GNU の `mt` では `eom`（end of media）です。これより手前の位置で書き込むと、その位置より後ろのデータはすべて読めなくなります。
@@ -60,9 +64,12 @@
   answers:
     - tar -xf /dev/st0 etc/fstab
   also:
-    - tar «-¦»«xf¦xvf¦xpf¦xvpf¦xpvf¦vxf» /dev/st0 etc/fstab
-    - tar «-x -f ¦-x -v -f ¦-xv -f ¦-x --file=¦--extract -f ¦--extract --file=¦--extract --file »/dev/st0 etc/fstab
-    - tar -«xf¦xvf» /dev/st0 «-C . etc/fstab¦«quote:etc/fstab»»
+    - tar «-¦»«xf¦xvf¦xpf¦xvpf¦xpvf¦vxf¦pxf¦pxvf» /dev/st0 etc/fstab
+    - tar «xfv¦xfp¦xvfp» /dev/st0 etc/fstab
+    - tar «-x¦-x -v¦-xv¦-xp¦-x -p¦--extract¦--extract --verbose¦--get» «-f ¦--file=¦--file »/dev/st0 etc/fstab
+    - tar «-f /dev/st0 -x¦-f /dev/st0 -xv¦--file=/dev/st0 --extract¦-C . -xf /dev/st0» etc/fstab
+    - tar -x etc/fstab -f /dev/st0
+    - tar «-¦»«xf¦xvf» /dev/st0 «-C .«¦/» etc/fstab¦«quote:etc/fstab»»
   sudo: true
   explanationEn: "`-x` (extract) restores, and `-f` (file) takes a tape device just as it takes a file. A name after the archive selects one member. It must be spelled as `tar -t` lists it, here without a leading slash."
   explanationJa: "`-x`（extract）で復元し、`-f`（file）には通常のファイルと同じようにテープデバイスを指定できます。アーカイブの後ろに名前を書くと、そのファイルだけが対象になります。名前は `tar -t` の表示どおりに、この場合は先頭のスラッシュなしで指定します。"
@@ -81,13 +88,18 @@
     - tar -g data.snar -cf inc.tar data
   also:
     - tar «any:«-g ¦--listed-incremental=¦--listed-incremental »data.snar¦-«cf¦cvf¦cpf» inc.tar» data«¦/»
-    - tar «any:«-g ¦--listed-incremental=»data.snar¦«-cvpf¦-cpvf¦-c -f» inc.tar» data
-    - tar «cf¦cvf» inc.tar «-g ¦--listed-incremental=»data.snar data«¦/»
-    - tar «-c -g ¦-cg ¦-cvg ¦-cv -g ¦-c --listed-incremental=»data.snar -f inc.tar data«¦/»
-    - tar -«cf¦cvf» inc.tar data«¦/» «-g ¦--listed-incremental=»data.snar
-    - tar --create «any:--file«=¦ »inc.tar¦--listed-incremental=data.snar» data«¦/»
-    - tar «any:«-g ¦--listed-incremental=»data.snar¦-cf inc.tar» ./data
-  sudo: true
+    - tar «any:«-g ¦--listed-incremental=»data.snar¦«-cvpf¦-cpvf¦-c -f» inc.tar» data«¦/»
+    - tar «cf¦cvf¦cpf¦cvpf¦cpvf» inc.tar «-g ¦--listed-incremental=»data.snar data«¦/»
+    - tar «-c -g ¦-cg ¦-cvg ¦-cv -g ¦-c -v -g ¦-c --listed-incremental=¦-cv --listed-incremental=»data.snar -f inc.tar data«¦/»
+    - tar «-¦»«cf¦cvf» inc.tar data«¦/» «-g ¦--listed-incremental=»data.snar
+    - tar --create «¦--verbose» «any:--file«=¦ »inc.tar¦--listed-incremental=data.snar» data«¦/»
+    - tar --create «any:--file inc.tar¦--listed-incremental data.snar» data
+    - tar --listed-incremental=data.snar --create --file«=¦ »inc.tar data«¦/»
+    - tar «any:«-g ¦--listed-incremental=»data.snar¦-«cf¦cvf» inc.tar» ./data
+    - sudo tar «any:«-g ¦--listed-incremental=»data.snar¦-«cf¦cvf¦cpf¦cvpf» inc.tar» data«¦/»
+    - sudo tar «cf¦cvf¦cpf¦cvpf» inc.tar «-g ¦--listed-incremental=»data.snar data«¦/»
+    - sudo tar «-c -g¦-cg» data.snar -f inc.tar data
+    - sudo tar --create «any:--file=inc.tar¦--listed-incremental=data.snar» data«¦/»
   explanationEn: "`-g` (`--listed-incremental`) names the snapshot file, which `tar` compares with the directory and then updates. `-c` (create) and `-f` (file) write the archive. If the snapshot file did not exist, the result would be a full backup."
   explanationJa: "`-g`（`--listed-incremental`）でスナップショットファイルを指定すると、`tar` はその記録とディレクトリを比較し、記録を更新します。`-c`（create）と `-f`（file）でアーカイブを作成します。スナップショットファイルが存在しない場合は、フルバックアップになります。"
   run:
@@ -114,9 +126,10 @@
     - tar --compare -f etc.tar
   also:
     - tar «-¦»«df¦dvf¦vdf» «¦./»etc.tar
-    - tar «-d¦--diff¦--compare» «-f ¦-vf ¦-v -f ¦--file=¦--file »etc.tar
-    - tar -f etc.tar «-d¦--diff¦--compare»
-    - tar «--diff¦--compare» --verbose --file=etc.tar
+    - tar «dfv¦-dv -f» etc.tar
+    - tar «-d¦--diff¦--compare» «-f ¦-vf ¦-v -f ¦--file=¦--file ¦-f ./»etc.tar
+    - tar «-f ¦--file=¦--file »etc.tar «-d¦--diff¦--compare»
+    - tar «--diff¦--compare» --verbose «-f ¦--file=¦--file »etc.tar
   sudo: true
   explanationEn: "`-d` (diff, also `--compare`) compares the contents and attributes of each member with the file on disk, and `-f` (file) names the archive. The exit status is 1 when something differs."
   explanationJa: "`-d`（diff、`--compare` も同じ）は、アーカイブ内の各ファイルの内容と属性をディスク上のファイルと比較します。`-f`（file）でアーカイブを指定します。相違があると、終了ステータスは1になります。"
@@ -137,9 +150,9 @@
   answers:
     - gzip -t home.tar.gz
   also:
-    - «gzip¦gunzip» «opts:-t,--test¦home.tar.gz»
-    - «gzip¦gunzip» «-tv¦-vt¦-t -v¦-v -t¦--test --verbose» home.tar.gz
-    - «gzip¦gunzip» -t ./home.tar.gz
+    - «gzip¦gunzip» «opts:-t,--test¦«¦./»home.tar.gz»
+    - «gzip¦gunzip» «opts:-t,--test¦-v,--verbose» home.tar.gz
+    - zcat -t home.tar.gz
   sudo: true
   explanationEn: "`-t` (test) decompresses in memory and compares the result with the stored CRC and length. It prints nothing and exits with 0 when the file is intact. `bzip2` and `xz` have the same option."
   explanationJa: "`-t`（test）はメモリー上で展開し、結果を保存されている CRC およびサイズと照合します。ファイルが正常なら何も表示せず、終了ステータス0を返します。`bzip2` と `xz` にも同じオプションがあります。"
@@ -157,16 +170,17 @@
 - id: 206.2-rsync-mirror
   area: selective, hand-run backups
   command: rsync
-  en: With `rsync` in archive mode, make `/backup/www` hold exactly the contents of `/srv/www`, removing files that are no longer in the source.
-  ja: "`rsync` のアーカイブモードで、`/backup/www` の内容を `/srv/www` の内容と完全に一致させてください。コピー元になくなったファイルは削除します。"
+  en: With `rsync` in archive mode, make `/backup/www` hold exactly the contents of `/srv/www`, removing files that are no longer in the source. No other options are needed.
+  ja: "`rsync` のアーカイブモードで、`/backup/www` の内容を `/srv/www` の内容と完全に一致させてください。コピー元になくなったファイルは削除します。ほかのオプションは不要です。"
   answers:
     - rsync -a --delete /srv/www/ /backup/www
   also:
-    - rsync «any:«-a¦-av¦-va¦-avz¦-avh¦-a -v¦--archive»¦--delete» /srv/www/ /backup/www«¦/»
-    - rsync «-a¦-av» /srv/www/ /backup/www«¦/» --delete
-    - rsync «-a¦-av¦--archive» --delete /srv/www /backup«¦/»
-    - rsync -a «--del¦--delete-after¦--delete-before¦--delete-during» /srv/www/ /backup/www«¦/»
-    - rsync -a --delete /srv/www/. /backup/www«¦/»
+    - rsync «any:«-a¦-av¦-va¦-az¦-avz¦-avh¦-avP¦-aP¦-aH¦-aHAX¦-aAX¦-a -v¦--archive»¦--delete» /srv/www/ /backup/www«¦/»
+    - rsync «-a¦-av¦-avz¦-avh¦--archive» /srv/www/ /backup/www«¦/» --delete
+    - rsync «any:«-a¦-av¦--archive»¦--delete» /srv/www /backup«¦/»
+    - rsync «-a¦-av» /srv/www /backup«¦/» --delete
+    - rsync «-a¦-av» «--del¦--delete-after¦--delete-before¦--delete-during» /srv/www/ /backup/www«¦/»
+    - rsync «-a¦-av» --delete /srv/www/. /backup/www«¦/»
   sudo: true
   explanationEn: "`-a` (archive) copies recursively and preserves attributes, and `--delete` removes files that exist only in the destination. The trailing slash on the source means its contents; without it the copy would go to `/backup/www/www`."
   explanationJa: "`-a`（archive）は属性を保持して再帰的にコピーし、`--delete` はコピー先にしかないファイルを削除します。コピー元の末尾のスラッシュは「ディレクトリの中身」を表し、これがないと `/backup/www/www` にコピーされます。"
@@ -183,16 +197,21 @@
 - id: 206.2-rsync-exclude
   area: what to back up
   command: rsync
-  en: With `rsync` in archive mode, copy the directory `/home` itself into `/backup`, leaving out everything that matches `*.iso`.
-  ja: "`rsync` のアーカイブモードで、`/home` をディレクトリごと `/backup` の中にコピーしてください。`*.iso` に一致するものは除外します。"
+  en: With `rsync` in archive mode, copy the directory `/home` itself into `/backup`, leaving out everything that matches `*.iso`. No other options are needed.
+  ja: "`rsync` のアーカイブモードで、`/home` をディレクトリごと `/backup` の中にコピーしてください。`*.iso` に一致するものは除外します。ほかのオプションは不要です。"
   answers:
     - rsync -a --exclude='*.iso' /home /backup
   also:
     - rsync «-a¦-av» --exclude«=¦ »«quote?:*.iso» «/home /backup¦/home/ /backup/home»«¦/»
-    - rsync «--archive¦-avz» --exclude«=¦ »«quote:*.iso» /home /backup«¦/»
-    - rsync «-a¦-av» /home /backup«¦/» --exclude«=¦ »«quote:*.iso»
-    - rsync --exclude«=¦ »«quote:*.iso» -a /home /backup«¦/»
-  sudo: true
+    - rsync «--archive¦-avz¦-avh¦-avP» --exclude«=¦ »«quote:*.iso» /home /backup«¦/»
+    - rsync «-a¦-av» /home /backup«¦/» --exclude«=¦ »«quote?:*.iso»
+    - rsync --exclude«=¦ »«quote?:*.iso» «-a¦-av» /home /backup«¦/»
+    - rsync «-a --exclude=\*.iso¦-a --exclude \*.iso¦--archive --exclude=*.iso» /home /backup«¦/»
+    - sudo rsync «-a¦-av» --exclude«=¦ »«quote?:*.iso» /home /backup«¦/»
+    - sudo rsync «-a¦-av» /home /backup«¦/» --exclude«=¦ »«quote:*.iso»
+    - sudo rsync «-a¦-av» --exclude=«quote:*.iso» /home/ /backup/home«¦/»
+    - sudo rsync --archive --exclude«=¦ »«quote:*.iso» /home /backup«¦/»
+    - sudo rsync --exclude«=¦ »«quote:*.iso» -a /home /backup«¦/»
   explanationEn: "`--exclude` skips names that match the pattern at any depth, and the quotes keep the shell from expanding it. `-a` (archive) preserves attributes. With no trailing slash on `/home`, the copy becomes `/backup/home`."
   explanationJa: "`--exclude` は、階層に関係なくパターンに一致する名前を除外します。引用符は、シェルによる展開を防ぐためのものです。`-a`（archive）は属性を保持します。`/home` の末尾にスラッシュを付けないので、コピー先は `/backup/home` になります。"
   run:
@@ -204,15 +223,18 @@
 - id: 206.2-rsync-remote-compressed
   area: selective, hand-run backups
   command: rsync
-  en: With `rsync` in archive mode and with compression in transit, copy the directory `/etc` itself into `/backup` on the host `vault` over SSH. Give no user name.
-  ja: "`rsync` のアーカイブモードで転送データを圧縮し、`/etc` をディレクトリごと、SSH 経由でホスト `vault` の `/backup` の中にコピーしてください。ユーザー名は指定しません。"
+  en: With `rsync` in archive mode and with compression in transit, copy the directory `/etc` itself into `/backup` on the host `vault` over SSH. Give no user name. No other options are needed.
+  ja: "`rsync` のアーカイブモードで転送データを圧縮し、`/etc` をディレクトリごと、SSH 経由でホスト `vault` の `/backup` の中にコピーしてください。ユーザー名は指定しません。ほかのオプションは不要です。"
   answers:
     - rsync -az /etc vault:/backup
   also:
-    - rsync «-az¦-za¦-a -z¦-z -a¦-avz¦-azv¦-vaz¦-zav¦-azP¦-avzP¦--archive --compress¦-a --compress» «¦-e ssh »/etc vault:/backup«¦/»
+    - rsync «-az¦-za¦-a -z¦-z -a¦-avz¦-azv¦-vaz¦-zav¦-azP¦-avzP¦-avzh¦--archive --compress¦-a --compress» «¦-e ssh »/etc vault:/backup«¦/»
+    - rsync «--compress --archive¦--archive -z¦--compress -a¦--archive --compress --rsh=ssh» /etc vault:/backup«¦/»
     - rsync «-aze¦-avze» ssh /etc vault:/backup«¦/»
     - rsync «-az¦-avz» «-e «quote:ssh»¦--rsh=ssh» /etc vault:/backup«¦/»
     - rsync -e ssh «-az¦-avz» /etc vault:/backup«¦/»
+    - rsync «-az¦-avz» /etc vault:/backup«¦/» -e ssh
+    - rsync /etc vault:/backup«¦/» «-az¦-avz»
     - rsync «-az¦-avz» «¦-e ssh »/etc/ vault:/backup/etc«¦/»
   sudo: true
   explanationEn: "`-a` (archive) preserves attributes, and `-z` (`--compress`) compresses only the transfer, not the stored files. `host:path` with one colon uses a remote shell, which is `ssh` by default. Two colons would address an `rsync` daemon."
@@ -227,11 +249,13 @@
     - zcat part.img.gz | dd of=/dev/sdb1
     - gunzip -c part.img.gz | dd of=/dev/sdb1
   also:
-    - «zcat¦gunzip -c¦gzip -dc¦gzip -cd» part.img.gz | «¦sudo »dd of=/dev/sdb1
-    - «gzip -d -c¦gzip -c -d¦gunzip --stdout¦gzip --decompress --stdout» part.img.gz | dd of=/dev/sdb1
-    - «zcat¦gunzip¦gzip -d» < part.img.gz | dd of=/dev/sdb1
-    - zcat ./part.img.gz | dd of=/dev/sdb1
-    - sudo zcat part.img.gz | sudo dd of=/dev/sdb1
+    - «zcat¦gunzip -c¦gzip -dc¦gzip -cd¦gzip -d -c» part.img.gz | «¦sudo »dd of=/dev/sdb1
+    - «gzip -c -d¦gunzip -dc¦gunzip --stdout¦gunzip --to-stdout¦gzip -d --stdout¦gzip --decompress --stdout¦gzip --stdout --decompress» part.img.gz | dd of=/dev/sdb1
+    - «gunzip¦gzip -d» part.img.gz -c | dd of=/dev/sdb1
+    - «zcat¦gunzip¦gunzip -c¦gzip -d¦gzip -dc¦gzip -cd» < part.img.gz | dd of=/dev/sdb1
+    - «zcat¦gunzip¦gzip -d» < part.img.gz | sudo dd of=/dev/sdb1
+    - «zcat¦gunzip -c¦gzip -dc» ./part.img.gz | dd of=/dev/sdb1
+    - sudo «zcat¦gunzip -c¦gzip -dc» part.img.gz | sudo dd of=/dev/sdb1
   explanationEn: "`zcat` decompresses to standard output, which `dd` reads because it has no `if` (input file). `of` (output file) names the partition, which must be at least as large as the original and is overwritten without confirmation."
   explanationJa: "`zcat` は展開したデータを標準出力に書き出し、`if`（input file）のない `dd` がそれを読み込みます。`of`（output file）で指定するパーティションには元と同じかそれ以上の容量が必要で、確認なしで上書きされます。"
   run:

@@ -20,6 +20,12 @@
       noteJa: '`\n \s \r` を展開した結果です。'
   explanationEn: '`agetty` prints `/etc/issue` before the login prompt of a local terminal and expands its escape codes. `\n`, `\s`, `\r` and `\m` match the `uname` options with the same letters. `\l` is the terminal line, `\d` the date and `\t` the time.'
   explanationJa: '`agetty` は、ローカル端末のログインプロンプトの前に `/etc/issue` を表示し、エスケープコードを展開します。`\n`、`\s`、`\r`、`\m` は、同じ文字の `uname` のオプションに対応します。`\l` は端末名、`\d` は日付、`\t` は時刻です。'
+  run:
+    setup: |
+      hostname db1
+      printf '%s\n' '\n \s \l' > /etc/issue
+    script: script -qc 'agetty --show-issue' /dev/null
+    assert: expect_match '^db1 Linux tty[0-9]'
 
 - id: 206.3-ssh-banner-verbatim
   area: login banners

@@ -8,8 +8,9 @@
     - wall «opts:-g,--group=dba» < notice.txt
   also:
     - wall -g dba «¦< »./notice.txt
-    - cat notice.txt | «¦sudo »wall «-g ¦--group ¦--group=»dba
-    - wall -g dba "$(cat notice.txt)"
+    - wall < notice.txt -g dba
+    - cat notice.txt | «¦sudo »wall «opts:-g,--group=dba»
+    - wall «-g ¦--group ¦--group=»dba "$(cat notice.txt)"
   sudo: true
   explanationEn: In the util-linux `wall`, `-g` (group) limits the recipients to the members of one group. The message can be an argument, a file or standard input.
   explanationJa: util-linux の `wall` では、`-g`（group）で送信先を特定のグループのメンバーに限定します。メッセージは、引数、ファイル、標準入力のいずれでも渡せます。
@@ -50,8 +51,9 @@
   answers:
     - shutdown -k +15 Drill
   also:
-    - shutdown «-k¦-hk¦-kh¦-h -k¦-k -h» «+15¦15» «quote?:Drill»
+    - shutdown «-k¦-hk¦-kh¦-h -k¦-k -h¦-rk¦-kr¦-r -k¦-k -r¦-P -k¦-k -P¦-H -k¦-k -H» «+15¦15» «quote?:Drill»
     - shutdown +15 «any:-k¦«quote?:Drill»»
+    - shutdown -k «"+15" "Drill"¦'+15' 'Drill'»
     - «/sbin/¦/usr/sbin/»shutdown -k +15 «quote?:Drill»
   sudo: true
   explanationEn: '`-k` (often remembered as "kidding") sends the warnings without halting or rebooting. `+15` is the delay in minutes, and the words after the time are the message.'
@@ -77,6 +79,8 @@
   ja: root のシェルで `echo` とリダイレクトを使い、ログインの直後に表示される静的なファイルの末尾に、`Outage on Friday` という行を追加してください。
   answers:
     - echo ««quote:Outage on Friday»¦Outage on Friday» >> /etc/motd
+  also:
+    - echo -e «quote:Outage on Friday» >> /etc/motd
   explanationEn: "`/etc/motd` (message of the day) is shown after a successful login. `>>` appends, whereas `>` would replace the existing text. The file is read at each login, so no service needs a restart."
   explanationJa: "`/etc/motd`（message of the day）は、ログインの成功後に表示されます。`>>` は追記で、`>` では既存の内容が置き換えられます。ファイルはログインのたびに読み込まれるため、サービスの再起動は不要です。"
   run:
