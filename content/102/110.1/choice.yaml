@@ -160,11 +160,11 @@
   ja: 次は、ファイアウォールのないホストでの `netstat -tlnp` の出力です。ほかのホストから直接接続できるプログラムはどれですか。
   listing: |
     Active Internet connections (only servers)
-    Proto Recv-Q Send-Q Local Address   Foreign Address  State   PID/Program name
-    tcp        0      0 127.0.0.1:25    0.0.0.0:*        LISTEN  912/master
-    tcp        0      0 0.0.0.0:8080    0.0.0.0:*        LISTEN  1207/apache2
-    tcp        0      0 127.0.0.1:3306  0.0.0.0:*        LISTEN  745/mariadbd
-    tcp6       0      0 ::1:631         :::*             LISTEN  603/cupsd
+    Proto Recv-Q Send-Q Local Address           Foreign Address         State       PID/Program name
+    tcp        0      0 127.0.0.1:25            0.0.0.0:*               LISTEN      912/master
+    tcp        0      0 0.0.0.0:8080            0.0.0.0:*               LISTEN      1207/apache2
+    tcp        0      0 127.0.0.1:3306          0.0.0.0:*               LISTEN      745/mariadbd
+    tcp6       0      0 ::1:631                 :::*                    LISTEN      603/cupsd
   options:
     - en: "`apache2`"
       key: true
@@ -423,7 +423,7 @@
       noteEn: "`%` marks a group, the host comes before `=`, and the target user is in parentheses."
       noteJa: "`%` はグループ、`=` の前はホスト、かっこの中は実行時のユーザーです。"
     - en: User `dba` may run `psql` as `postgres` on host `db1`
-      ja: ユーザー `dba` だけが、ホスト `db1` 上で `postgres` として `psql` を実行する
+      ja: ユーザー `dba` が、ホスト `db1` 上で `postgres` として `psql` を実行する
       noteEn: A rule for a user has no `%`.
       noteJa: ユーザーを指定する場合は `%` を付けません。
     - en: Group `dba` may run `psql` as `db1` on host `postgres`

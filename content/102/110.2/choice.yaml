@@ -134,13 +134,13 @@
 - id: 110.2-plaintext-login-services
   area: disabling unneeded services
   en: These listeners on a server run the standard service of each port in its basic form. Which ports belong to services that send passwords unencrypted and should be replaced by SSH?
-  ja: サーバーの次の各ポートでは、そのポートの標準的なサービスが基本的な構成で動作しています。パスワードを暗号化せずに送信するため、SSH に置き換えるべきサービスのポートはどれですか。
+  ja: サーバーの次の各ポートでは、そのポートの標準的なサービスが基本的な構成で動作しています。パスワードを平文で送信しており、SSH に置き換えるべきサービスのポートはどれですか。
   listing: |
-    Proto Recv-Q Send-Q Local Address   Foreign Address  State
-    tcp        0      0 0.0.0.0:21      0.0.0.0:*        LISTEN
-    tcp        0      0 0.0.0.0:23      0.0.0.0:*        LISTEN
-    tcp        0      0 0.0.0.0:53      0.0.0.0:*        LISTEN
-    tcp        0      0 0.0.0.0:443     0.0.0.0:*        LISTEN
+    Proto Recv-Q Send-Q Local Address           Foreign Address         State
+    tcp        0      0 0.0.0.0:21              0.0.0.0:*               LISTEN
+    tcp        0      0 0.0.0.0:23              0.0.0.0:*               LISTEN
+    tcp        0      0 0.0.0.0:53              0.0.0.0:*               LISTEN
+    tcp        0      0 0.0.0.0:443             0.0.0.0:*               LISTEN
   options:
     - en: "`21`"
       key: true
@@ -277,7 +277,7 @@
   en: You stopped `cockpit.service`, a web console on port 9090, but it starts again whenever a client connects. Given this line from `netstat -tlnp`, which command closes the port now?
   ja: 9090番ポートの Web コンソール `cockpit.service` を停止しましたが、クライアントが接続するたびに再び起動します。`netstat -tlnp` には次の行があります。今すぐポートを閉じるコマンドはどれですか。
   listing: |
-    tcp6       0      0 :::9090       :::*       LISTEN      1/systemd
+    tcp6       0      0 :::9090                 :::*                    LISTEN      1/systemd
   options:
     - en: "`systemctl stop cockpit.socket`"
       key: true
@@ -330,7 +330,7 @@
 - id: 110.2-inittab-respawn
   area: disabling unneeded services
   en: On a SysV init host, an unneeded serial login comes back each time that you kill it. `/etc/inittab` has this line. How do you stop it for good without a reboot?
-  ja: SysV init のホストで、不要なシリアルログインのプロセスが、終了させるたびに再び起動します。`/etc/inittab` には次の行があります。再起動せずに恒久的に止める方法はどれですか。
+  ja: SysV init のホストで、不要なシリアルログインのプロセスが、終了させるたびに再び起動します。`/etc/inittab` には次の行があります。ホストを再起動せずに恒久的に止める方法はどれですか。
   listing: |
     T0:23:respawn:/sbin/getty -L ttyS0 9600 vt100
   options:

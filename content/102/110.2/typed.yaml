@@ -9,6 +9,11 @@
     - sudo touch /etc/nologin
     - "«¦:» > /etc/nologin"
     - «¦sudo» cp /dev/null /etc/nologin
+    - «true¦cat /dev/null¦echo -n» > /etc/nologin
+    - «¦sudo» truncate «-s 0¦-s0» /etc/nologin
+    - «¦sudo» install -m «644¦0644» /dev/null /etc/nologin
+    - «¦sudo» tee /etc/nologin < /dev/null
+    - sudo «sh¦bash» -c «quote:>«¦ »/etc/nologin»
   explanationEn: "`pam_nologin` refuses every user except root while `/etc/nologin` exists. `touch` creates it empty; any text in it is shown to the refused users."
   explanationJa: "`/etc/nologin` が存在する間、`pam_nologin` は root 以外のログインを拒否します。`touch` は空のファイルを作成します。ファイルに文章を書いておくと、拒否されたユーザーに表示されます。"
   run:
@@ -23,6 +28,8 @@
     - rm «¦-f¦-v¦--force¦-rf» /etc/nologin
   also:
     - unlink /etc/nologin
+    - rm «-fv¦-vf¦-fr¦-f -v¦--verbose¦--» /etc/nologin
+    - «/bin/¦/usr/bin/»rm «¦-f» /etc/nologin
   sudo: true
   explanationEn: Logins are blocked by the existence of `/etc/nologin`, so emptying it is not enough. Once `rm` (remove) deletes it, users can log in again with no restart.
   explanationJa: ログインが禁止されるのは `/etc/nologin` が存在するためなので、中身を空にしても解除されません。`rm`（remove）で削除すれば、何も再起動しなくてもログインできるようになります。
@@ -37,6 +44,8 @@
   ja: 古いホストで、パスワードのハッシュが `/etc/passwd` に保存されたままです。ディストリビューション共通の標準コマンドで、シャドウファイルに移行してください。
   answers:
     - pwconv
+  also:
+    - «/sbin/¦/usr/sbin/»pwconv
   sudo: true
   explanationEn: "`pwconv` (password convert) creates or updates `/etc/shadow` and replaces each hash in `/etc/passwd` with `x`. `pwunconv` reverses that, and `grpconv` does the same for groups."
   explanationJa: "`pwconv`（password convert）は `/etc/shadow` を作成または更新し、`/etc/passwd` のハッシュを `x` に置き換えます。元に戻すには `pwunconv`、グループについて同じ処理を行うには `grpconv` を使います。"
@@ -56,7 +65,9 @@
   answers:
     - getent shadow alice
   also:
-    - getent shadow | grep alice
+    - getent shadow | grep «alice¦-w alice¦«quote?:^alice«¦:»»»
+    - getent «-s files¦--service=files» shadow alice
+    - getent shadow «quote:alice»
   sudo: true
   explanationEn: "`getent` (get entries) takes a database and a key. The `shadow` database corresponds to `/etc/shadow`, so an ordinary user gets no output. `getent passwd` would show only the placeholder `x`."
   explanationJa: "`getent`（get entries）には、データベース名とキーを指定します。`shadow` データベースは `/etc/shadow` に対応するため、一般ユーザーが実行しても何も表示されません。`getent passwd` では、ハッシュの代わりに `x` が表示されるだけです。"
@@ -89,6 +100,8 @@
   ja: SysV init の Debian ホストで、`apache2` の起動用リンクを停止用リンクに変更して、自動起動しないようにしてください。
   answers:
     - update-rc.d «¦-f» apache2 disable«¦ 2 3 4 5»
+  also:
+    - «/sbin/¦/usr/sbin/»update-rc.d apache2 disable
   sudo: true
   explanationEn: "`update-rc.d` manages the links in `/etc/rc?.d/`, and `disable` renames the `S` (start) links to `K` (kill) links. Unlike `systemctl`, it takes the service name before the action."
   explanationJa: "`update-rc.d` は `/etc/rc?.d/` のリンクを管理するコマンドで、`disable` は `S`（start）のリンクを `K`（kill）のリンクに変更します。`systemctl` とは異なり、サービス名をアクションの前に書きます。"
@@ -106,7 +119,8 @@
     - systemctl list-sockets
   also:
     - systemctl «opts:-a,--all¦list-sockets»
-    - systemctl «any:list-sockets¦«--no-pager¦--show-types»»
+    - systemctl «any:list-sockets¦«--no-pager¦--show-types¦-l¦--full»»
+    - systemctl list-sockets «any:«-a¦--all»¦«--no-pager¦--show-types»»
   sudo: true
   explanationEn: "`systemctl list-sockets` prints the columns LISTEN, UNIT and ACTIVATES. It reveals services that are not running now but would start on the first connection."
   explanationJa: "`systemctl list-sockets` は、LISTEN、UNIT、ACTIVATES の各列を表示します。現在は動作していなくても、接続があれば起動するサービスを見つけられます。"
@@ -132,6 +146,9 @@
   ja: ユニット `dovecot.socket` は停止済みです。`systemctl` で、手動でも依存関係によっても起動できないようにしてください。
   answers:
     - systemctl mask dovecot.socket
+  also:
+    - systemctl «any:mask¦--now» dovecot.socket
+    - systemctl mask dovecot.socket --now
   sudo: true
   explanationEn: "`mask` links the unit's name in `/etc/systemd/system/` to `/dev/null`, so that nothing can start it. A unit that is only disabled can still be started by hand or by another unit. `unmask` removes the link."
   explanationJa: "`mask` は `/etc/systemd/system/` にユニット名で `/dev/null` へのリンクを作成し、どの方法でも起動できないようにします。`disable` しただけのユニットは、手動やほかのユニットから起動できます。解除するには `unmask` を使います。"
@@ -146,7 +163,9 @@
   answers:
     - ldd /usr/sbin/sshd
   also:
-    - ldd $(which sshd)
+    - ldd «$(which sshd)¦"$(which sshd)"¦`which sshd`¦$(command -v sshd)¦"$(command -v sshd)"»
+    - ldd «-v¦--verbose» /usr/sbin/sshd
+    - /usr/bin/ldd /usr/sbin/sshd
   sudo: true
   explanationEn: "`ldd` (list dynamic dependencies) prints a program's shared libraries, and `libwrap.so` among them means TCP wrappers support. From OpenSSH 9.8, connections are handled by the separate program `sshd-session`, so check that one."
   explanationJa: "`ldd`（list dynamic dependencies）はプログラムが使う共有ライブラリを表示します。その中に `libwrap.so` があれば TCP ラッパーに対応しています。OpenSSH 9.8 以降では別のプログラム `sshd-session` が接続を処理するため、そちらを調べます。"

@@ -44,6 +44,9 @@
       noteJa: "`ssh-keygen` は鍵の登録までは行いません。登録は別の作業です。"
   explanationEn: A user's key pair is saved as `~/.ssh/id_TYPE` and `~/.ssh/id_TYPE.pub`, where the type is `rsa`, `ecdsa`, `ed25519` or the obsolete `dsa`. `ssh` tries these default names by itself. A key with another name needs `-i` or `IdentityFile`.
   explanationJa: ユーザーの鍵ペアは `~/.ssh/id_種類` と `~/.ssh/id_種類.pub` に保存されます。種類は `rsa`、`ecdsa`、`ed25519`、および廃止された `dsa` です。`ssh` はこれらのデフォルト名の鍵を自動的に試します。別の名前の鍵は `-i` や `IdentityFile` で指定します。
+  run:
+    script: ssh-keygen -t ecdsa <<< $'\n\n'
+    assert: expect_equal "$(ls ~/.ssh | xargs)" 'id_ecdsa id_ecdsa.pub'
 
 - id: 110.3-private-key-mode
   area: SSH client setup, use
@@ -440,26 +443,26 @@
 
 - id: 110.3-remote-forward-direction
   area: SSH port/X11 forwarding
-  en: You run `ssh -R 9000:localhost:3000 web1` on your laptop. Which connections are forwarded, and where to?
-  ja: ノート PC で `ssh -R 9000:localhost:3000 web1` を実行します。どこへの接続が、どこに転送されますか。
+  en: You run `ssh -R 7000:localhost:5000 web1` on your laptop. Which connections are forwarded, and where to?
+  ja: ノート PC で `ssh -R 7000:localhost:5000 web1` を実行します。どこへの接続が、どこに転送されますか。
   options:
-    - en: Port 9000 on `web1` to port 3000 on the laptop
-      ja: "`web1` の9000番からノート PC の3000番へ"
+    - en: Port 7000 on `web1` to port 5000 on the laptop
+      ja: "`web1` の7000番からノート PC の5000番へ"
       key: true
       noteEn: With `-R` the server listens, and the client makes the final connection.
       noteJa: "`-R` ではサーバーが待ち受け、クライアントが転送先に接続します。"
-    - en: Port 9000 on the laptop to port 3000 on `web1`
-      ja: ノート PC の9000番から `web1` の3000番へ
-      noteEn: That is `-L 9000:localhost:3000`.
-      noteJa: それは `-L 9000:localhost:3000` の動作です。
-    - en: Port 3000 on `web1` to port 9000 on the laptop
-      ja: "`web1` の3000番からノート PC の9000番へ"
-      noteEn: That is `-R 3000:localhost:9000`; the listening port comes first.
-      noteJa: それは `-R 3000:localhost:9000` の動作です。待ち受けるポートを先に書きます。
-    - en: Port 3000 on the laptop to port 9000 on `web1`
-      ja: ノート PC の3000番から `web1` の9000番へ
-      noteEn: That is `-L 3000:localhost:9000`.
-      noteJa: それは `-L 3000:localhost:9000` の動作です。
+    - en: Port 7000 on the laptop to port 5000 on `web1`
+      ja: ノート PC の7000番から `web1` の5000番へ
+      noteEn: That is `-L 7000:localhost:5000`.
+      noteJa: それは `-L 7000:localhost:5000` の動作です。
+    - en: Port 5000 on `web1` to port 7000 on the laptop
+      ja: "`web1` の5000番からノート PC の7000番へ"
+      noteEn: That is `-R 5000:localhost:7000`; the listening port comes first.
+      noteJa: それは `-R 5000:localhost:7000` の動作です。待ち受けるポートを先に書きます。
+    - en: Port 5000 on the laptop to port 7000 on `web1`
+      ja: ノート PC の5000番から `web1` の7000番へ
+      noteEn: That is `-L 5000:localhost:7000`.
+      noteJa: それは `-L 5000:localhost:7000` の動作です。
   explanationEn: "The letter says where the listening port is: `-L` local, `-R` remote. The destination is resolved at the other end of the tunnel, so with `-R`, `localhost` is the client. By default the remote port listens only on the server's loopback address; `GatewayPorts` changes that."
   explanationJa: オプションの文字は待ち受ける側を表し、`-L` はローカル、`-R` はリモートです。転送先はトンネルの反対側から見た名前なので、`-R` の `localhost` はクライアントを指します。リモート側のポートは、デフォルトではサーバーのループバックアドレスだけで待ち受け、`GatewayPorts` で変更できます。
 

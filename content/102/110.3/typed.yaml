@@ -7,8 +7,10 @@
     - ssh «opts:-p=2222¦alice@web1»
     - ssh «opts:-p=2222¦-l=alice¦web1»
   also:
-    - ssh -l alice web1 -p 2222
-    - ssh «opts:-o=Port=2222» alice@web1
+    - ssh «-l alice web1 -p 2222¦-p 2222 web1 -l alice»
+    - ssh «opts:-o=«quote?:Port=2222»¦alice@web1»
+    - ssh -o «quote:Port 2222» alice@web1
+    - ssh «any:«-p 2222¦-o Port=2222»¦«-l alice¦-o User=alice»» web1
     - ssh ssh://alice@web1:2222
   explanationEn: "`-p` (port) selects the server's port, and `alice@` or `-l alice` (login name) the account. `scp` and `sftp` use an upper-case `-P` for the port."
   explanationJa: "`-p`（port）でサーバーのポートを、`alice@` または `-l alice`（login name）でアカウントを指定します。`scp` と `sftp` では、ポートの指定は大文字の `-P` です。"
@@ -26,9 +28,10 @@
   answers:
     - ssh «opts:-i=~/.ssh/deploy¦web1»
   also:
-    - ssh -i $HOME/.ssh/deploy web1
-    - ssh -i ~/.ssh/deploy $USER@web1
-    - ssh «opts:-o=IdentityFile=~/.ssh/deploy» web1
+    - ssh «any:-i «$HOME/.ssh/deploy¦"$HOME/.ssh/deploy"¦${HOME}/.ssh/deploy¦"${HOME}/.ssh/deploy"»¦web1»
+    - ssh -i ~/.ssh/deploy «$USER@web1¦"$USER"@web1¦${USER}@web1¦$(whoami)@web1¦-l $USER web1»
+    - ssh «opts:-o=«quote?:IdentityFile=~/.ssh/deploy»» web1
+    - ssh «any:-i ~/.ssh/deploy¦-o IdentitiesOnly=yes» web1
   explanationEn: "`-i` (identity file) names the private key, not the `.pub` file. It is needed for keys that have no default name such as `id_ed25519`; `IdentityFile` in `~/.ssh/config` makes the choice permanent."
   explanationJa: "`-i`（identity file）には、`.pub` ファイルではなく秘密鍵を指定します。`id_ed25519` などのデフォルト名でない鍵に必要です。`~/.ssh/config` の `IdentityFile` に書いておけば、毎回の指定を省けます。"
   run:
@@ -71,6 +74,9 @@
   ja: OpenSSH の専用コマンドで、自分のデフォルトの公開鍵を `web1` のアカウント `alice` に登録してください。鍵ファイルは指定しません。
   answers:
     - ssh-copy-id alice@web1
+  also:
+    - ssh-copy-id «-f¦-p 22» alice@web1
+    - ssh-copy-id -o User=alice web1
   explanationEn: "`ssh-copy-id` (copy identity) logs in, usually with the password, and appends your public key to the account's `~/.ssh/authorized_keys`. `-i` (identity file) selects a particular key."
   explanationJa: "`ssh-copy-id`（copy identity）は、通常はパスワードでログインし、そのアカウントの `~/.ssh/authorized_keys` に公開鍵を追記します。特定の鍵を選ぶには `-i`（identity file）を使います。"
   run:
@@ -91,10 +97,17 @@
   ja: "`eval` を使わず1つのコマンドで、OpenSSH の鍵を保持するデーモンと、それを利用できる新しい `bash` を起動してください。"
   answers:
     - ssh-agent «bash¦/bin/bash¦/usr/bin/bash¦$SHELL¦"$SHELL"»
+  also:
+    - exec ssh-agent «bash¦/bin/bash¦/usr/bin/bash¦$SHELL¦"$SHELL"»
+    - /usr/bin/ssh-agent «bash¦/bin/bash»
+    - ssh-agent «-- bash¦bash -l¦bash --login¦bash -i»
   explanationEn: Given a command, `ssh-agent` runs it with `SSH_AUTH_SOCK` set and exits when that command ends. To use an agent in the current shell instead, run `eval "$(ssh-agent)"`.
   explanationJa: "`ssh-agent` にコマンドを指定すると、`SSH_AUTH_SOCK` を設定した状態でそのコマンドを実行し、コマンドが終わるとエージェントも終了します。現在のシェルで使う場合は `eval \"$(ssh-agent)\"` を実行します。"
   run:
-    setup: exec <<< 'ssh-add -l'
+    setup: |
+      exec <<< 'ssh-add -l'
+      # An answer's exec runs in a subshell, so that it does not replace the shell that asserts.
+      exec() (builtin exec "$@")
     assert: expect_output 'The agent has no identities.'
 
 - id: 110.3-agent-add-key
@@ -103,7 +116,10 @@
   en: Load the private key `~/.ssh/deploy` into the running SSH agent.
   ja: 動作中の SSH エージェントに、秘密鍵 `~/.ssh/deploy` を登録してください。
   answers:
-    - ssh-add «~/.ssh/deploy¦$HOME/.ssh/deploy¦"$HOME/.ssh/deploy"»
+    - ssh-add ~/.ssh/deploy
+  also:
+    - ssh-add «$HOME/.ssh/deploy¦"$HOME/.ssh/deploy"¦${HOME}/.ssh/deploy¦"${HOME}/.ssh/deploy"»
+    - ssh-add «-k¦-q» ~/.ssh/deploy
   explanationEn: "`ssh-add` asks for the key's passphrase once and adds the key to the agent. With no operand it loads the keys that have default names, such as `~/.ssh/id_rsa`."
   explanationJa: "`ssh-add` は鍵のパスフレーズを一度だけ尋ね、鍵をエージェントに登録します。引数を省略すると、`~/.ssh/id_rsa` などのデフォルト名の鍵を登録します。"
   run:
@@ -120,14 +136,18 @@
   answers:
     - ssh-add -l
   also:
-    - ssh-add «any:-l¦-E sha256»
+    - ssh-add «opts:-l¦-E=«sha256¦md5»»
+    - ssh-add -L | ssh-keygen «-lf¦-l -f» -
   explanationEn: "`ssh-add -l` (list) prints one fingerprint per key, and `-L` prints the whole public keys. `-d` (delete) removes one key from the agent, and `-D` removes all."
   explanationJa: "`ssh-add -l`（list）は鍵ごとのフィンガープリントを、`-L` は公開鍵全体を表示します。`-d`（delete）は鍵を1つ、`-D` はすべての鍵をエージェントから削除します。"
   run:
     setup: |
       eval "$(ssh-agent -s)"
       ssh-add /fixtures/user_key
-    assert: expect_output "$(ssh-keygen -lf /fixtures/user_key.pub)"
+    assert: |
+      expect_match '^256 (SHA256|MD5):'
+      hash_algorithm=$(grep -oE 'SHA256:|MD5:' "$OUT" | tr -d :)
+      expect_output "$(ssh-keygen -E "$hash_algorithm" -lf /fixtures/user_key.pub)"
 
 - id: 110.3-remove-known-host
   area: purpose of host keys
@@ -137,7 +157,7 @@
   answers:
     - ssh-keygen «opts:-R=«quote?:web1»»
   also:
-    - ssh-keygen «any:-f ~/.ssh/known_hosts¦-R «quote?:web1»»
+    - ssh-keygen «any:-f «~/.ssh/known_hosts¦$HOME/.ssh/known_hosts¦"$HOME/.ssh/known_hosts"¦"${HOME}/.ssh/known_hosts"»¦-R «quote?:web1»»
   explanationEn: "`ssh-keygen -R` (remove) deletes every key of that host from `~/.ssh/known_hosts`, even when the host names in it are hashed. `-F` (find) only shows the entries."
   explanationJa: "`ssh-keygen -R`（remove）は、`~/.ssh/known_hosts` からそのホストの鍵をすべて削除します。ホスト名がハッシュ化されていても削除できます。`-F`（find）はエントリーの表示だけを行います。"
   run:
@@ -154,11 +174,16 @@
   ja: カレントディレクトリは `/etc/ssh` です。`ssh_host_rsa_key.pub` にある鍵のフィンガープリントを表示してください。
   answers:
     - ssh-keygen «opts:-l¦-f=«¦./¦/etc/ssh/»ssh_host_rsa_key.pub»
+  also:
+    - ssh-keygen «any:-E «sha256¦md5»¦«-lf¦-l -f» «¦./¦/etc/ssh/»ssh_host_rsa_key.pub»
+    - ssh-keygen -l -E «sha256¦md5» -f «¦./¦/etc/ssh/»ssh_host_rsa_key.pub
+    - ssh-keygen «-lvf¦-lv -f» ssh_host_rsa_key.pub
+  sudo: true
   explanationEn: "`ssh-keygen -l` lists the fingerprint of the key named with `-f` (file). Users compare it with the one that `ssh` shows at their first connection."
   explanationJa: "`ssh-keygen -l`（list）は、`-f`（file）で指定した鍵のフィンガープリントを表示します。ユーザーはこの値を、初回接続時に `ssh` が表示する値と照合します。"
   run:
     setup: cd /etc/ssh
-    assert: expect_match '^[0-9]+ SHA256:.*\(RSA\)$'
+    assert: expect_match '^[0-9]+ (SHA256|MD5):.*\(RSA\)$'
 
 - id: 110.3-local-forward
   area: SSH port/X11 forwarding
@@ -167,6 +192,9 @@
   ja: "`web1` に通常のシェルセッションで接続し、同時に手元のマシンの `8080` 番ポートを、`web1` 経由でホスト `wiki` の `80` 番ポートに転送してください。"
   answers:
     - ssh «opts:-L=«¦localhost:¦127.0.0.1:»8080:wiki:80¦web1»
+  also:
+    - ssh -o «quote:LocalForward«=¦ »8080 wiki:80» web1
+    - ssh -o LocalForward=«quote:8080 wiki:80» web1
   explanationEn: "`-L` (local) takes `port:host:hostport`: the local port to listen on, and then the destination as the SSH server sees it. A browser then reaches the wiki at `localhost:8080`."
   explanationJa: "`-L`（local）には、待ち受けるローカルのポートと、SSH サーバーから見た転送先を `ポート:ホスト:転送先ポート` の形式で指定します。ブラウザーで `localhost:8080` を開くと wiki に接続できます。"
   run:
@@ -188,7 +216,9 @@
   answers:
     - ssh «opts:-R=9000:«localhost¦127.0.0.1»:3000¦web1»
   also:
-    - ssh -R localhost:9000:localhost:3000 web1
+    - ssh «any:-R «localhost¦127.0.0.1»:9000:«localhost¦127.0.0.1»:3000¦web1»
+    - ssh -o «quote:RemoteForward«=¦ »9000 localhost:3000» web1
+    - ssh -o RemoteForward=«quote:9000 localhost:3000» web1
   explanationEn: "`-R` (remote) makes the SSH server listen on the first port. Each connection comes back through the tunnel, and the client passes it to `host:hostport`, so `localhost` here is your own machine."
   explanationJa: "`-R`（remote）を指定すると、SSH サーバーが1つ目のポートで待ち受けます。接続はトンネルを通ってクライアントに届き、そこから転送先に渡されます。そのため、ここでの `localhost` は手元のマシンです。"
   run:
@@ -210,8 +240,10 @@
     - ssh «opts:-X¦web1»
     - ssh «opts:-Y¦web1»
   also:
-    - ssh «opts:-o=ForwardX11=yes» web1
-    - ssh «-XC¦-CX¦-X -C¦-C -X¦-YC» web1
+    - ssh «opts:-o=«quote?:ForwardX11=yes»» web1
+    - ssh -o «quote:ForwardX11 yes» web1
+    - ssh «opts:-X,-Y¦-C» web1
+    - ssh «opts:-X¦-Y» web1
   explanationEn: "`-X` turns on X11 forwarding, and `-Y` does so without the X11 security restrictions. The lower-case `-x` turns it off. The server needs `X11Forwarding yes`."
   explanationJa: "`-X` は X11 転送を有効にし、`-Y` は X11 のセキュリティ制限なしで有効にします。小文字の `-x` は無効にする指定です。サーバー側には `X11Forwarding yes` が必要です。"
   run:
@@ -229,6 +261,8 @@
   answers:
     - gpg «--gen-key¦--generate-key»
     - gpg «--full-generate-key¦--full-gen-key»
+  also:
+    - gpg «any:--expert¦«--full-generate-key¦--full-gen-key¦--gen-key»»
   explanationEn: "`--gen-key` (generate key) asks for a name, an email address and a passphrase, and uses defaults for the rest. `--full-generate-key` also asks for the algorithm, the size and the expiry date."
   explanationJa: "`--gen-key`（generate key）は名前、メールアドレス、パスフレーズを尋ね、ほかの項目にはデフォルト値を使います。`--full-generate-key` では、アルゴリズム、鍵長、有効期限も指定できます。"
   run:
@@ -252,7 +286,8 @@
     - gpg «--list-keys¦--list-public-keys¦--list-key»
     - gpg -k
   also:
-    - gpg --fingerprint
+    - gpg «--fingerprint¦--list-sigs¦--list-signatures»
+    - gpg «any:«--list-keys¦--list-public-keys¦-k»¦«--keyid-format«=¦ »«long¦LONG¦short¦0xlong»¦--fingerprint¦--with-fingerprint»»
   explanationEn: "`--list-keys`, or `-k`, shows each public key with its fingerprint and user IDs. The upper-case `-K` stands for `--list-secret-keys`."
   explanationJa: "`--list-keys`（`-k`）は、公開鍵をフィンガープリントやユーザー ID とともに表示します。大文字の `-K` は、秘密鍵を表示する `--list-secret-keys` です。"
   run:
@@ -270,6 +305,9 @@
   ja: "`gpg` で、`alice@example.com` の公開鍵を、ほかの人がインポートできる ASCII テキスト形式で標準出力に出力してください。"
   answers:
     - gpg «any:--export¦«-a¦--armor¦--armour»» «quote?:alice@example.com»
+  also:
+    - gpg «any:--export¦-a¦-o -» alice@example.com
+    - gpg «any:--export¦--armor¦--output -» alice@example.com
   explanationEn: "`--export` writes a public key, in binary unless `-a` (armor) asks for text. Save it with `-o` (output) or a redirection. Secret keys are written only by `--export-secret-keys`."
   explanationJa: "`--export` は公開鍵を出力します。デフォルトはバイナリ形式で、`-a`（armor）を付けるとテキスト形式になります。保存するには `-o`（output）かリダイレクトを使います。秘密鍵は `--export-secret-keys` を指定しない限り出力されません。"
   run:
@@ -288,6 +326,8 @@
   also:
     - gpg --import < bob.asc
     - cat bob.asc | gpg --import
+    - gpg «any:--import¦«-a¦--armor¦-v»» bob.asc
+    - cat bob.asc | gpg --import -
   explanationEn: "`--import` merges the keys in a file into your keyring. An imported key is not yet considered valid: check its fingerprint with the owner, and then certify it with `--sign-key`."
   explanationJa: "`--import` は、ファイル内の鍵を鍵リングに取り込みます。取り込んだだけでは本人の鍵とはみなされません。持ち主にフィンガープリントを確認してから、`--sign-key` で署名します。"
   run:
@@ -302,7 +342,8 @@
   answers:
     - gpg «--gen-revoke¦--generate-revocation» «quote?:alice@example.com»
   also:
-    - gpg «any:«-a¦--armor»¦«--gen-revoke¦--generate-revocation»» alice@example.com
+    - gpg «any:«-a¦--armor»¦«--gen-revoke¦--generate-revocation»» «quote?:alice@example.com»
+    - gpg «-o -¦--output -» «--gen-revoke¦--generate-revocation» alice@example.com
   explanationEn: "`--gen-revoke` (generate revocation) asks for a reason and prints the certificate; `-o` (output) saves it to a file. The key stays valid until the certificate is imported."
   explanationJa: "`--gen-revoke`（generate revocation）は、失効の理由を尋ねてから証明書を出力します。ファイルに保存するには `-o`（output）を使います。証明書をインポートするまで、鍵は有効なままです。"
   run:
@@ -323,7 +364,9 @@
   answers:
     - gpg «opts:-e,--encrypt¦-r,--recipient=bob@example.com» report.txt
   also:
-    - gpg «-e -r¦--encrypt --recipient» «quote:bob@example.com» report.txt
+    - gpg «any:«-e¦--encrypt»¦«-r¦--recipient» «quote:bob@example.com»» report.txt
+    - gpg -er «quote:bob@example.com» report.txt
+    - gpg «-e -r¦-er¦--encrypt --recipient» bob@example.com ./report.txt
   explanationEn: "`-e` (encrypt) uses the public key of each `-r` (recipient) and writes `report.txt.gpg`. The original file is left in place. Options have to come before the file name."
   explanationJa: "`-e`（encrypt）は、`-r`（recipient）で指定した受信者の公開鍵で暗号化し、`report.txt.gpg` を作成します。元のファイルはそのまま残ります。オプションはファイル名より前に書く必要があります。"
   run:
@@ -341,8 +384,9 @@
     - gpg «-d¦--decrypt» «¦./»report.txt.gpg
   also:
     - gpg «-d¦--decrypt» < report.txt.gpg
-    - gpg «opts:-q¦-d» report.txt.gpg
-    - gpg «-o - -d¦-d -o -¦--output - --decrypt» report.txt.gpg
+    - cat report.txt.gpg | gpg «-d¦--decrypt»
+    - gpg «opts:-q,--quiet¦-d,--decrypt» report.txt.gpg
+    - gpg «any:«-o¦--output» -¦«-d¦--decrypt¦»» report.txt.gpg
   explanationEn: "`-d` (decrypt) finds the matching secret key by itself and writes the plaintext to standard output. `-o` (output) writes it to a file instead."
   explanationJa: "`-d`（decrypt）は対応する秘密鍵を自動的に選び、平文を標準出力に出力します。ファイルに保存するには `-o`（output）を使います。"
   run:
@@ -376,7 +420,9 @@
   answers:
     - gpg --verify report.txt.sig« report.txt¦»
   also:
-    - gpg --verify ./report.txt.sig ./report.txt
+    - gpg --verify ./report.txt.sig«¦ ./report.txt»
+    - gpg «any:--verify¦«-v¦--verbose»» report.txt.sig report.txt
+    - gpg --verify report.txt.sig - < report.txt
   explanationEn: "`--verify` takes the signature first and the signed file second, and needs the signer's public key. If the second name is left out, `gpg` derives it by dropping `.sig`, but naming it is safer."
   explanationJa: "`--verify` には、署名ファイル、署名対象のファイルの順に指定します。検証には署名者の公開鍵が必要です。2つ目を省略すると `.sig` を除いた名前が使われますが、明示するほうが安全です。"
   run:
