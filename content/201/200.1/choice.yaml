@@ -180,7 +180,7 @@
   ja: 数週間動作しているデーモンがあります。`top` では更新のたびに CPU 使用率が 100% と表示されますが、`ps aux` の `%CPU` は 0.4 です。なぜですか。
   options:
     - en: "`ps` averages over the process's lifetime"
-      ja: "`ps` は起動時からの平均を表示するため"
+      ja: "`ps` はプロセスの起動以降の平均を示すため"
       key: true
       noteEn: Weeks of idling dilute the recent burst.
       noteJa: 数週間のアイドル時間で、直近の高負荷が薄められます。
@@ -502,7 +502,7 @@
 - id: 200.1-iostat-since-boot
   area: disk activity metrics
   en: A server has been up for 200 days. During a heavy restore you run `iostat` without arguments several times, but the rates stay low and hardly change. Why?
-  ja: 200日間稼働しているサーバーで、大量のリストア中に `iostat` を引数なしで何度か実行しましたが、転送速度は低いままでほとんど変化しません。なぜですか。
+  ja: 200日間稼働しているサーバーで、大量のデータをリストアしている間に `iostat` を引数なしで何度か実行しましたが、転送速度は低いままでほとんど変化しません。なぜですか。
   options:
     - en: It shows averages since boot
       ja: 起動時からの平均を表示するため

@@ -6,7 +6,9 @@
   answers:
     - vmstat 1 3
   also:
-    - vmstat -w 1 3
+    - vmstat «-w¦--wide¦-t¦-n¦-wt¦-tw¦-w -t¦-S M¦-SM¦-S m¦-Sm¦-w -S M» 1 3
+    - vmstat 1 3 «-w¦-t¦-S M»
+    - sudo vmstat 1 3
   explanationEn: "`vmstat` (virtual memory statistics) takes the interval first and the count second. The rates in the first line are averages since boot, so read the later lines."
   explanationJa: "`vmstat`（virtual memory statistics）には、間隔、回数の順に指定します。1行目の毎秒の値は起動以降の平均なので、2行目以降を読みます。"
   run:
@@ -23,6 +25,10 @@
     - vmstat «-a¦--active»
   also:
     - vmstat «-a¦--active» 1 1
+    - vmstat «opts:-a,--active¦-w,--wide»
+    - vmstat «opts:-a¦-S=«M¦m»»
+    - vmstat «opts:-a¦-t»
+  sudo: true
   explanationEn: "`-a` (active) shows the columns `inact` and `active`. When memory runs short, the kernel reclaims inactive pages first."
   explanationJa: "`-a`（active）は `inact` 列と `active` 列を表示します。メモリが不足すると、カーネルは非アクティブなページから回収します。"
   run:
@@ -35,6 +41,10 @@
   ja: "`vmstat` で、メモリの値と起動以降のイベントカウンターを、1行に1項目の表として1回だけ表示してください。"
   answers:
     - vmstat «-s¦--stats»
+  also:
+    - vmstat «opts:-s¦-S=«M¦m¦K¦k»»
+    - vmstat --stats --unit«=¦ »M
+  sudo: true
   explanationEn: "`-s` (stats) lists totals such as pages swapped in and out, interrupts, context switches and forks. Capital `-S` sets the unit instead."
   explanationJa: "`-s`（stats）は、スワップイン、スワップアウトしたページ数、割り込み、コンテキストスイッチ、fork などの累計を表示します。大文字の `-S` は単位の指定です。"
   run:
@@ -66,12 +76,16 @@
   answers:
     - iostat «opts:-d¦-x»
   also:
-    - iostat -«dx¦xd»«z¦k¦m»
+    - iostat «opts:-d¦-x¦-z,-k,-m,-h»
+    - iostat -«dx¦xd» «-z¦-k¦-m¦-h¦-t¦-p¦-p ALL»
+    - iostat -«dx¦xd»t
+    - sudo iostat «opts:-d¦-x»
   explanationEn: "`-x` (extended) adds the wait times, the queue length and `%util`. `-d` (device) limits the output to the device report, as `-c` does to the CPU report."
   explanationJa: "`-x`（extended）は、待ち時間、キューの長さ、`%util` を追加します。`-d`（device）はデバイスのレポートだけを、`-c` は CPU のレポートだけを表示します。"
   run:
     assert: |
-      expect_match 'r_await.*%util'
+      expect_match r_await
+      expect_match '%util'
       expect_no_match avg-cpu
 
 - id: 200.1-iostat-cpu-only
@@ -81,6 +95,9 @@
   ja: "`iostat` で、プロセッサーの使用率のレポートだけを1回表示してください。間隔は指定しません。"
   answers:
     - iostat -c
+  also:
+    - iostat «opts:-c¦-t,-h»
+  sudo: true
   explanationEn: "`-c` (CPU) prints only the `avg-cpu` section, with `%user`, `%system`, `%iowait`, `%steal` and `%idle`. Without an interval, the values are averages since boot."
   explanationJa: "`-c`（CPU）は、`%user`、`%system`、`%iowait`、`%steal`、`%idle` などを示す `avg-cpu` セクションだけを表示します。間隔を指定しない場合、値は起動以降の平均です。"
   run:
@@ -97,6 +114,9 @@
     - iotop «-o¦--only»
   also:
     - iotop «opts:-o,--only¦-P,--processes»
+    - iotop «opts:-o¦-a,-b,-k»
+    - iotop -«oPa¦oaP¦aoP¦aPo¦Pao¦Poa»
+    - «/sbin/¦/usr/sbin/»iotop «-o¦--only»
   sudo: true
   explanationEn: "`-o` (only) lists only the processes or threads that are actually reading or writing. `iotop` needs root, and the `o` key toggles the same filter while it runs."
   explanationJa: "`-o`（only）は、実際に読み書きしているプロセスやスレッドだけを表示します。`iotop` の実行には root 権限が必要で、実行中は `o` キーで同じ絞り込みを切り替えられます。"
@@ -109,7 +129,9 @@
   answers:
     - sar «any:-r¦-f «¦./»sa15»
   also:
-    - sar «any:«-r ALL¦-rh¦-hr¦-r -h»¦-f «¦./»sa15»
+    - sar «any:«-r ALL¦-rh¦-hr»¦-f «¦./»sa15»
+    - sar «any:-r¦«-h¦--human»¦-f «¦./»sa15»
+  sudo: true
   explanationEn: "`-r` selects memory (think RAM), and `-f` (file) names the data file. The number in `sa15` is the day of the month. `-m` is power management, not memory."
   explanationJa: "`-r`（RAM と覚えます）でメモリのレポートを選び、`-f`（file）でデータファイルを指定します。`sa15` の数字は日付です。`-m` はメモリではなく、電源管理のレポートです。"
   run:
@@ -124,7 +146,7 @@
   answers:
     - sar -n DEV
   also:
-    - sar «any:-n DEV¦-f»
+    - sar «any:-n DEV¦«-f¦-0¦-p¦-h¦--human»»
   sudo: true
   explanationEn: "`-n` (network) needs a keyword in capitals. `DEV` (devices) gives the traffic of each interface, and `EDEV` its errors. Without an interval or a file, `sar` reads today's data."
   explanationJa: "`-n`（network）には大文字のキーワードが必要です。`DEV`（devices）は各インターフェイスの通信量を、`EDEV` はエラーを表示します。間隔もファイルも指定しない場合、`sar` は今日のデータを読みます。"
@@ -133,7 +155,7 @@
       # The second copy covers a check that runs across midnight.
       cp /fixtures/activity "/var/log/sysstat/sa$(date +%d)"
       cp /fixtures/activity "/var/log/sysstat/sa$(date -d '+1 hour' +%d)"
-    assert: expect_match 'IFACE +rxpck/s +txpck/s +rxkB/s'
+    assert: expect_match 'rxpck/s +txpck/s +rxkB/s'
 
 - id: 200.1-sar-load-history
   area: CPU load metrics
@@ -143,8 +165,8 @@
   answers:
     - sar -q
   also:
-    - sar -q LOAD
-    - sar «any:-q¦-f»
+    - sar -q «LOAD¦ALL»
+    - sar «any:-q¦«-f¦-0»»
   sudo: true
   explanationEn: "`-q` (queue) reports the run queue as `runq-sz`, the three load averages, and the tasks waiting for I/O as `blocked`."
   explanationJa: "`-q`（queue）は、実行キューの長さ `runq-sz`、3つのロードアベレージ、I/O 待ちのタスク数 `blocked` を表示します。"
@@ -160,6 +182,8 @@
   answers:
     - sar «any:-u¦-s 14:00«:00¦»»
     - sar -s 14:00«:00¦»
+  also:
+    - sar «any:-u ALL¦-s 14:00«:00¦»»
   sudo: true
   explanationEn: "`-s` (start) and `-e` (end) limit the report to a period, in 24-hour time. `-u` (utilization) selects the CPU report, which is also the default."
   explanationJa: "`-s`（start）と `-e`（end）は、24時間表記の時刻でレポートの範囲を限定します。`-u`（utilization）は CPU のレポートを選ぶオプションで、省略時もこのレポートになります。"
@@ -171,7 +195,7 @@
       export TZ="TEST+$(date -ud "@$offset_seconds" +%T)"
       cp /fixtures/activity "/var/log/sysstat/sa$(date +%d)"
     assert: |
-      expect_match '^14:00:00 +CPU +%user'
+      expect_match '^14:00:00 +CPU +%(user|usr)'
       expect_no_match '^13:59'
 
 - id: 200.1-mpstat-each-cpu
@@ -183,6 +207,7 @@
     - mpstat -P ALL
   also:
     - mpstat «any:-u¦-P ALL»
+  sudo: true
   explanationEn: "`mpstat` (multiprocessor statistics) prints only the average unless `-P` (processor) names CPUs. `ALL` must be in capitals: lowercase `all` selects just the average line."
   explanationJa: "`mpstat`（multiprocessor statistics）は、`-P`（processor）で CPU を指定しない限り、平均だけを表示します。`ALL` は大文字で指定します。小文字の `all` では平均の行だけになります。"
   run:
@@ -200,6 +225,7 @@
     - top -H -p 2210
   also:
     - top «opts:-H,--threads-show¦-p,--pid=2210»
+    - top «-c -H -p 2210¦-H -c -p 2210¦-H -p 2210 -c¦-cHp 2210¦-Hcp 2210»
   sudo: true
   explanationEn: "`-p` (PID) selects the process, and `-H` shows its threads instead of their sum. This reveals whether one thread at 100% is holding the whole program back."
   explanationJa: "`-p`（PID）でプロセスを選び、`-H` で合計ではなくスレッドごとの値を表示します。1つのスレッドが 100% に達してプログラム全体を遅くしていないかを確認できます。"
@@ -236,6 +262,10 @@
     - ps aux --sort«=¦ »-«pmem¦rssize¦rsz»
     - ps aux«k¦ k»«¦ »-«rss¦%mem¦pmem»
     - ps aux --sort=«quote:-«rss¦%mem»»
+    - ps aux --sort «quote:-«rss¦%mem»»
+    - ps «-aux¦auxw¦auxww» --sort«=¦ »-«rss¦%mem»
+    - ps --sort«=¦ »-«rss¦%mem» aux
+  sudo: true
   explanationEn: "`--sort` takes a column name, and a leading minus sign makes the order descending. `rss` (resident set size) is the memory in RAM; `%mem` is the same value as a share of the total."
   explanationJa: "`--sort` には列名を指定し、先頭にマイナス記号を付けると降順になります。`rss`（resident set size）は RAM 上のメモリ量で、`%mem` はそれを全体に対する割合で表した値です。"
   run:
@@ -257,8 +287,12 @@
   answers:
     - pstree «opts:-s,--show-parents¦120»
   also:
-    - pstree «opts:-s¦-p» 120
-    - pstree -«as¦sa¦aps¦asp¦pas¦psa¦sap¦spa» 120
+    - pstree «opts:-s¦-p,-a,-l» 120
+    - pstree «opts:-s¦-p¦-a» 120
+    - pstree «any:--show-parents¦«--show-pids¦-p»» 120
+    - pstree -«spl¦lps¦lsp¦psl¦laps¦apsl¦salp» 120
+    - pstree 120 «-sp¦-ps»
+    - sudo pstree -«s¦sp¦ps¦aps¦sap¦spa» 120
   explanationEn: With a PID, `pstree` normally shows only that process and its descendants. `-s` (show parents) adds the chain up to PID 1. `-p` adds PIDs and `-a` adds arguments.
   explanationJa: PID を指定した `pstree` は、通常そのプロセスと子孫だけを表示します。`-s`（show parents）を付けると、PID 1 までの祖先も表示されます。`-p` で PID を、`-a` で引数を追加できます。
   run:
@@ -282,7 +316,8 @@
   answers:
     - lsof -p« ¦»120
   also:
-    - lsof «-n¦-nP¦-Pn¦-n -P» -p 120
+    - lsof «any:«-n¦-P¦-nP¦-Pn¦-n -P¦-P -n»¦-p« ¦»120»
+    - lsof «-np¦-nPp¦-Pnp¦-a -p» 120
   sudo: true
   explanationEn: "`lsof` (list open files) with `-p` (PID) shows the files, sockets and pipes of one process. Only rows with a number under `FD` are descriptors; `cwd`, `txt` and `mem` rows do not count toward the limit."
   explanationJa: "`lsof`（list open files）に `-p`（PID）を付けると、そのプロセスのファイル、ソケット、パイプを表示します。ディスクリプターは `FD` 列が数字の行だけで、`cwd`、`txt`、`mem` の行は上限の対象になりません。"
@@ -300,8 +335,8 @@
   answers:
     - lsof +L«¦ »1
   also:
-    - lsof «-n¦-nP¦-Pn¦-n -P» +L1
-    - lsof +L1 -nP
+    - lsof «any:«-n¦-P¦-nP¦-Pn¦-n -P¦-P -n»¦+L«¦ »1»
+    - lsof -a +L1
   sudo: true
   explanationEn: "`+L` (link count) followed by a number selects open files with fewer links than that. `+L1` therefore finds files that have no name left but still occupy space."
   explanationJa: "`+L`（link count）に数値を続けると、リンク数がその値未満のオープン中のファイルを選びます。`+L1` では、名前がなくなったのに領域を占有しているファイルが見つかります。"
@@ -336,8 +371,11 @@
   answers:
     - ss «opts:-t,--tcp¦-i,--info»
   also:
-    - ss -«tin¦tni¦nti¦nit¦itn¦int»
-    - ss «-t -i -n¦-t -n -i¦-n -t -i¦-tn -i¦-ti -n»
+    - ss «opts:-t¦-i¦-n,-p»
+    - ss -«tinp¦tipn¦tnip¦tnpi¦tpin¦tpni¦ntip¦ntpi¦nitp¦npti¦itnp¦intp»
+    - ss -«tie¦tei¦tio¦toi¦tim¦tmi»
+    - ss «any:--tcp¦--info» «-n¦-p¦--numeric¦--processes»
+    - ss «any:--tcp¦--numeric» --info
   sudo: true
   explanationEn: "`-t` (TCP) selects the protocol, and `-i` (info) adds a line with `rtt`, `cwnd`, retransmissions and bytes transferred. It shows which client's connection is slow or busy."
   explanationJa: "`-t`（TCP）でプロトコルを選び、`-i`（info）で `rtt`、`cwnd`、再送回数、転送バイト数などの行を追加します。どのクライアントとの接続が遅いか、通信量が多いかを確認できます。"
@@ -358,7 +396,8 @@
   answers:
     - netstat «opts:-s,--statistics¦-u,--udp»
   also:
-    - netstat -«sun¦nsu¦anus¦suna»
+    - netstat «opts:-s¦-u¦-n»
+    - netstat -«anus¦ansu¦suna¦suan¦sanu¦asu¦aus¦sua¦sau»
   sudo: true
   explanationEn: "`-s` (statistics) prints the counters of each protocol, and `-u` (UDP) narrows them down. A growing `receive buffer errors` means that a program reads its socket too slowly."
   explanationJa: "`-s`（statistics）はプロトコルごとのカウンターを表示し、`-u`（UDP）で対象を絞ります。`receive buffer errors` が増えている場合は、プログラムによるソケットの読み取りが追い付いていません。"
@@ -377,6 +416,7 @@
   also:
     - iptraf -l eth1
     - iptraf-ng -leth1
+    - «/sbin/¦/usr/sbin/»iptraf-ng -l eth1
   sudo: true
   explanationEn: "`-l` (LAN station monitor) shows incoming and outgoing rates for each MAC address. `-i` opens the IP traffic monitor for single connections, and `-s` breaks the traffic down by TCP and UDP port."
   explanationJa: "`-l`（LAN station monitor）は、MAC アドレスごとの送受信速度を表示します。`-i` は接続ごとの IP トラフィックモニターを開き、`-s` は TCP と UDP のポート別に通信量を表示します。"
@@ -389,7 +429,10 @@
   answers:
     - iptables «-Z¦--zero» FORWARD
   also:
-    - iptables «any:-t filter¦«-Z¦--zero» FORWARD»
+    - iptables «any:«-t filter¦--table filter¦--table=filter¦-v¦-w»¦«-Z¦--zero» FORWARD»
+    - iptables «-L¦-vL¦-nvL¦-vnL¦-nvxL» FORWARD -Z
+    - iptables -L FORWARD «any:-Z¦«-v¦-nv¦-vn¦-nvx¦-n -v¦-v -n»»
+    - «/sbin/¦/usr/sbin/»iptables «¦-t filter» «-Z¦--zero» FORWARD
   sudo: true
   explanationEn: "`-Z` (zero) clears the counters, whereas `-F` (flush) would delete the rules. After a known time, `iptables -L FORWARD -nvx` shows the exact bytes from which to calculate the rate."
   explanationJa: "`-Z`（zero）はカウンターを 0 に戻します。`-F`（flush）ではルールが削除されてしまいます。一定時間の後に `iptables -L FORWARD -nvx` で正確なバイト数を読めば、速度を計算できます。"

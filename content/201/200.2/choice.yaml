@@ -318,6 +318,14 @@
       noteJa: 終了ステータス 0 に対応し、ここでは 80% 未満の場合です。
   explanationEn: "Nagios and Icinga2 take the state from a plugin's exit status alone: 0 is OK, 1 WARNING, 2 CRITICAL and 3 UNKNOWN. The printed line is shown to the operator. Set the warning threshold early enough to leave time for adding capacity."
   explanationJa: Nagios と Icinga2 は、プラグインの終了ステータスだけで状態を決めます。0 が OK、1 が WARNING、2 が CRITICAL、3 が UNKNOWN です。出力した行は運用担当者向けに表示されます。警告のしきい値は、増強が間に合うように余裕を持って設定します。
+  run:
+    setup: |
+      mount -t tmpfs -o size=6400k tmpfs /srv
+      head -c 5952k /dev/zero > /srv/data
+    script: sh "$LISTING"
+    assert: |
+      expect_output '/srv is 93% full'
+      expect_equal "$STATUS" 1
 
 - id: 200.2-cacti-features
   area: collectd, MRTG, Cacti (awareness)
