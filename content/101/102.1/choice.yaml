@@ -127,11 +127,11 @@
       ja: ハイバネーション
       key: true
       noteEn: Writes the contents of memory to swap before powering off.
-      noteJa: メモリーの内容をスワップに書き出してから電源を切ります。
+      noteJa: メモリの内容をスワップに書き出してから電源を切ります。
     - en: Suspend to RAM
       ja: RAM へのサスペンド
       noteEn: Keeps memory powered and writes no image to disk.
-      noteJa: メモリーへの通電を続けるため、ディスクへの書き出しは不要です。
+      noteJa: メモリへの通電を続けるため、ディスクへの書き出しは不要です。
     - en: Full-disk encryption
       ja: ディスク全体の暗号化
       noteEn: Encrypts blocks as they are written and needs no swap.
@@ -141,7 +141,7 @@
       noteEn: Checks the signatures of boot code and needs no swap.
       noteJa: ブートコードの署名を検証するもので、スワップは不要です。
   explanationEn: Swap is disk space to which the kernel moves memory pages when RAM is short. Hibernation (suspend to disk) also stores the memory image there, so swap must be able to hold it. Without hibernation, a machine with plenty of RAM needs far less than the old rule of twice the RAM.
-  explanationJa: スワップは、RAM が不足したときにカーネルがメモリーページを退避するディスク領域です。ハイバネーション（ディスクへのサスペンド）ではメモリーイメージもここに保存するため、それが収まる容量が必要です。ハイバネーションを使わず RAM も十分なら、「RAM の2倍」という昔の目安よりずっと少なくて済みます。
+  explanationJa: スワップは、RAM が不足したときにカーネルがメモリページを退避するディスク領域です。ハイバネーション（ディスクへのサスペンド）ではメモリイメージもここに保存するため、それが収まる容量が必要です。ハイバネーションを使わず RAM も十分なら、「RAM の2倍」という昔の目安よりずっと少なくて済みます。
 
 - id: 102.1-swap-priority-listing
   area: splitting filesystems and swap

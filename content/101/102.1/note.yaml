@@ -2,7 +2,7 @@ ideas:
   - en: Linux joins all filesystems into one tree. The root filesystem is mounted first, and every other one is attached at a directory, its mount point. Splitting contains growth, allows different mount options and lets data outlive a reinstallation.
     ja: Linux は、すべてのファイルシステムを1つのツリーにまとめます。最初にルートファイルシステムをマウントし、ほかはマウントポイントと呼ぶディレクトリに接続します。分割すると、容量増加の影響を限定でき、マウントオプションを使い分けられ、再インストール時にもデータを残せます。
   - en: Let the role decide the layout. Mail, web, log and database servers write under `/var`; file servers and shared machines need a large `/home`. Swap is a partition or file, and it must hold the memory image if the machine hibernates.
-    ja: レイアウトは役割に合わせて決めます。メール、Web、ログ、データベースのサーバーは `/var` 以下に書き込み、ファイルサーバーや共用マシンには大きな `/home` が必要です。スワップはパーティションかファイルで用意し、ハイバネーションを使うならメモリーイメージが収まる容量にします。
+    ja: レイアウトは役割に合わせて決めます。メール、Web、ログ、データベースのサーバーは `/var` 以下に書き込み、ファイルサーバーや共用マシンには大きな `/home` が必要です。スワップはパーティションかファイルで用意し、ハイバネーションを使うならメモリイメージが収まる容量にします。
   - en: The boot loader must be able to read `/boot`, so keep it on a plain partition when `/` is encrypted or beyond an old BIOS's reach. UEFI machines also need a FAT-formatted EFI System Partition (ESP) for the boot loader itself.
     ja: "`/boot` はブートローダーが読める必要があるため、`/` を暗号化する場合や古い BIOS の読める範囲を超える場合は、通常のパーティションに分けます。UEFI マシンには、ブートローダー自体を置く FAT 形式の EFI システムパーティション（ESP）も必要です。"
   - en: LVM pools physical volumes in a volume group and allocates logical volumes from it. Logical volumes can span disks, grow while in use and have snapshots.

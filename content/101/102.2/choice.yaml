@@ -1,7 +1,7 @@
 - id: 102.2-grub2-partition-name
   area: editing GRUB 2 settings
   en: GRUB 2 and Linux see the disks in the same order. Which Linux device does the `set root` line of this entry refer to?
-  ja: GRUB 2 と Linux は、ディスクを同じ順序で認識しています。このエントリーの `set root` 行が指す Linux のデバイスはどれですか。
+  ja: GRUB 2 と Linux は、ディスクを同じ順序で認識しています。このエントリの `set root` 行が指す Linux のデバイスはどれですか。
   listing: |
     menuentry "Rescue" {
         set root=(hd1,2)
@@ -58,7 +58,7 @@
       noteEn: That would be `default 0` with `timeout 1`.
       noteJa: "`default 0`、`timeout 1` の場合の動作です。"
   explanationEn: In GRUB Legacy each `title` line starts a menu entry, and entries are numbered from 0. `default` names the entry to boot once `timeout` seconds have passed.
-  explanationJa: GRUB Legacy では `title` 行ごとにメニューエントリーが始まり、番号は 0 から数えます。`timeout` の秒数が過ぎると、`default` で指定したエントリーを起動します。
+  explanationJa: GRUB Legacy では `title` 行ごとにメニューエントリが始まり、番号は 0 から数えます。`timeout` の秒数が過ぎると、`default` で指定したエントリを起動します。
 
 - id: 102.2-legacy-config-names
   area: GRUB Legacy setup
@@ -85,7 +85,7 @@
 - id: 102.2-legacy-chainloader
   area: GRUB Legacy setup
   en: What does the last line of this GRUB Legacy entry do?
-  ja: この GRUB Legacy のエントリーで、最終行は何を行いますか。
+  ja: この GRUB Legacy のエントリで、最終行は何を行いますか。
   listing: |
     title Windows
       rootnoverify (hd0,1)
@@ -98,9 +98,9 @@
       noteEn: "`+1` is a block list: one sector from the start of the root device."
       noteJa: "`+1` はブロックリストで、ルートデバイスの先頭から1セクターを表します。"
     - en: Continues with the following entry of the menu
-      ja: メニューの次のエントリーへ処理を移す
+      ja: メニューの次のエントリへ処理を移す
       noteEn: Trying another entry after a failure is the job of `fallback`.
-      noteJa: 失敗時に別のエントリーを試すのは `fallback` です。
+      noteJa: 失敗時に別のエントリを試すのは `fallback` です。
     - en: Loads the boot code in the second disk's MBR
       ja: 2台目のディスクの MBR を読み込む
       noteEn: That would be `chainloader (hd1)+1`.
@@ -170,23 +170,23 @@
     - en: "`/etc/grub.d/40_custom`"
       key: true
       noteEn: Its entries are copied into every generated menu.
-      noteJa: ここに書いたエントリーは、メニューの生成時に毎回取り込まれます。
+      noteJa: ここに書いたエントリは、メニューの生成時に毎回取り込まれます。
     - en: "`/boot/grub/grub.cfg`"
       noteEn: A generated file; manual edits are lost when it is regenerated.
       noteJa: 自動生成されるファイルで、手作業の変更は再生成時に失われます。
     - en: "`/etc/default/grub`"
       noteEn: Holds shell variables, not menu entries.
-      noteJa: シェル変数を設定するファイルで、エントリーは書けません。
+      noteJa: シェル変数を設定するファイルで、エントリは書けません。
     - en: "`/boot/grub/menu.lst`"
       noteEn: The menu of GRUB Legacy, which has no `menuentry` command.
       noteJa: GRUB Legacy のメニューで、`menuentry` は使えません。
   explanationEn: "`grub-mkconfig` runs the executable scripts in `/etc/grub.d/` in name order and joins their output. `40_custom` is provided for hand-written entries. Regenerate `grub.cfg` after editing it."
-  explanationJa: "`grub-mkconfig` は、`/etc/grub.d/` の実行可能なスクリプトを名前順に実行し、その出力を連結します。手書きのエントリー用には `40_custom` が用意されています。編集後は `grub.cfg` を再生成します。"
+  explanationJa: "`grub-mkconfig` は、`/etc/grub.d/` の実行可能なスクリプトを名前順に実行し、その出力を連結します。手書きのエントリ用には `40_custom` が用意されています。編集後は `grub.cfg` を再生成します。"
 
 - id: 102.2-recovery-entry-parameters
   area: editing GRUB 2 settings
   en: A Debian system's menu is generated from these settings. Which of the two parameters does the recovery mode entry pass to the kernel?
-  ja: Debian で、次の設定からメニューを生成しました。リカバリーモードのエントリーは、2つのパラメーターのうちどれをカーネルに渡しますか。
+  ja: Debian で、次の設定からメニューを生成しました。リカバリーモードのエントリは、2つのパラメーターのうちどれをカーネルに渡しますか。
   listing: |
     GRUB_DEFAULT=0
     GRUB_TIMEOUT=5
@@ -197,21 +197,21 @@
       ja: "`audit=1` だけ"
       key: true
       noteEn: "`GRUB_CMDLINE_LINUX` applies to every Linux entry."
-      noteJa: "`GRUB_CMDLINE_LINUX` は、すべての Linux エントリーに適用されます。"
+      noteJa: "`GRUB_CMDLINE_LINUX` は、すべての Linux エントリに適用されます。"
     - en: Only `quiet`
       ja: "`quiet` だけ"
       noteEn: "`GRUB_CMDLINE_LINUX_DEFAULT` is left out of recovery entries."
-      noteJa: "`GRUB_CMDLINE_LINUX_DEFAULT` は、リカバリー用のエントリーには付きません。"
+      noteJa: "`GRUB_CMDLINE_LINUX_DEFAULT` は、リカバリー用のエントリには付きません。"
     - en: Both `audit=1` and `quiet`
       ja: "`audit=1` と `quiet` の両方"
       noteEn: That is what the normal entries get.
-      noteJa: 両方が付くのは通常のエントリーです。
+      noteJa: 両方が付くのは通常のエントリです。
     - en: Neither parameter
       ja: どちらも渡さない
       noteEn: A recovery entry drops only the `_DEFAULT` variable.
       noteJa: リカバリー用で省かれるのは、`_DEFAULT` の付く変数だけです。
   explanationEn: "`GRUB_CMDLINE_LINUX` is added to all Linux entries, and `GRUB_CMDLINE_LINUX_DEFAULT` only to the normal ones. Put parameters that the machine needs in order to boot in the former, and cosmetic ones such as `quiet` in the latter."
-  explanationJa: "`GRUB_CMDLINE_LINUX` はすべての Linux エントリーに、`GRUB_CMDLINE_LINUX_DEFAULT` は通常のエントリーだけに追加されます。起動に欠かせないパラメーターは前者に、`quiet` など表示に関するものは後者に書きます。"
+  explanationJa: "`GRUB_CMDLINE_LINUX` はすべての Linux エントリに、`GRUB_CMDLINE_LINUX_DEFAULT` は通常のエントリだけに追加されます。起動に欠かせないパラメーターは前者に、`quiet` など表示に関するものは後者に書きます。"
 
 - id: 102.2-mbr-contents
   area: fallback boot entries, locations
@@ -227,9 +227,9 @@
       ja: 基本パーティションのテーブル
       key: true
       noteEn: Four entries of 16 bytes follow the boot code.
-      noteJa: ブートコードの後に、16 バイトのエントリーが4つ続きます。
+      noteJa: ブートコードの後に、16 バイトのエントリが4つ続きます。
     - en: The entries of the boot menu
-      ja: ブートメニューのエントリー
+      ja: ブートメニューのエントリ
       noteEn: These are in a regular file under `/boot`.
       noteJa: "`/boot` 以下の通常のファイルにあります。"
     - en: The filesystem drivers of the boot loader
@@ -256,23 +256,23 @@
       noteJa: "`-o` はメニューのテキストの出力先ファイルで、ブートコードは導入されません。"
     - en: "`grub-set-default /dev/sdb`"
       noteEn: Chooses a default menu entry, not a boot disk.
-      noteJa: 既定のメニューエントリーを選ぶコマンドで、起動ディスクは指定できません。
+      noteJa: 既定のメニューエントリを選ぶコマンドで、起動ディスクは指定できません。
   explanationEn: The MBR lies outside every partition, so mirroring partitions does not copy the boot code. Install GRUB on each disk that the BIOS may boot from, and give the whole disk rather than a partition.
   explanationJa: MBR はどのパーティションにも含まれないため、パーティションをミラーリングしてもブートコードは複製されません。BIOS が起動に使う可能性のあるすべてのディスクに GRUB をインストールします。指定するのはパーティションではなくディスク全体です。
 
 - id: 102.2-remember-last-entry
   area: fallback boot entries, locations
   en: On a dual-boot machine, GRUB 2 should preselect whichever entry was chosen last time. Which lines are needed together in `/etc/default/grub`?
-  ja: デュアルブートのマシンで、前回選んだエントリーを GRUB 2 の既定にしたいと考えています。`/etc/default/grub` に組み合わせて記述する必要がある行はどれですか。
+  ja: デュアルブートのマシンで、前回選んだエントリを GRUB 2 の既定にしたいと考えています。`/etc/default/grub` に組み合わせて記述する必要がある行はどれですか。
   options:
     - en: "`GRUB_DEFAULT=saved`"
       key: true
       noteEn: Takes the default from `saved_entry` in `grubenv`.
-      noteJa: "`grubenv` の `saved_entry` を既定のエントリーとして使います。"
+      noteJa: "`grubenv` の `saved_entry` を既定のエントリとして使います。"
     - en: "`GRUB_SAVEDEFAULT=true`"
       key: true
       noteEn: Records each chosen entry as `saved_entry`.
-      noteJa: 選んだエントリーを、そのつど `saved_entry` に記録します。
+      noteJa: 選んだエントリを、そのつど `saved_entry` に記録します。
     - en: "`GRUB_TIMEOUT=-1`"
       noteEn: Makes the menu wait indefinitely.
       noteJa: メニューで無期限に入力を待ちます。
@@ -280,7 +280,7 @@
       noteEn: Puts every kernel in the top-level menu.
       noteJa: すべてのカーネルを最上位のメニューに並べます。
   explanationEn: GRUB 2 keeps a little state between boots in the `grubenv` file. `GRUB_SAVEDEFAULT=true` writes the chosen entry there, and `GRUB_DEFAULT=saved` reads it back. `grub-set-default` writes the same value from the running system.
-  explanationJa: GRUB 2 は、起動をまたいで保持する値を `grubenv` ファイルに保存します。`GRUB_SAVEDEFAULT=true` で選んだエントリーを書き込み、`GRUB_DEFAULT=saved` でそれを読み出します。稼働中のシステムからは `grub-set-default` で同じ値を設定できます。
+  explanationJa: GRUB 2 は、起動をまたいで保持する値を `grubenv` ファイルに保存します。`GRUB_SAVEDEFAULT=true` で選んだエントリを書き込み、`GRUB_DEFAULT=saved` でそれを読み出します。稼働中のシステムからは `grub-set-default` で同じ値を設定できます。
 
 - id: 102.2-rescue-prompt
   area: boot menu and shell

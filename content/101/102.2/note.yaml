@@ -4,9 +4,9 @@ ideas:
   - en: GRUB 2 reads `grub.cfg`, a generated file. Edit `/etc/default/grub` or the scripts in `/etc/grub.d/`, then run `grub-mkconfig -o`. Red Hat and SUSE use `grub2-*` commands and `/boot/grub2/`.
     ja: GRUB 2 が読む `grub.cfg` は自動生成されるファイルです。`/etc/default/grub` や `/etc/grub.d/` のスクリプトを編集してから、`grub-mkconfig -o` を実行します。Red Hat 系と SUSE では、`grub2-*` コマンドと `/boot/grub2/` を使います。
   - en: GRUB Legacy reads `menu.lst` or `grub.conf`, which you edit directly. Its entries use `title`, `root` and `kernel` where GRUB 2 uses `menuentry`, `set root` and `linux`. Both have `initrd` and `chainloader`.
-    ja: GRUB Legacy は `menu.lst` または `grub.conf` を読み、これは直接編集します。エントリーには `title`、`root`、`kernel` を使い、GRUB 2 の `menuentry`、`set root`、`linux` に対応します。`initrd` と `chainloader` は共通です。
+    ja: GRUB Legacy は `menu.lst` または `grub.conf` を読み、これは直接編集します。エントリには `title`、`root`、`kernel` を使い、GRUB 2 の `menuentry`、`set root`、`linux` に対応します。`initrd` と `chainloader` は共通です。
   - en: At the menu, `e` edits an entry for one boot and `c` opens a shell. To boot GRUB 2 by hand, find the partition with `ls`, then run `set root`, `linux`, `initrd` and `boot`.
-    ja: メニューでは、`e` でエントリーを1回限り編集でき、`c` でシェルを開けます。GRUB 2 で手動起動するには、`ls` でパーティションを探し、`set root`、`linux`、`initrd`、`boot` の順に実行します。
+    ja: メニューでは、`e` でエントリを1回限り編集でき、`c` でシェルを開けます。GRUB 2 で手動起動するには、`ls` でパーティションを探し、`set root`、`linux`、`initrd`、`boot` の順に実行します。
 table:
   - code: grub-install /dev/sda
     en: Install the boot code on a disk
@@ -25,25 +25,25 @@ table:
     ja: GRUB 2 の設定
   - code: /etc/grub.d/40_custom
     en: Your own menu entries
-    ja: 独自のメニューエントリー
+    ja: 独自のメニューエントリ
   - code: GRUB_DEFAULT, GRUB_TIMEOUT
     en: Default entry; seconds to wait
-    ja: 既定のエントリー、待ち時間（秒）
+    ja: 既定のエントリ、待ち時間（秒）
   - code: GRUB_CMDLINE_LINUX
     en: Kernel parameters for every Linux entry
-    ja: すべての Linux エントリーに付けるカーネルパラメーター
+    ja: すべての Linux エントリに付けるカーネルパラメーター
   - code: GRUB_CMDLINE_LINUX_DEFAULT
     en: Kernel parameters for all but recovery entries
-    ja: リカバリー用以外のエントリーに付けるカーネルパラメーター
+    ja: リカバリー用以外のエントリに付けるカーネルパラメーター
   - code: grub-reboot, grub-set-default
     en: Choose an entry for the next boot; for every boot, with `GRUB_DEFAULT=saved`
-    ja: 次回だけ、または毎回起動するエントリーを選ぶ（後者は `GRUB_DEFAULT=saved` が必要）
+    ja: 次回だけ、または毎回起動するエントリを選ぶ（後者は `GRUB_DEFAULT=saved` が必要）
   - code: menu.lst, grub.conf
     en: GRUB Legacy menu, in `/boot/grub/`
     ja: "`/boot/grub/` にある GRUB Legacy のメニュー"
 traps:
   - en: "`/dev/sda1` is `(hd0,0)` in GRUB Legacy and `(hd0,1)` in GRUB 2. Both count disks and menu entries from 0."
-    ja: "`/dev/sda1` は、GRUB Legacy では `(hd0,0)`、GRUB 2 では `(hd0,1)` です。ディスクとメニューエントリーは、どちらも 0 から数えます。"
+    ja: "`/dev/sda1` は、GRUB Legacy では `(hd0,0)`、GRUB 2 では `(hd0,1)` です。ディスクとメニューエントリは、どちらも 0 から数えます。"
   - en: "`grub.conf` is GRUB Legacy; `grub.cfg` is GRUB 2."
     ja: "`grub.conf` は GRUB Legacy、`grub.cfg` は GRUB 2 のファイルです。"
   - en: Without `-o`, `grub-mkconfig` only prints the menu.

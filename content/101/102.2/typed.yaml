@@ -71,14 +71,14 @@
   area: fallback boot entries, locations
   command: grub-reboot
   en: On Debian, use GRUB's dedicated tool to select the menu entry with index `2` for the next boot only. Do not restart yet.
-  ja: Debian で GRUB の専用ツールを使い、次回の起動に限って、番号 `2` のメニューエントリーが選ばれるようにしてください。再起動はまだ行いません。
+  ja: Debian で GRUB の専用ツールを使い、次回の起動に限って、番号 `2` のメニューエントリが選ばれるようにしてください。再起動はまだ行いません。
   answers:
     - grub-reboot «quote?:2»
   also:
     - «/sbin/¦/usr/sbin/»grub-reboot 2
   sudo: true
   explanationEn: "`grub-reboot` stores a one-time entry in `grubenv` and, despite its name, does not restart the machine. If a new kernel hangs, the following boot returns to the usual default. `grub-set-default` makes a lasting choice, but only with `GRUB_DEFAULT=saved`."
-  explanationJa: "`grub-reboot` は1回限りのエントリーを `grubenv` に保存します。名前に反して、再起動は行いません。新しいカーネルがハングアップしても、その次の起動では通常の既定に戻ります。恒久的に変更するのは `grub-set-default` ですが、`GRUB_DEFAULT=saved` の設定が必要です。"
+  explanationJa: "`grub-reboot` は1回限りのエントリを `grubenv` に保存します。名前に反して、再起動は行いません。新しいカーネルがハングアップしても、その次の起動では通常の既定に戻ります。恒久的に変更するのは `grub-set-default` ですが、`GRUB_DEFAULT=saved` の設定が必要です。"
 
 - id: 102.2-legacy-partition-name
   area: GRUB Legacy setup
@@ -127,4 +127,4 @@
   answers:
     - «c¦C»
   explanationEn: "`c` (command line) opens the `grub>` prompt, where `ls`, `set`, `linux`, `initrd` and `boot` can start a system by hand. `e` (edit) changes the selected entry instead."
-  explanationJa: "`c`（command line）で `grub>` プロンプトが開き、`ls`、`set`、`linux`、`initrd`、`boot` を使って手動で起動できます。選択中のエントリーを変更するのは `e`（edit）です。"
+  explanationJa: "`c`（command line）で `grub>` プロンプトが開き、`ls`、`set`、`linux`、`initrd`、`boot` を使って手動で起動できます。選択中のエントリを変更するのは `e`（edit）です。"

@@ -108,7 +108,7 @@
       noteEn: Virtio network and block devices add no encryption.
       noteJa: Virtio のネットワークデバイスやブロックデバイスは、暗号化を行いません。
   explanationEn: Emulating real hardware is compatible but slow. Paravirtualized guest drivers exchange data with the hypervisor through shared memory instead. KVM uses Virtio; VMware, Hyper-V, Xen and VirtualBox have their own drivers and guest tools.
-  explanationJa: 実在するハードウェアのエミュレーションは、互換性は高いものの低速です。準仮想化のゲストドライバーは、共有メモリーを通じてハイパーバイザーとデータをやり取りします。KVM は Virtio を使い、VMware、Hyper-V、Xen、VirtualBox にもそれぞれのドライバーやゲストツールがあります。
+  explanationJa: 実在するハードウェアのエミュレーションは、互換性は高いものの低速です。準仮想化のゲストドライバーは、共有メモリを通じてハイパーバイザーとデータをやり取りします。KVM は Virtio を使い、VMware、Hyper-V、Xen、VirtualBox にもそれぞれのドライバーやゲストツールがあります。
 
 - id: 102.6-cloud-config-timing
   area: cloud-init (awareness)

@@ -563,7 +563,7 @@
       ja: ファイルにはシェルの終了時まで書き込まれないため
       key: true
       noteEn: Until then, new entries exist only in the shell's memory.
-      noteJa: それまで、新しい履歴はシェルのメモリー上にだけ存在します。
+      noteJa: それまで、新しい履歴はシェルのメモリ上にだけ存在します。
     - en: The file records only successful commands
       ja: ファイルには成功したコマンドだけが残るため
       noteEn: Commands are recorded whatever their exit status.
@@ -577,12 +577,12 @@
       noteEn: Every interactive Bash uses it, login shell or not.
       noteJa: ログインシェルかどうかにかかわらず、対話型のBashはこのファイルを使います。
   explanationEn: Bash loads the history file at start-up, keeps the list in memory and saves it on exit. `history -a` appends the new entries to the file straight away.
-  explanationJa: Bashは起動時に履歴ファイルを読み込み、履歴をメモリー上で管理して、終了時に保存します。`history -a` を実行すると、新しい履歴をすぐにファイルへ追記できます。
+  explanationJa: Bashは起動時に履歴ファイルを読み込み、履歴をメモリ上で管理して、終了時に保存します。`history -a` を実行すると、新しい履歴をすぐにファイルへ追記できます。
 
 - id: 103.1-history-file-size
   area: recalling earlier commands
   en: Bash should keep 1,000 commands in memory but up to 20,000 lines in `~/.bash_history`. Which variable do you set to `20000`?
-  ja: Bashの履歴をメモリー上には1,000件、`~/.bash_history` には最大20,000行保持したいと考えています。`20000` を設定する変数はどれですか。
+  ja: Bashの履歴をメモリ上には1,000件、`~/.bash_history` には最大20,000行保持したいと考えています。`20000` を設定する変数はどれですか。
   options:
     - en: "`HISTFILESIZE`"
       key: true
@@ -590,7 +590,7 @@
       noteJa: 履歴ファイルの最大行数です。
     - en: "`HISTSIZE`"
       noteEn: The number of commands kept in memory.
-      noteJa: メモリー上に保持するコマンドの数です。
+      noteJa: メモリ上に保持するコマンドの数です。
     - en: "`HISTFILE`"
       noteEn: The path of the history file.
       noteJa: 履歴ファイルのパスです。

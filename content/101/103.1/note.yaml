@@ -6,7 +6,7 @@ ideas:
   - en: A command name is tried as an alias, a function and a builtin, and then searched for in `PATH` from left to right. A name with a slash, such as `./run.sh`, skips the search.
     ja: コマンド名はエイリアス、関数、組み込みコマンドの順に調べられ、その後 `PATH` の左から検索されます。`./run.sh` のようにスラッシュを含む名前は検索されません。
   - en: The history is kept in memory and saved to `~/.bash_history` when the shell exits. Recall a command with the arrow keys, Ctrl+R or a `!` expansion.
-    ja: 履歴はメモリー上で管理され、シェルの終了時に `~/.bash_history` へ保存されます。矢印キー、Ctrl+R、`!` による履歴展開で呼び出せます。
+    ja: 履歴はメモリ上で管理され、シェルの終了時に `~/.bash_history` へ保存されます。矢印キー、Ctrl+R、`!` による履歴展開で呼び出せます。
 table:
   - code: export NAME=value
     en: Set an environment variable
@@ -46,7 +46,7 @@ table:
     ja: 直前、42番、`ssh` で始まる直近のコマンドを再実行する
   - code: HISTSIZE, HISTFILESIZE
     en: History limits in memory and in the file
-    ja: メモリー上とファイル内の履歴の上限
+    ja: メモリ上とファイル内の履歴の上限
 traps:
   - en: An assignment has no spaces around `=`, and neither it nor `export` nor `unset` puts `$` before the name.
     ja: 代入では `=` の前後に空白を入れません。また、代入、`export`、`unset` では変数名に `$` を付けません。

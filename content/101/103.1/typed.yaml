@@ -231,11 +231,11 @@
   area: recalling earlier commands
   command: history
   en: Erase the whole list of earlier commands that the current Bash shell holds in memory.
-  ja: 現在のBashがメモリー上に保持している、過去のコマンドの一覧をすべて消去してください。
+  ja: 現在のBashがメモリ上に保持している、過去のコマンドの一覧をすべて消去してください。
   answers:
     - history -c
   explanationEn: "`-c` (clear) empties the history list in memory without touching the history file. `-d N` (delete) removes one entry."
-  explanationJa: "`-c`（clear）は、履歴ファイルには触れずにメモリー上の履歴を空にします。1件だけ削除するには `-d N`（delete）を使います。"
+  explanationJa: "`-c`（clear）は、履歴ファイルには触れずにメモリ上の履歴を空にします。1件だけ削除するには `-d N`（delete）を使います。"
   run:
     setup: *history-entries
     assert: expect_equal "$(history)" ''
@@ -261,8 +261,8 @@
 - id: 103.1-history-length-variable
   area: recalling earlier commands
   en: Which Bash variable sets how many commands the running shell remembers in memory? Give its name.
-  ja: 実行中のシェルがメモリー上に記憶するコマンドの件数を決めるBashの変数は何ですか。変数名を答えてください。
+  ja: 実行中のシェルがメモリ上に記憶するコマンドの件数を決めるBashの変数は何ですか。変数名を答えてください。
   answers:
     - «¦$»HISTSIZE
   explanationEn: "`HISTSIZE` (history size) limits the list in memory. The separate `HISTFILESIZE` limits the history file."
-  explanationJa: "`HISTSIZE`（history size）はメモリー上の履歴の件数を制限します。履歴ファイルの上限は、別の変数 `HISTFILESIZE` で決まります。"
+  explanationJa: "`HISTSIZE`（history size）はメモリ上の履歴の件数を制限します。履歴ファイルの上限は、別の変数 `HISTFILESIZE` で決まります。"

@@ -787,7 +787,7 @@
 - id: 103.3-dd-write-image
   area: archives and raw copies
   en: A USB stick appears as `/dev/sdc`. Which command writes the bootable disk image `live.iso` to it, partition table included?
-  ja: USBメモリーが `/dev/sdc` として認識されています。起動可能なディスクイメージ `live.iso` を、パーティションテーブルごと書き込むコマンドはどれですか。
+  ja: USBメモリが `/dev/sdc` として認識されています。起動可能なディスクイメージ `live.iso` を、パーティションテーブルごと書き込むコマンドはどれですか。
   options:
     - en: "`dd if=live.iso of=/dev/sdc`"
       key: true
@@ -795,7 +795,7 @@
       noteJa: イメージを読み込み、デバイスの先頭セクターから書き込みます。
     - en: "`dd if=/dev/sdc of=live.iso`"
       noteEn: Overwrites the image with the contents of the stick.
-      noteJa: USBメモリーの内容でイメージを上書きしてしまいます。
+      noteJa: USBメモリの内容でイメージを上書きしてしまいます。
     - en: "`dd if=live.iso of=/dev/sdc1`"
       noteEn: Writes inside one partition and leaves the old table.
       noteJa: パーティションの中に書き込むため、元のテーブルが残ります。

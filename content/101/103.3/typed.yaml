@@ -318,7 +318,7 @@
   also:
     - cpio «-idv¦-ivd¦-vid¦-div¦-idm¦-imd¦-idu¦-iud¦-idmv¦-idvm¦-ivdm¦-imdv¦-imvd¦-ivmd¦-iduv¦-idvu¦-idmu¦-idum¦-idmuv¦-idumv¦-idmvu» < etc.cpio
     - cpio «-i -d -v¦-i -v -d¦-i -d -m¦-i -d -m -v¦-iv --make-directories¦--extract --make-directories --verbose¦--extract --verbose --make-directories» < etc.cpio
-    - cpio «-id¦-idv¦-idm¦-idmv» «< ./etc.cpio¦--no-absolute-filenames < etc.cpio»
+    - cpio «-id¦-idv¦-idm¦-idmv¦--extract --make-directories» «< ./etc.cpio¦--no-absolute-filenames < etc.cpio»
   explanationEn: "`-i` (copy in) extracts the archive on standard input. `-d` (directories) creates the parent directories that the archive does not hold itself."
   explanationJa: "`-i`（copy in）は標準入力のアーカイブを展開します。`-d`（directories）は、アーカイブに含まれていない親ディレクトリを作成します。"
   run:

@@ -308,7 +308,7 @@
 - id: 103.5-free-available-memory
   area: watching running processes
   en: About how much memory can new programs use on this host without swapping?
-  ja: このホストで、新しいプログラムがスワップなしで使えるメモリーはおよそどれだけですか。
+  ja: このホストで、新しいプログラムがスワップなしで使えるメモリはおよそどれだけですか。
   listing: |
     $ free -m
                    total        used        free      shared  buff/cache   available
@@ -321,20 +321,20 @@
       noteJa: 解放可能なキャッシュを含めた、カーネルによる見積もりです。
     - en: 420 MiB
       noteEn: This is only the memory that holds nothing at all.
-      noteJa: まったく使われていないメモリーだけの量です。
+      noteJa: まったく使われていないメモリだけの量です。
     - en: 2467 MiB
       noteEn: This adds free swap to free memory.
-      noteJa: 未使用のメモリーと未使用のスワップの合計です。
+      noteJa: 未使用のメモリと未使用のスワップの合計です。
     - en: 7940 MiB
       noteEn: This is all usable memory, including what programs already hold.
-      noteJa: 使用中の分も含めたメモリーの総量です。
+      noteJa: 使用中の分も含めたメモリの総量です。
   explanationEn: Linux fills idle memory with cache and releases it on demand, so a small `free` value is normal. The `available` column shows what programs can really get.
-  explanationJa: Linuxは空いているメモリーをキャッシュに使い、必要に応じて解放するため、`free` 列の値が小さくても問題ありません。実際にプログラムが使える量は `available` 列で確認します。
+  explanationJa: Linuxは空いているメモリをキャッシュに使い、必要に応じて解放するため、`free` 列の値が小さくても問題ありません。実際にプログラムが使える量は `available` 列で確認します。
 
 - id: 103.5-top-sort-by-memory
   area: watching running processes
   en: In a running `top`, which key sorts the processes by memory use?
-  ja: 実行中の `top` で、プロセスをメモリー使用量の順に並べ替えるキーはどれですか。
+  ja: 実行中の `top` で、プロセスをメモリ使用量の順に並べ替えるキーはどれですか。
   options:
     - en: "`M`"
       key: true
@@ -342,7 +342,7 @@
       noteJa: "`%MEM` 列で並べ替えます。"
     - en: "`m`"
       noteEn: Changes how the memory summary lines are drawn.
-      noteJa: 上部のメモリー情報の表示形式を切り替えます。
+      noteJa: 上部のメモリ情報の表示形式を切り替えます。
     - en: "`P`"
       noteEn: Sorts by CPU use, the default order.
       noteJa: デフォルトであるCPU使用率の順に並べ替えます。
@@ -350,7 +350,7 @@
       noteEn: Sorts by accumulated CPU time.
       noteJa: 累積CPU時間の順に並べ替えます。
   explanationEn: The sort keys of `top` are upper case, `P` for processor, `M` for memory, `T` for time and `N` for PID. Lower-case `k` sends a signal, `r` renices and `q` quits.
-  explanationJa: "`top` の並べ替えキーは大文字で、`P` がCPU、`M` がメモリー、`T` が時間、`N` がPIDです。小文字の `k` はシグナルの送信、`r` はnice値の変更、`q` は終了です。"
+  explanationJa: "`top` の並べ替えキーは大文字で、`P` がCPU、`M` がメモリ、`T` が時間、`N` がPIDです。小文字の `k` はシグナルの送信、`r` はnice値の変更、`q` は終了です。"
 
 - id: 103.5-top-io-wait
   area: watching running processes
@@ -416,7 +416,7 @@
       noteJa: 画面の1行目に表示します。
     - en: "`free`"
       noteEn: Reports memory and swap only.
-      noteJa: メモリーとスワップの状況だけを表示します。
+      noteJa: メモリとスワップの状況だけを表示します。
     - en: "`ps aux`"
       noteEn: Shows figures for each process, with no system summary.
       noteJa: プロセスごとの値を表示し、システム全体の集計はありません。
@@ -506,7 +506,7 @@
 - id: 103.5-ps-resident-memory
   area: filtering, ordering process lists
   en: Which process occupies the most physical memory?
-  ja: 物理メモリーを最も多く使用しているプロセスはどれですか。
+  ja: 物理メモリを最も多く使用しているプロセスはどれですか。
   listing: |
     $ ps -o pid,%cpu,vsz:7,rss:6,time,comm -p 812,930,1044,1207
         PID %CPU     VSZ    RSS     TIME COMMAND
@@ -521,7 +521,7 @@
       noteJa: RSSが最も大きいプロセスです。
     - en: "`java`"
       noteEn: It has the largest virtual size, most of which is not in RAM.
-      noteJa: 仮想メモリーのサイズは最大ですが、大半は物理メモリー上にありません。
+      noteJa: 仮想メモリのサイズは最大ですが、大半は物理メモリ上にありません。
     - en: "`rsync`"
       noteEn: It has the highest CPU percentage.
       noteJa: CPU使用率が最も高いプロセスです。
@@ -529,7 +529,7 @@
       noteEn: It has accumulated the most CPU time.
       noteJa: 累積CPU時間が最も長いプロセスです。
   explanationEn: RSS is the memory that a process currently holds in RAM, in KiB. VSZ is its whole virtual address space. `top` calls the same values RES and VIRT.
-  explanationJa: RSSは、プロセスが現在使用している物理メモリーの量（KiB）です。VSZは仮想アドレス空間全体の大きさです。`top` では、それぞれRESとVIRTと表示されます。
+  explanationJa: RSSは、プロセスが現在使用している物理メモリの量（KiB）です。VSZは仮想アドレス空間全体の大きさです。`top` では、それぞれRESとVIRTと表示されます。
 
 - id: 103.5-ps-sort-descending
   area: filtering, ordering process lists
@@ -665,7 +665,7 @@
       noteEn: Tries to start a program named `7345`.
       noteJa: "`7345` という名前のプログラムを起動しようとします。"
   explanationEn: State `T` means that the process was stopped, for example by SIGSTOP or Ctrl+Z. It keeps its memory and resumes where it left off when it receives SIGCONT.
-  explanationJa: 状態 `T` は、SIGSTOPやCtrl+Zなどでプロセスが一時停止していることを表します。メモリーの内容は保持されており、SIGCONTを受け取ると続きから再開します。
+  explanationJa: 状態 `T` は、SIGSTOPやCtrl+Zなどでプロセスが一時停止していることを表します。メモリの内容は保持されており、SIGCONTを受け取ると続きから再開します。
 
 - id: 103.5-pkill-partial-match
   area: signalling processes

@@ -22,10 +22,10 @@ table:
     ja: 全プロセスをBSD形式、UNIX形式で表示する
   - code: top
     en: "`P` CPU order, `M` memory order, `k` signal, `q` quit"
-    ja: "`P` でCPU順、`M` でメモリー順、`k` でシグナル送信、`q` で終了"
+    ja: "`P` でCPU順、`M` でメモリ順、`k` でシグナル送信、`q` で終了"
   - code: free -h
     en: Memory and swap use
-    ja: メモリーとスワップの使用状況
+    ja: メモリとスワップの使用状況
   - code: uptime
     en: Running time and load over 1, 5 and 15 minutes
     ja: 稼働時間と、1分、5分、15分のロードアベレージ

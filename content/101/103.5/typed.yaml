@@ -129,7 +129,7 @@
   area: watching running processes
   command: free
   en: Print a one-time summary of used and available memory and swap, in automatically scaled units.
-  ja: メモリーとスワップの使用量と空き容量を、読みやすい単位に自動換算して1回だけ表示してください。
+  ja: メモリとスワップの使用量と空き容量を、読みやすい単位に自動換算して1回だけ表示してください。
   answers:
     - free «-h¦--human»
   also:

@@ -73,7 +73,7 @@
       ja: パーティションはないままである
       key: true
       noteEn: "`q` quits and discards the changes held in memory."
-      noteJa: "`q` はメモリー上の変更を破棄して終了します。"
+      noteJa: "`q` はメモリ上の変更を破棄して終了します。"
     - en: It has an unformatted 10 GiB partition
       ja: 未フォーマットの 10 GiB のパーティションがある
       noteEn: That would be the result of leaving with `w`.
@@ -87,7 +87,7 @@
       noteEn: Nothing was saved, so a reboot has nothing to apply.
       noteJa: 何も保存されていないため、再起動しても変わりません。
   explanationEn: "`fdisk` and `gdisk` edit a copy of the partition table in memory. `w` (write) saves it to the disk, and `q` (quit) leaves without saving. `parted`, in contrast, applies each command at once."
-  explanationJa: "`fdisk` と `gdisk` は、メモリー上のパーティションテーブルを編集します。`w`（write）でディスクに保存し、`q`（quit）では保存せずに終了します。これに対して `parted` は、各コマンドをすぐに反映します。"
+  explanationJa: "`fdisk` と `gdisk` は、メモリ上のパーティションテーブルを編集します。`w`（write）でディスクに保存し、`q`（quit）では保存せずに終了します。これに対して `parted` は、各コマンドをすぐに反映します。"
 
 - id: 104.1-mbr-swap-type
   area: MBR and GPT partitioning
@@ -181,7 +181,7 @@
       ja: パーティションを保ったまま、ディスクが GPT に変換される
       key: true
       noteEn: "`gdisk` converts the table in memory at start-up, and `w` saves the result."
-      noteJa: "`gdisk` は起動時にメモリー上で変換し、`w` がその結果を保存します。"
+      noteJa: "`gdisk` は起動時にメモリ上で変換し、`w` がその結果を保存します。"
     - en: The same MBR table is written back unchanged
       ja: 同じ MBR のテーブルがそのまま書き戻される
       noteEn: "`fdisk` would do that; the `w` of `gdisk` writes a GPT."
@@ -195,7 +195,7 @@
       noteEn: "`gdisk` warns about the conversion but carries it out."
       noteJa: "`gdisk` は変換について警告しますが、書き込みは行います。"
   explanationEn: "`gdisk` (GPT fdisk) is an editor for GPT with much the same one-letter commands as `fdisk`. Given an MBR disk, it converts the table in memory. Saving that can make a boot disk unbootable, so leave with `q` unless you want the conversion."
-  explanationJa: "`gdisk`（GPT fdisk）は、`fdisk` とほぼ同じ1文字のコマンドで操作する GPT 用のツールです。MBR のディスクを開くと、メモリー上でテーブルを変換します。保存すると起動ディスクが起動できなくなる場合があるため、変換が目的でなければ `q` で終了します。"
+  explanationJa: "`gdisk`（GPT fdisk）は、`fdisk` とほぼ同じ1文字のコマンドで操作する GPT 用のツールです。MBR のディスクを開くと、メモリ上でテーブルを変換します。保存すると起動ディスクが起動できなくなる場合があるため、変換が目的でなければ `q` で終了します。"
 
 - id: 104.1-mkfs-default-type
   area: formatting ext2/3/4, XFS, VFAT, exFAT

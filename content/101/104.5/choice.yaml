@@ -217,7 +217,7 @@
       noteEn: SUID takes effect with no authentication.
       noteJa: SUID は認証なしで働きます。
     - en: The program stays in memory after it exits
-      ja: 終了した後もプログラムがメモリー上に保持される
+      ja: 終了した後もプログラムがメモリ上に保持される
       noteEn: That was the sticky bit's purpose on old Unix systems.
       noteJa: 昔の UNIX でのスティッキービットの働きです。
   explanationEn: An `s` in the owner's execute position is SUID (set user ID, 4000). The program runs with the rights of the file's owner, not of the caller. That is how `passwd` can update `/etc/shadow` for an ordinary user.

@@ -200,7 +200,7 @@
       noteJa: ディストリビューションのコマンド用で、パッケージによって管理されます。
     - en: "`/usr/local/share`"
       noteEn: For local data that does not depend on the architecture, such as manuals.
-      noteJa: マニュアルなど、アーキテクチャーに依存しないローカルのデータ用です。
+      noteJa: マニュアルなど、アーキテクチャに依存しないローカルのデータ用です。
     - en: "`/var/local`"
       noteEn: For the variable data of programs in `/usr/local`.
       noteJa: "`/usr/local` のプログラムが使う可変データ用です。"
@@ -218,7 +218,7 @@
       noteJa: 再起動をまたいで保持される一時ファイル用です。
     - en: "`/tmp`"
       noteEn: May be emptied at any boot, and is often held in memory.
-      noteJa: 起動時に消去されることがあり、メモリー上に置かれる場合もあります。
+      noteJa: 起動時に消去されることがあり、メモリ上に置かれる場合もあります。
     - en: "`/run`"
       noteEn: Run-time data such as PID files, cleared at every boot.
       noteJa: PID ファイルなどの実行時データ用で、起動のたびに消去されます。
@@ -313,7 +313,7 @@
       noteJa: "`/var/lib` は、プログラムが実行中に更新する状態データ用です。"
     - en: "`/usr/share/acme`"
       noteEn: "`/usr/share` is for data that does not depend on the architecture."
-      noteJa: "`/usr/share` は、アーキテクチャーに依存しないデータ用です。"
+      noteJa: "`/usr/share` は、アーキテクチャに依存しないデータ用です。"
   explanationEn: A package in `/opt` keeps its static files together under `/opt/NAME` instead of spreading them over `/usr`. Its configuration belongs in `/etc/opt/NAME` and its variable data in `/var/opt/NAME`.
   explanationJa: "`/opt` のパッケージは、静的なファイルを `/usr` に分散させず `/opt/NAME` にまとめます。設定は `/etc/opt/NAME` に、可変データは `/var/opt/NAME` に置きます。"
 
@@ -357,4 +357,4 @@
       noteEn: A cache of formatted pages, which may be deleted at any time.
       noteJa: 整形済みページのキャッシュで、いつ削除されてもよい場所です。
   explanationEn: "`/usr/share` holds read-only data that is the same on every architecture, such as manual pages, documentation and time zones. Manual pages are sorted by section into `man1` to `man8`."
-  explanationJa: "`/usr/share` には、マニュアルページ、文書、タイムゾーンなど、アーキテクチャーに依存しない読み取り専用のデータを置きます。マニュアルページは、セクションごとに `man1` から `man8` に分けられます。"
+  explanationJa: "`/usr/share` には、マニュアルページ、文書、タイムゾーンなど、アーキテクチャに依存しない読み取り専用のデータを置きます。マニュアルページは、セクションごとに `man1` から `man8` に分けられます。"

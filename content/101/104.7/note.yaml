@@ -34,7 +34,7 @@ table:
     ja: 管理者が独自にインストールしたソフトウェア
   - code: /usr/share
     en: Manuals and other architecture-independent data
-    ja: マニュアルなど、アーキテクチャーに依存しないデータ
+    ja: マニュアルなど、アーキテクチャに依存しないデータ
   - code: /opt
     en: Self-contained add-on packages
     ja: 独立したツリーを持つ追加パッケージ

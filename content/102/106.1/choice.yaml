@@ -270,11 +270,11 @@
     - en: Only local `alice` and users on `app1`
       ja: ローカルの `alice` と `app1` のユーザーだけ
       noteEn: These entries matter only while access control is enabled.
-      noteJa: これらのエントリーが意味を持つのは、アクセス制御が有効な間だけです。
+      noteJa: これらのエントリが意味を持つのは、アクセス制御が有効な間だけです。
     - en: Only `alice`, connecting from `app1`
       ja: "`app1` から接続する `alice` だけ"
       noteEn: The entries are independent, and a host entry covers all of its users.
-      noteJa: 各エントリーは独立しており、ホストのエントリーはその全ユーザーが対象です。
+      noteJa: 各エントリは独立しており、ホストのエントリはその全ユーザーが対象です。
     - en: Only users who hold the cookie
       ja: クッキーを持っているユーザーだけ
       noteEn: That holds when access control is enabled and the list is empty.
@@ -285,7 +285,7 @@
 - id: 106.1-xauth-list-output
   area: X authorisation, remote display
   en: The variable `XAUTHORITY` is not set. Which statements about this entry are true?
-  ja: 変数 `XAUTHORITY` は設定されていません。次のエントリーについて、正しい記述はどれですか。
+  ja: 変数 `XAUTHORITY` は設定されていません。次のエントリについて、正しい記述はどれですか。
   listing: |
     $ xauth list
     ws1/unix:0  MIT-MAGIC-COOKIE-1  1162773c8a7b713f7900006077a649b4
@@ -309,7 +309,7 @@
       noteEn: "`xhost` changes a list inside the running server and writes no file."
       noteJa: "`xhost` は動作中のサーバー内のリストを変更するだけで、ファイルには書き込みません。"
   explanationEn: With `MIT-MAGIC-COOKIE-1`, a client reads the cookie for the display from the user's authority file and presents it to the server. Whoever has the cookie is admitted, so the file must be readable only by its owner. `xauth` lists, extracts and merges these entries.
-  explanationJa: "`MIT-MAGIC-COOKIE-1` では、クライアントがユーザーの認証ファイルからディスプレイのクッキーを読み取り、サーバーに提示します。クッキーがあれば誰でも接続できるため、このファイルは所有者だけが読めるようにします。エントリーの表示、書き出し、取り込みには `xauth` を使います。"
+  explanationJa: "`MIT-MAGIC-COOKIE-1` では、クライアントがユーザーの認証ファイルからディスプレイのクッキーを読み取り、サーバーに提示します。クッキーがあれば誰でも接続できるため、このファイルは所有者だけが読めるようにします。エントリの表示、書き出し、取り込みには `xauth` を使います。"
 
 - id: 106.1-direct-remote-display
   area: X authorisation, remote display

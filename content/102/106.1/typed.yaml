@@ -61,14 +61,14 @@
   area: X authorisation, remote display
   command: xauth
   en: Show every entry in your X authority file as text, with its display, protocol name and cookie.
-  ja: 自分の X の認証ファイルにあるすべてのエントリー（ディスプレイ、プロトコル名、クッキー）を、テキスト形式で表示してください。
+  ja: 自分の X の認証ファイルにあるすべてのエントリ（ディスプレイ、プロトコル名、クッキー）を、テキスト形式で表示してください。
   answers:
     - xauth list
   also:
     - xauth «-n¦-v¦-i¦-q» list
     - xauth -f «~/.Xauthority¦$HOME/.Xauthority¦"$HOME/.Xauthority"» list
   explanationEn: "`xauth` (X authority) works on `~/.Xauthority`, or on the file named in `XAUTHORITY`. `list` prints every entry, or only those of a display named after it."
-  explanationJa: "`xauth`（X authority）は、`~/.Xauthority` か、`XAUTHORITY` で指定されたファイルを操作します。`list` はすべてのエントリーを表示し、後ろにディスプレイ名を付けるとそのエントリーだけを表示します。"
+  explanationJa: "`xauth`（X authority）は、`~/.Xauthority` か、`XAUTHORITY` で指定されたファイルを操作します。`list` はすべてのエントリを表示し、後ろにディスプレイ名を付けるとそのエントリだけを表示します。"
   run:
     setup: &two_entries |
       touch ~/.Xauthority
@@ -82,7 +82,7 @@
   area: X authorisation, remote display
   command: xauth
   en: Write your X authorisation entry for display `:0`, and no other, to the new file `cookie` in binary format.
-  ja: 自分の X の認証エントリーのうちディスプレイ `:0` のものだけを、新しいファイル `cookie` にバイナリ形式で書き出してください。
+  ja: 自分の X の認証エントリのうちディスプレイ `:0` のものだけを、新しいファイル `cookie` にバイナリ形式で書き出してください。
   answers:
     - xauth extract «¦./»cookie «:0¦:0.0»
   also:
@@ -100,7 +100,7 @@
   area: X authorisation, remote display
   command: xauth
   en: The binary file `ws1.auth` holds X cookies from another account. Bring them into your own authority file, keeping its other entries.
-  ja: バイナリファイル `ws1.auth` に、別のアカウントの X のクッキーが入っています。ほかのエントリーは残したまま、自分の認証ファイルに取り込んでください。
+  ja: バイナリファイル `ws1.auth` に、別のアカウントの X のクッキーが入っています。ほかのエントリは残したまま、自分の認証ファイルに取り込んでください。
   answers:
     - xauth merge «¦./»ws1.auth
   also:
@@ -108,7 +108,7 @@
     - cat «¦./»ws1.auth | xauth merge -
     - xauth «-v¦-q¦-f «~/.Xauthority¦$HOME/.Xauthority¦"$HOME/.Xauthority"»» merge «¦./»ws1.auth
   explanationEn: "`xauth merge` adds the entries of a file written by `xauth extract`, replacing only those that match. This gives one account access to a display, whereas `xhost +HOST` admits every user of a host."
-  explanationJa: "`xauth merge` は、`xauth extract` で書き出したファイルのエントリーを追加し、一致するエントリーだけを置き換えます。ホストの全ユーザーを許可する `xhost +HOST` と違い、特定のアカウントだけにディスプレイを使わせることができます。"
+  explanationJa: "`xauth merge` は、`xauth extract` で書き出したファイルのエントリを追加し、一致するエントリだけを置き換えます。ホストの全ユーザーを許可する `xhost +HOST` と違い、特定のアカウントだけにディスプレイを使わせることができます。"
   run:
     setup: |
       touch ~/.Xauthority ws1.auth
@@ -130,7 +130,7 @@
     - xauth remove «unix:1¦$(hostname)/unix:1¦"$(hostname)/unix:1"¦$HOSTNAME/unix:1¦«quote::1»»
     - xauth «-v¦-q¦-f «~/.Xauthority¦$HOME/.Xauthority¦"$HOME/.Xauthority"»» remove :1
   explanationEn: "`xauth remove` deletes the entries that match a display name. It changes only the file, so a running X server does not disconnect its clients."
-  explanationJa: "`xauth remove` は、ディスプレイ名に一致するエントリーを削除します。変更するのはファイルだけで、動作中の X サーバーに接続済みのクライアントは切断されません。"
+  explanationJa: "`xauth remove` は、ディスプレイ名に一致するエントリを削除します。変更するのはファイルだけで、動作中の X サーバーに接続済みのクライアントは切断されません。"
   run:
     setup: *two_entries
     assert: |

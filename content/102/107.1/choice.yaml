@@ -83,7 +83,7 @@
 - id: 107.1-shadow-lock-prefix
   area: account database fields
   en: What does this entry (hash shortened) show about `mika`?
-  ja: このエントリー（ハッシュは一部省略）から、`mika` について何が分かりますか。
+  ja: このエントリ（ハッシュは一部省略）から、`mika` について何が分かりますか。
   listing: |
     # getent shadow mika
     mika:!$6$Qm3v...:20148:0:99999:7:::
@@ -242,7 +242,7 @@
       noteEn: The home directory and mail spool are removed only with `-r`.
       noteJa: ホームディレクトリとメールスプールは、`-r` を付けた場合だけ削除されます。
     - en: His line in `/etc/shadow`
-      ja: "`/etc/shadow` のエントリー"
+      ja: "`/etc/shadow` のエントリ"
       noteEn: The hash and aging data are deleted with the account.
       noteJa: ハッシュと期限情報はアカウントと一緒に削除されます。
     - en: His name in the member lists of `/etc/group`
@@ -250,9 +250,9 @@
       noteEn: "`userdel` takes the user out of every supplementary group."
       noteJa: "`userdel` はユーザーをすべての補助グループから外します。"
     - en: A disabled line in `/etc/passwd`
-      ja: "`/etc/passwd` の無効化されたエントリー"
+      ja: "`/etc/passwd` の無効化されたエントリ"
       noteEn: The line is deleted, not disabled.
-      noteJa: エントリーは無効化ではなく削除されます。
+      noteJa: エントリは無効化ではなく削除されます。
   explanationEn: Plain `userdel` edits only the account databases. `userdel -r` also removes the home directory and mail spool. Files elsewhere stay in both cases.
   explanationJa: オプションなしの `userdel` は、アカウント情報のファイルだけを変更します。`userdel -r` はホームディレクトリとメールスプールも削除します。それ以外の場所のファイルは、どちらの場合も残ります。
 
@@ -290,7 +290,7 @@
 - id: 107.1-getent-directory-user
   area: account database fields
   en: "`grep` finds nothing, yet `getent` prints an entry. What explains the difference?"
-  ja: "`grep` では何も見つかりませんが、`getent` はエントリーを表示します。この違いの理由はどれですか。"
+  ja: "`grep` では何も見つかりませんが、`getent` はエントリを表示します。この違いの理由はどれですか。"
   listing: |
     $ grep hana /etc/passwd
     $ getent passwd hana
@@ -310,9 +310,9 @@
       noteEn: Every line of `/etc/passwd` is readable by everyone.
       noteJa: "`/etc/passwd` はすべての行を全ユーザーが読めます。"
     - en: The line is written at the user's first login
-      ja: エントリーは初回ログイン時に書き込まれる
+      ja: エントリは初回ログイン時に書き込まれる
       noteEn: A local account gets its line when it is created.
-      noteJa: ローカルアカウントのエントリーは作成時に書き込まれます。
+      noteJa: ローカルアカウントのエントリは作成時に書き込まれます。
   explanationEn: "`getent` looks entries up through the Name Service Switch, as other programs do. It therefore sees accounts from LDAP, SSSD or NIS as well as local ones, while `grep` sees only the file."
   explanationJa: "`getent` は、ほかのプログラムと同じくネームサービススイッチ（NSS）を通して検索します。そのため、ローカルのアカウントに加えて LDAP、SSSD、NIS のアカウントも表示できます。`grep` が調べるのはファイルの内容だけです。"
 
@@ -753,7 +753,7 @@
       ja: UID 1007 のアカウントがシステムに存在しない
       key: true
       noteEn: With no entry to look up, `ls` prints the stored number.
-      noteJa: 対応するエントリーがないと、`ls` は記録された数値をそのまま表示します。
+      noteJa: 対応するエントリがないと、`ls` は記録された数値をそのまま表示します。
     - en: The owner's password is locked
       ja: 所有者のパスワードがロックされている
       noteEn: A locked account still resolves to its name.
@@ -761,7 +761,7 @@
     - en: The owner's account has passed its expiry date
       ja: 所有者のアカウントが、設定された有効期限をすでに過ぎている
       noteEn: Expiry blocks logins but leaves the entry in place.
-      noteJa: 期限切れでログインはできなくなりますが、エントリーは残ります。
+      noteJa: 期限切れでログインはできなくなりますが、エントリは残ります。
     - en: The owner is not a member of `staff`
       ja: 所有者が `staff` に所属していない
       noteEn: A file's owner and group are independent of each other.

@@ -249,7 +249,7 @@
   area: account database fields
   command: getent
   en: With a single command and no pipe, print the entry of the group `sales`, whether it is defined locally or in LDAP.
-  ja: パイプを使わず1つのコマンドで、グループ `sales` のエントリーを表示してください。ローカルと LDAP のどちらで定義されていても表示できるようにします。
+  ja: パイプを使わず1つのコマンドで、グループ `sales` のエントリを表示してください。ローカルと LDAP のどちらで定義されていても表示できるようにします。
   answers:
     - getent group «quote?:sales»
   sudo: true

@@ -1,7 +1,7 @@
 - id: 107.2-crontab-field-order
   area: recurring and one-off jobs
   en: When does this crontab entry run?
-  ja: この crontab のエントリーはいつ実行されますか。
+  ja: この crontab のエントリはいつ実行されますか。
   listing: |
     15 4 1 * * /usr/local/bin/invoice
   options:
@@ -28,7 +28,7 @@
 - id: 107.2-crontab-step-and-range
   area: recurring and one-off jobs
   en: How many times does this crontab entry run on a Tuesday?
-  ja: この crontab のエントリーは、火曜日に何回実行されますか。
+  ja: この crontab のエントリは、火曜日に何回実行されますか。
   listing: |
     */20 9-11 * * 1-5 /usr/local/bin/poll
   options:
@@ -73,7 +73,7 @@
 - id: 107.2-crontab-day-fields-union
   area: recurring and one-off jobs
   en: On which days does this crontab entry run?
-  ja: この crontab のエントリーが実行されるのはどの日ですか。
+  ja: この crontab のエントリが実行されるのはどの日ですか。
   listing: |
     0 6 13 * 5 /usr/local/bin/audit
   options:
@@ -403,7 +403,7 @@
       noteEn: An `at` job is a spool file and survives a reboot.
       noteJa: "`at` のジョブはスプールファイルなので、再起動後も残ります。"
   explanationEn: Cron only compares its entries with the current time, so a run missed during a shutdown is lost. An `at` job stays queued until it has run. For recurring jobs that must catch up, use anacron or a persistent systemd timer.
-  explanationJa: cron はエントリーを現在時刻と照合するだけなので、停止中の予定は実行されません。`at` のジョブは実行されるまでキューに残ります。定期ジョブの実行漏れを補うには、anacron や `Persistent=true` の systemd タイマーを使います。
+  explanationJa: cron はエントリを現在時刻と照合するだけなので、停止中の予定は実行されません。`at` のジョブは実行されるまでキューに残ります。定期ジョブの実行漏れを補うには、anacron や `Persistent=true` の systemd タイマーを使います。
 
 - id: 107.2-at-submit-command
   area: recurring and one-off jobs

@@ -76,7 +76,7 @@
       ja: システムクロックのみ
       key: true
       noteEn: "`date` sets the clock that the kernel keeps in memory."
-      noteJa: "`date` が設定するのは、カーネルがメモリー上で管理するクロックです。"
+      noteJa: "`date` が設定するのは、カーネルがメモリ上で管理するクロックです。"
     - en: The hardware clock only
       ja: ハードウェアクロックのみ
       noteEn: That is what `hwclock --set --date` does.
@@ -212,7 +212,7 @@
       ja: "`/etc/localtime` は `/usr/share/zoneinfo/` 以下のファイルへのリンクである"
       key: true
       noteEn: The C library reads the zone's rules through this link.
-      noteJa: C ライブラリーは、このリンクを通してタイムゾーンの規則を読み込みます。
+      noteJa: C ライブラリは、このリンクを通してタイムゾーンの規則を読み込みます。
     - en: "`/etc/timezone` holds the zone's name as plain text"
       ja: "`/etc/timezone` にはタイムゾーン名がテキストで書かれている"
       key: true
@@ -273,7 +273,7 @@
     - en: The last time received from each server
       ja: 各サーバーから最後に受信した時刻
       noteEn: Samples are kept in memory and summarized by `ntpq -p`.
-      noteJa: 測定値はメモリー上に保持され、`ntpq -p` で概要を確認できます。
+      noteJa: 測定値はメモリ上に保持され、`ntpq -p` で概要を確認できます。
     - en: The addresses of refused clients
       ja: 拒否したクライアントのアドレス一覧
       noteEn: Access is governed by `restrict` lines, which write no such list.

@@ -116,7 +116,7 @@
   area: time zone selection
   command: ln
   en: In a container without systemd, switch the system time zone to `Europe/Paris` by replacing the existing symbolic link in one command. Use absolute paths.
-  ja: systemd のないコンテナーで、既存のシンボリックリンクを1つのコマンドで置き換え、システムのタイムゾーンを `Europe/Paris` に変更してください。パスは絶対パスで指定します。
+  ja: systemd のないコンテナで、既存のシンボリックリンクを1つのコマンドで置き換え、システムのタイムゾーンを `Europe/Paris` に変更してください。パスは絶対パスで指定します。
   answers:
     - ln «opts:-s,--symbolic¦-f,--force¦/usr/share/zoneinfo/Europe/Paris¦/etc/localtime»
   also:

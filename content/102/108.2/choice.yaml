@@ -352,7 +352,7 @@
 - id: 108.2-journal-unprivileged-user
   area: reading the journal
   en: The user `alice` sees only her own entries in `journalctl`. Which group lets her read the whole system journal without becoming root?
-  ja: ユーザー `alice` が `journalctl` を実行しても、自分のエントリーしか表示されません。root にならずにシステムのジャーナル全体を読めるようにするには、どのグループに追加しますか。
+  ja: ユーザー `alice` が `journalctl` を実行しても、自分のエントリしか表示されません。root にならずにシステムのジャーナル全体を読めるようにするには、どのグループに追加しますか。
   options:
     - en: "`systemd-journal`"
       key: true
@@ -373,7 +373,7 @@
 - id: 108.2-journal-verbose-output
   area: reading the journal
   en: Which `journalctl` option shows each entry with all of its fields, as in this excerpt?
-  ja: 次の抜粋のように、各エントリーをすべてのフィールドとともに表示する `journalctl` のオプションはどれですか。
+  ja: 次の抜粋のように、各エントリをすべてのフィールドとともに表示する `journalctl` のオプションはどれですか。
   listing: |
     Mon 2025-03-10 14:30:02.564693 UTC [s=b90a29f5...]
         _UID=1000
@@ -400,12 +400,12 @@
       noteEn: Also written `-x`, it adds explanatory help texts to known messages.
       noteJa: "`-x` と同じで、既知のメッセージに説明文を付け加えます。"
   explanationEn: A journal entry is a set of fields stored in a binary, indexed file, and `-o` chooses how to print it. `verbose` reveals the field names, each of which can be used as a filter, as in `journalctl _PID=2817`. Fields that start with an underscore are added by journald and cannot be forged by the sender.
-  explanationJa: ジャーナルのエントリーはフィールドの集まりで、インデックス付きのバイナリファイルに保存され、表示形式は `-o` で選びます。`verbose` で確認したフィールドは、`journalctl _PID=2817` のように絞り込みに使えます。アンダースコアで始まるフィールドは journald が付けるもので、送信側は偽装できません。
+  explanationJa: ジャーナルのエントリはフィールドの集まりで、インデックス付きのバイナリファイルに保存され、表示形式は `-o` で選びます。`verbose` で確認したフィールドは、`journalctl _PID=2817` のように絞り込みに使えます。アンダースコアで始まるフィールドは journald が付けるもので、送信側は偽装できません。
 
 - id: 108.2-journal-field-matches
   area: reading the journal
   en: Which entries does `journalctl _UID=1000 _COMM=ssh _COMM=scp` show?
-  ja: "`journalctl _UID=1000 _COMM=ssh _COMM=scp` が表示するエントリーはどれですか。"
+  ja: "`journalctl _UID=1000 _COMM=ssh _COMM=scp` が表示するエントリはどれですか。"
   options:
     - en: Those of `ssh` or `scp` running as UID 1000
       ja: UID 1000 で動作した `ssh` または `scp` のもの
@@ -452,7 +452,7 @@
 - id: 108.2-journal-numeric-priority
   area: journal time/unit/priority filters
   en: Which entries does `journalctl -p 3` show?
-  ja: "`journalctl -p 3` が表示するエントリーはどれですか。"
+  ja: "`journalctl -p 3` が表示するエントリはどれですか。"
   options:
     - en: Those of priority `err` or more severe
       ja: プライオリティが `err` か、それより重要度が高いもの
@@ -477,7 +477,7 @@
 - id: 108.2-journal-boot-offset
   area: journal time/unit/priority filters
   en: The server froze on the night of 8 March and was restarted the next morning. Which command shows the last 50 entries before the freeze?
-  ja: サーバーが3月8日の夜にフリーズし、翌朝に再起動しました。フリーズ直前の50件のエントリーを表示するコマンドはどれですか。
+  ja: サーバーが3月8日の夜にフリーズし、翌朝に再起動しました。フリーズ直前の50件のエントリを表示するコマンドはどれですか。
   listing: |
     # journalctl --list-boots
     IDX BOOT ID                          FIRST ENTRY                 LAST ENTRY
@@ -488,10 +488,10 @@
     - en: "`journalctl -b -2 -n 50`"
       key: true
       noteEn: Boot -2 is the one whose last entry is from the night of 8 March.
-      noteJa: 最後のエントリーが3月8日の夜になっているのは、-2 の起動です。
+      noteJa: 最後のエントリが3月8日の夜になっているのは、-2 の起動です。
     - en: "`journalctl -b -1 -n 50`"
       noteEn: It shows the end of the previous boot, on 10 March.
-      noteJa: 前回の起動の末尾、つまり3月10日のエントリーを表示します。
+      noteJa: 前回の起動の末尾、つまり3月10日のエントリを表示します。
     - en: "`journalctl -b 2 -n 50`"
       noteEn: A positive number counts from the oldest boot, so this is the one of 9 March.
       noteJa: 正の数は最も古い起動から数えるため、3月9日の起動になります。
@@ -544,11 +544,11 @@
     - en: Create the directory `/run/log/journal/`
       ja: "`/run/log/journal/` ディレクトリを作成する"
       noteEn: "`/run` is in memory, and is where the journal is being kept now."
-      noteJa: "`/run` はメモリー上にあり、現在のジャーナルはここに保存されています。"
+      noteJa: "`/run` はメモリ上にあり、現在のジャーナルはここに保存されています。"
     - en: Set `Storage=volatile`
       ja: "`Storage=volatile` に設定する"
       noteEn: It keeps the journal in memory in every case.
-      noteJa: ジャーナルを常にメモリー上だけに保存する設定です。
+      noteJa: ジャーナルを常にメモリ上だけに保存する設定です。
   explanationEn: A persistent journal lives in `/var/log/journal/` and a volatile one in `/run/log/journal/`. `auto` uses the persistent directory only if it already exists, while `persistent` creates it when needed.
   explanationJa: 永続的なジャーナルは `/var/log/journal/` に、一時的なジャーナルは `/run/log/journal/` に保存されます。`auto` は永続化用のディレクトリがすでにある場合にだけそれを使い、`persistent` は必要に応じて作成します。
 
@@ -578,7 +578,7 @@
       noteEn: "`RuntimeMaxUse` caps the journal in `/run/log/journal/`."
       noteJa: "`RuntimeMaxUse` は、`/run/log/journal/` のジャーナルの上限です。"
   explanationEn: Settings that start with `System` apply to the journal on disk, and those with `Runtime` to the one in memory. journald honours both `MaxUse` and `KeepFree`, and deletes the oldest archived files when the stricter one is reached.
-  explanationJa: "`System` で始まる設定はディスク上のジャーナルに、`Runtime` で始まる設定はメモリー上のジャーナルに適用されます。journald は `MaxUse` と `KeepFree` の両方を守り、厳しいほうの制限に達すると、アーカイブ済みのファイルを古い順に削除します。"
+  explanationJa: "`System` で始まる設定はディスク上のジャーナルに、`Runtime` で始まる設定はメモリ上のジャーナルに適用されます。journald は `MaxUse` と `KeepFree` の両方を守り、厳しいほうの制限に達すると、アーカイブ済みのファイルを古い順に削除します。"
 
 - id: 108.2-vacuum-active-files
   area: vacuuming the journal
@@ -598,7 +598,7 @@
       noteEn: Vacuuming deletes archived files only.
       noteJa: vacuum が削除するのは、アーカイブ済みのファイルだけです。
     - en: The option only sets a limit for future entries
-      ja: このオプションは今後のエントリーの上限を設定するだけのため
+      ja: このオプションは今後のエントリの上限を設定するだけのため
       noteEn: It acts once, at once; the lasting limit is `SystemMaxUse`.
       noteJa: その場で1回だけ働くオプションです。恒久的な上限は `SystemMaxUse` で設定します。
     - en: The files are deleted only at the next boot
@@ -627,7 +627,7 @@
       noteJa: "`/mnt` を起点として、通常のジャーナルのディレクトリを探します。"
     - en: "`journalctl -D /mnt/run/log/journal`"
       noteEn: "`/run` was in memory, so nothing of it is left on the disk."
-      noteJa: "`/run` はメモリー上にあったため、ディスクには何も残っていません。"
+      noteJa: "`/run` はメモリ上にあったため、ディスクには何も残っていません。"
     - en: "`journalctl -b -1`"
       noteEn: It searches the rescue system's own journal.
       noteJa: レスキューシステム自身のジャーナルを検索します。

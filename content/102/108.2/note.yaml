@@ -22,7 +22,7 @@ table:
     ja: コマンドの出力をジャーナルに記録する
   - code: journalctl -u UNIT
     en: Entries of one unit
-    ja: 指定したユニットのエントリーを表示する
+    ja: 指定したユニットのエントリを表示する
   - code: journalctl -b -p err
     en: Errors and worse from this boot; `-b -1` is the previous boot
     ja: 今回の起動の `err` 以上を表示する（`-b -1` は前回の起動）
@@ -31,7 +31,7 @@ table:
     ja: 期間を指定して表示する（`--since`、`--until`）
   - code: journalctl -f
     en: Follow new entries; `-n 20` shows the last 20
-    ja: 新しいエントリーを表示し続ける（`-n 20` は最新の20件）
+    ja: 新しいエントリを表示し続ける（`-n 20` は最新の20件）
   - code: journalctl _UID=1000
     en: Filter on a field
     ja: フィールドで絞り込む

@@ -2,7 +2,7 @@
   area: journal time/unit/priority filters
   command: journalctl
   en: Show every journal entry for the unit `nginx.service`, with the option made for that.
-  ja: 専用のオプションを使い、ユニット `nginx.service` に関するジャーナルのエントリーをすべて表示してください。
+  ja: 専用のオプションを使い、ユニット `nginx.service` に関するジャーナルのエントリをすべて表示してください。
   answers:
     - journalctl «opts:-u,--unit=nginx«¦.service»»
   also:
@@ -25,7 +25,7 @@
   area: reading the journal
   command: journalctl
   en: Watch the whole journal live, so that new entries are printed as they arrive. Give no number of entries.
-  ja: ジャーナル全体を監視し、新しいエントリーが追加されるたびに表示され続けるようにしてください。表示件数は指定しません。
+  ja: ジャーナル全体を監視し、新しいエントリが追加されるたびに表示され続けるようにしてください。表示件数は指定しません。
   answers:
     - journalctl «-f¦--follow»
   also:
@@ -34,7 +34,7 @@
     - journalctl «any:--no-pager¦«-f¦--follow»»
   sudo: true
   explanationEn: "`-f` (follow) prints the latest entries and then waits for more, like `tail -f`. Press Ctrl+C to stop."
-  explanationJa: "`-f`（follow）は、`tail -f` と同じように最新のエントリーを表示した後、追加されるエントリーを待ち続けます。終了するには Ctrl+C を押します。"
+  explanationJa: "`-f`（follow）は、`tail -f` と同じように最新のエントリを表示した後、追加されるエントリを待ち続けます。終了するには Ctrl+C を押します。"
   run:
     setup: |
       source /fixtures/helpers.sh
@@ -51,7 +51,7 @@
   area: reading the journal
   command: journalctl
   en: Show only the `20` most recent journal entries, without a pipe.
-  ja: パイプを使わずに、ジャーナルの最新のエントリー `20` 件だけを表示してください。
+  ja: パイプを使わずに、ジャーナルの最新のエントリ `20` 件だけを表示してください。
   answers:
     - journalctl «opts:-n,--lines=20»
   also:
@@ -60,7 +60,7 @@
     - journalctl «-e -n 20¦-n 20 -e¦-en 20»
   sudo: true
   explanationEn: "`-n` (number of lines) limits the output to the newest entries, 10 if no number is given. Add `-r` (reverse) to put the newest first."
-  explanationJa: "`-n`（number）は、表示を最新のエントリーだけに絞ります。件数を省略すると10件です。`-r`（reverse）を加えると新しい順に表示されます。"
+  explanationJa: "`-n`（number）は、表示を最新のエントリだけに絞ります。件数を省略すると10件です。`-r`（reverse）を加えると新しい順に表示されます。"
   run:
     setup: *install_recorded_journal
     assert: |
@@ -71,7 +71,7 @@
   area: journal time/unit/priority filters
   command: journalctl
   en: From the whole journal, show the entries whose priority is `warning` or more severe.
-  ja: ジャーナル全体から、プライオリティが `warning` 以上のエントリーを表示してください。
+  ja: ジャーナル全体から、プライオリティが `warning` 以上のエントリを表示してください。
   answers:
     - journalctl «opts:-p,--priority=warning»
     - journalctl «opts:-p,--priority=4»
@@ -94,7 +94,7 @@
   area: journal time/unit/priority filters
   command: journalctl
   en: Show the journal entries of the last hour, using a relative time.
-  ja: 相対的な時間の指定を使い、直近1時間のジャーナルのエントリーを表示してください。
+  ja: 相対的な時間の指定を使い、直近1時間のジャーナルのエントリを表示してください。
   answers:
     - journalctl «--since ¦--since=¦-S »«"1 hour ago"¦'1 hour ago'»
     - journalctl «--since ¦--since=¦-S »-1h
@@ -117,7 +117,7 @@
   area: journal time/unit/priority filters
   command: journalctl
   en: Show the journal entries from the start of `2024-03-02` up to the start of `2024-03-03`. Give the dates without times.
-  ja: "`2024-03-02` の0時から `2024-03-03` の0時までのジャーナルのエントリーを表示してください。時刻は付けず、日付だけを指定します。"
+  ja: "`2024-03-02` の0時から `2024-03-03` の0時までのジャーナルのエントリを表示してください。時刻は付けず、日付だけを指定します。"
   answers:
     - journalctl «any:--since 2024-03-02¦--until 2024-03-03»
     - journalctl «any:-S 2024-03-02¦-U 2024-03-03»
@@ -141,7 +141,7 @@
   area: reading the journal
   command: journalctl
   en: With a field match, show the journal entries from processes that ran with user ID `1000`.
-  ja: フィールドによる絞り込みを使い、ユーザー ID `1000` で動作したプロセスのジャーナルのエントリーを表示してください。
+  ja: フィールドによる絞り込みを使い、ユーザー ID `1000` で動作したプロセスのジャーナルのエントリを表示してください。
   answers:
     - journalctl «quote?:_UID=1000»
   also:
@@ -221,7 +221,7 @@
   area: reading offline journals
   command: journalctl
   en: Journal files from a failed server have been copied into `/srv/rescue`. Show their entries by naming that directory.
-  ja: 故障したサーバーのジャーナルファイルを `/srv/rescue` にコピーしました。このディレクトリを指定して、エントリーを表示してください。
+  ja: 故障したサーバーのジャーナルファイルを `/srv/rescue` にコピーしました。このディレクトリを指定して、エントリを表示してください。
   answers:
     - journalctl «opts:-D,--directory=/srv/rescue«¦/»»
   also:
@@ -275,7 +275,7 @@
     - echo finished | logger --tag« ¦=»backup
   sudo: true
   explanationEn: "`-t` (tag) sets the name that precedes the message in the log, in place of your user name. `journalctl -t backup` finds such entries later."
-  explanationJa: "`-t`（tag）は、ログでメッセージの前に付く名前を指定します。省略時はユーザー名です。記録したエントリーは `journalctl -t backup` で検索できます。"
+  explanationJa: "`-t`（tag）は、ログでメッセージの前に付く名前を指定します。省略時はユーザー名です。記録したエントリは `journalctl -t backup` で検索できます。"
   run:
     setup: |
       source /fixtures/helpers.sh

@@ -1,7 +1,7 @@
 - id: 109.1-netmask-from-prefix
   area: netmasks and CIDR
   en: A printer must join the same subnet as this interface, and its setup page asks for a dotted netmask. What do you enter?
-  ja: プリンターをこのインターフェイスと同じサブネットに接続します。設定画面にはドット区切りのネットマスクが必要です。何を入力しますか。
+  ja: プリンターをこのインターフェースと同じサブネットに接続します。設定画面にはドット区切りのネットマスクが必要です。何を入力しますか。
   listing: |
     $ ip -br -4 addr show eth0
     eth0    UP    192.168.4.37/27
@@ -67,7 +67,7 @@
 - id: 109.1-on-link-neighbors
   area: netmasks and CIDR
   en: Which addresses are in the same subnet as this interface?
-  ja: このインターフェイスと同じサブネットに属するアドレスはどれですか。
+  ja: このインターフェースと同じサブネットに属するアドレスはどれですか。
   listing: |
     $ ip -br -4 addr show eth0
     eth0    UP    10.4.7.20/23
@@ -158,7 +158,7 @@
       noteEn: Gateways on a LAN usually have private addresses.
       noteJa: LAN のゲートウェイには、通常プライベートアドレスを使います。
   explanationEn: A gateway must be directly reachable, which normally means in the same subnet as the interface. A /25 splits the last octet into 0–127 and 128–255, so matching in the first three octets is not enough.
-  explanationJa: ゲートウェイには直接到達できる必要があり、通常はインターフェイスと同じサブネットに置きます。/25 は第4オクテットを 0〜127 と 128〜255 に分けるため、先頭3オクテットが同じだけでは不十分です。
+  explanationJa: ゲートウェイには直接到達できる必要があり、通常はインターフェースと同じサブネットに置きます。/25 は第4オクテットを 0〜127 と 128〜255 に分けるため、先頭3オクテットが同じだけでは不十分です。
   run:
     setup: |
       ip link add eth0 type veth peer name peer0
@@ -561,7 +561,7 @@
     - en: Unicast
       ja: ユニキャスト
       noteEn: It reaches one interface, in both versions.
-      noteJa: 1つのインターフェイスに届く方式で、どちらにもあります。
+      noteJa: 1つのインターフェースに届く方式で、どちらにもあります。
   explanationEn: IPv6 has unicast, multicast and anycast addresses, but no broadcast. Jobs that IPv4 does by broadcast go to multicast groups in `ff00::/8`.
   explanationJa: IPv6 にはユニキャスト、マルチキャスト、エニーキャストがあり、ブロードキャストはありません。IPv4 がブロードキャストで行う処理には、`ff00::/8` のマルチキャストグループを使います。
 
@@ -636,7 +636,7 @@
 - id: 109.1-ipv6-address-kinds
   area: IPv6 essentials
   en: Which of this interface's addresses is a unique local address, the IPv6 counterpart of a private IPv4 address?
-  ja: このインターフェイスのアドレスのうち、IPv4 のプライベートアドレスに相当するユニークローカルアドレスはどれですか。
+  ja: このインターフェースのアドレスのうち、IPv4 のプライベートアドレスに相当するユニークローカルアドレスはどれですか。
   listing: |
     $ ip -6 addr show eth0 | awk '/inet6/ {print $2}'
     2001:db8:7::15/64
@@ -686,7 +686,7 @@
       noteEn: That describes the loopback address, `::1`.
       noteJa: ループバックアドレス `::1` の説明です。
   explanationEn: An IPv6 interface gives itself an address in `fe80::/10` without any server or router. It serves neighbor discovery and other traffic on that link, so seeing one does not mean that the network routes IPv6.
-  explanationJa: IPv6 のインターフェイスは、サーバーやルーターがなくても `fe80::/10` のアドレスを自動で設定します。近隣探索などリンク内の通信に使うものなので、このアドレスがあっても IPv6 で外部と通信できるとは限りません。
+  explanationJa: IPv6 のインターフェースは、サーバーやルーターがなくても `fe80::/10` のアドレスを自動で設定します。近隣探索などリンク内の通信に使うものなので、このアドレスがあっても IPv6 で外部と通信できるとは限りません。
 
 - id: 109.1-slaac-prefix-source
   area: IPv6 essentials
@@ -699,9 +699,9 @@
       noteEn: Routers announce the link's prefix in this ICMPv6 message.
       noteJa: ルーターは、この ICMPv6 メッセージでリンクのプレフィックスを通知します。
     - en: The interface's MAC address
-      ja: インターフェイスの MAC アドレス
+      ja: インターフェースの MAC アドレス
       noteEn: It can supply the interface identifier, but not the prefix.
-      noteJa: インターフェイス ID の元にはなりますが、プレフィックスにはなりません。
+      noteJa: インターフェース ID の元にはなりますが、プレフィックスにはなりません。
     - en: A neighbor advertisement
       ja: 隣接ホストの近隣広告
       noteEn: This message tells a neighbor's link-layer address.
@@ -711,4 +711,4 @@
       noteEn: It publishes an address, but does not configure one.
       noteJa: アドレスを公開するためのもので、設定には使われません。
   explanationEn: With stateless address autoconfiguration (SLAAC), a host takes a 64-bit prefix from a router advertisement and adds a 64-bit interface identifier of its own. The same message gives it a default router.
-  explanationJa: ステートレスアドレス自動設定（SLAAC）では、ルーター広告で得た64ビットのプレフィックスに、ホスト自身が作る64ビットのインターフェイス ID を組み合わせます。デフォルトルーターも同じメッセージで得られます。
+  explanationJa: ステートレスアドレス自動設定（SLAAC）では、ルーター広告で得た64ビットのプレフィックスに、ホスト自身が作る64ビットのインターフェース ID を組み合わせます。デフォルトルーターも同じメッセージで得られます。

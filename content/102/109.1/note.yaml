@@ -6,7 +6,7 @@ ideas:
   - en: TCP opens a connection and delivers data reliably and in order. UDP sends single datagrams with no such promise and less overhead. Both identify services by port, and `/etc/services` names the ports. ICMP carries IP's error and echo messages and has no ports.
     ja: TCP はコネクションを確立し、データを確実に順序どおり届けます。UDP はその保証をせず、少ないオーバーヘッドでデータグラムを送ります。どちらもポート番号でサービスを識別し、その名前は `/etc/services` にあります。ICMP は IP のエラー通知やエコーを運び、ポートを持ちません。
   - en: An IPv6 address has 128 bits, usually a 64-bit prefix and a 64-bit interface identifier. Multicast replaces broadcast, neighbor discovery replaces ARP, and hosts can configure themselves from router advertisements (SLAAC).
-    ja: IPv6 アドレスは128ビットで、通常は64ビットのプレフィックスと64ビットのインターフェイス ID からなります。ブロードキャストの代わりにマルチキャスト、ARP の代わりに近隣探索を使い、ホストはルーター広告からアドレスを自動設定できます（SLAAC）。
+    ja: IPv6 アドレスは128ビットで、通常は64ビットのプレフィックスと64ビットのインターフェース ID からなります。ブロードキャストの代わりにマルチキャスト、ARP の代わりに近隣探索を使い、ホストはルーター広告からアドレスを自動設定できます（SLAAC）。
 table:
   - code: /25 /26 /27 /28 /29 /30
     en: Netmasks ending in 128, 192, 224, 240, 248, 252

@@ -45,7 +45,7 @@
   area: IPv6 essentials
   command: ip
   en: With the iproute2 tool, list only the IPv6 addresses of all interfaces. Use no pipe.
-  ja: iproute2 のコマンドで、すべてのインターフェイスの IPv6 アドレスだけを表示してください。パイプは使いません。
+  ja: iproute2 のコマンドで、すべてのインターフェースの IPv6 アドレスだけを表示してください。パイプは使いません。
   answers:
     - ip -6 «addr¦address¦a¦add¦ad» «show¦¦s¦sh¦list¦ls»
   also:

@@ -129,7 +129,7 @@
       noteJa: NetworkManager の接続プロファイルの設定です。
     - en: "`iface eth0 inet manual`"
       noteEn: This defines an interface that gets no address from ifupdown.
-      noteJa: ifupdown がアドレスを設定しないインターフェイスの定義です。
+      noteJa: ifupdown がアドレスを設定しないインターフェースの定義です。
   explanationEn: An `iface` stanza says how to configure an interface, but not when. An `auto` line brings it up at boot, and `allow-hotplug` does so when the kernel detects the device.
   explanationJa: "`iface` の定義は設定内容を示すだけで、いつ有効にするかは決めません。`auto` の行があれば起動時に、`allow-hotplug` の行があればカーネルがデバイスを検出したときに有効になります。"
 
@@ -152,7 +152,7 @@
       noteEn: This leases the address from a DHCPv6 server.
       noteJa: DHCPv6 サーバーからアドレスを取得します。
   explanationEn: A stanza starts with `iface`, the interface, the address family and the method. A dual-stack interface has one stanza for `inet` and another for `inet6`.
-  explanationJa: 定義は `iface`、インターフェイス名、アドレスファミリー、設定方式の順に書きます。デュアルスタックでは、`inet` と `inet6` の定義を1つずつ記述します。
+  explanationJa: 定義は `iface`、インターフェース名、アドレスファミリー、設定方式の順に書きます。デュアルスタックでは、`inet` と `inet6` の定義を1つずつ記述します。
 
 - id: 109.2-ifup-unknown-interface
   area: host name, IP settings
@@ -168,7 +168,7 @@
       ja: "`/etc/network/interfaces` に `eth1` の定義がない"
       key: true
       noteEn: "`ifup` knows only the interfaces that its configuration defines."
-      noteJa: "`ifup` が扱えるのは、設定で定義されたインターフェイスだけです。"
+      noteJa: "`ifup` が扱えるのは、設定で定義されたインターフェースだけです。"
     - en: The kernel has no driver for the new card
       ja: 新しいカードのドライバーがカーネルにない
       noteEn: Without a driver, `ip link` would not list the device.
@@ -176,7 +176,7 @@
     - en: No cable is plugged into the new card
       ja: 新しいカードにケーブルが接続されていない
       noteEn: A missing carrier does not make an interface unknown.
-      noteJa: キャリアがなくても、不明なインターフェイスとは扱われません。
+      noteJa: キャリアがなくても、不明なインターフェースとは扱われません。
     - en: "`ip link set eth1 up` must be run first"
       ja: 先に `ip link set eth1 up` を実行する必要がある
       noteEn: "`ifup` activates the link itself."
@@ -203,11 +203,11 @@
       noteEn: ifupdown only reads its configuration.
       noteJa: ifupdown は設定ファイルを読むだけです。
     - en: It marks the interface to start at every boot
-      ja: 毎回の起動時にインターフェイスが有効になるようにする
+      ja: 毎回の起動時にインターフェースが有効になるようにする
       noteEn: That takes an `auto` line in the file.
       noteJa: それにはファイルに `auto` の行が必要です。
     - en: It sets the UP flag of the interface
-      ja: インターフェイスの UP フラグを立てる
+      ja: インターフェースの UP フラグを立てる
       noteEn: Both commands do this.
       noteJa: これはどちらのコマンドも行います。
   explanationEn: "`ip link set eth0 up` only enables the link. `ifup` also applies everything in the stanza, such as addresses, the default route and hook commands, and `ifdown` undoes it."
@@ -216,7 +216,7 @@
 - id: 109.2-ifcfg-reading
   area: host name, IP settings
   en: Which statements describe this interface configuration on CentOS 7?
-  ja: CentOS 7 のこのインターフェイス設定について、正しい説明はどれですか。
+  ja: CentOS 7 のこのインターフェース設定について、正しい説明はどれですか。
   listing: |
     $ cat /etc/sysconfig/network-scripts/ifcfg-eth0
     TYPE=Ethernet
@@ -233,7 +233,7 @@
       noteEn: "`BOOTPROTO=none` turns DHCP off, and `IPADDR` gives the address."
       noteJa: "`BOOTPROTO=none` で DHCP を使わず、`IPADDR` のアドレスを設定します。"
     - en: The interface is not activated at boot
-      ja: 起動時にはインターフェイスが有効にならない
+      ja: 起動時にはインターフェースが有効にならない
       key: true
       noteEn: "`ONBOOT=no` leaves it to be activated by hand."
       noteJa: "`ONBOOT=no` なので、手動で有効にする必要があります。"
@@ -272,7 +272,7 @@
 - id: 109.2-predictable-interface-name
   area: host name, IP settings
   en: Under systemd's predictable naming, what does the interface name `enp3s0` tell you?
-  ja: systemd の予測可能なインターフェイス名の規則では、`enp3s0` という名前は何を表しますか。
+  ja: systemd の予測可能なインターフェース名の規則では、`enp3s0` という名前は何を表しますか。
   options:
     - en: Ethernet, on PCI bus 3 in slot 0
       ja: PCI バス3、スロット0のイーサネット
@@ -297,7 +297,7 @@
 - id: 109.2-persistent-address-methods
   area: host name, IP settings
   en: Which ways of setting an IPv4 address survive a reboot, provided that the matching network service manages the interface?
-  ja: 対応するネットワークサービスがインターフェイスを管理しているものとして、再起動後も IPv4 アドレスの設定が残る方法はどれですか。
+  ja: 対応するネットワークサービスがインターフェースを管理しているものとして、再起動後も IPv4 アドレスの設定が残る方法はどれですか。
   options:
     - en: Running `nmcli connection modify`
       ja: "`nmcli connection modify` を実行する"
@@ -401,7 +401,7 @@
       noteEn: NetworkManager has activated the profile `office` on it.
       noteJa: NetworkManager がプロファイル `office` を有効にしています。
   explanationEn: "`nmcli device status` shows each interface with its state and active profile. On Debian, interfaces that are defined in `/etc/network/interfaces` are unmanaged by default, so that two tools do not compete for them."
-  explanationJa: "`nmcli device status` は、各インターフェイスの状態と有効なプロファイルを表示します。Debian では2つのツールが競合しないよう、`/etc/network/interfaces` に定義されたインターフェイスはデフォルトで管理対象外になります。"
+  explanationJa: "`nmcli device status` は、各インターフェースの状態と有効なプロファイルを表示します。Debian では2つのツールが競合しないよう、`/etc/network/interfaces` に定義されたインターフェースはデフォルトで管理対象外になります。"
 
 - id: 109.2-inactive-profile
   area: NetworkManager wired and wireless
@@ -431,7 +431,7 @@
       noteEn: A deleted profile leaves the list at once.
       noteJa: 削除したプロファイルは、すぐに一覧から消えます。
   explanationEn: In NetworkManager a device is an interface, and a connection is a saved set of settings. Several connections may suit one device, but only one is active on it at a time.
-  explanationJa: NetworkManager では、デバイスはインターフェイス、接続（connection）は保存された設定の組を指します。1つのデバイスに複数の接続を用意できますが、同時に有効にできるのは1つだけです。
+  explanationJa: NetworkManager では、デバイスはインターフェース、接続（connection）は保存された設定の組を指します。1つのデバイスに複数の接続を用意できますが、同時に有効にできるのは1つだけです。
 
 - id: 109.2-method-auto-with-address
   area: NetworkManager wired and wireless
@@ -504,15 +504,15 @@
 - id: 109.2-create-ethernet-profile
   area: NetworkManager wired and wireless
   en: Which command creates a wired profile named `lab` for the interface `eth1`?
-  ja: インターフェイス `eth1` 用に、`lab` という名前の有線プロファイルを作成するコマンドはどれですか。
+  ja: インターフェース `eth1` 用に、`lab` という名前の有線プロファイルを作成するコマンドはどれですか。
   options:
     - en: "`nmcli con add type ethernet con-name lab ifname eth1`"
       key: true
       noteEn: "`con-name` names the profile and `ifname` the interface."
-      noteJa: "`con-name` がプロファイル名、`ifname` がインターフェイス名です。"
+      noteJa: "`con-name` がプロファイル名、`ifname` がインターフェース名です。"
     - en: "`nmcli con add type ethernet con-name eth1 ifname lab`"
       noteEn: This makes a profile `eth1` for an interface called `lab`.
-      noteJa: "`lab` というインターフェイス用のプロファイル `eth1` ができます。"
+      noteJa: "`lab` というインターフェース用のプロファイル `eth1` ができます。"
     - en: "`nmcli dev add type ethernet con-name lab ifname eth1`"
       noteEn: The `device` object has no `add` command.
       noteJa: "`device` オブジェクトに `add` はありません。"
@@ -574,7 +574,7 @@
     - en: It is renamed to `backup` and left down
       ja: 名前が `backup` に変わり、停止したままになる
       noteEn: "`id` names the profile, not the interface."
-      noteJa: "`id` はプロファイルの名前で、インターフェイス名ではありません。"
+      noteJa: "`id` はプロファイルの名前で、インターフェース名ではありません。"
   explanationEn: "`autoconnect` decides whether NetworkManager activates a profile by itself, and it is on by default. `method=manual` is unrelated to that; it only means static addressing."
   explanationJa: "`autoconnect` は、NetworkManager がプロファイルを自動で有効化するかどうかを決める設定で、デフォルトは有効です。`method=manual` はこれとは関係なく、アドレスを静的に設定するという意味です。"
 
@@ -694,24 +694,24 @@
     DHCP=yes
   options:
     - en: It runs a DHCP client on each interface named `en…`
-      ja: "`en` で始まる各インターフェイスで DHCP クライアントを動かす"
+      ja: "`en` で始まる各インターフェースで DHCP クライアントを動かす"
       key: true
       noteEn: "`Name=` takes shell-style patterns, and `DHCP=` enables the client."
       noteJa: "`Name=` にはシェル形式のパターンを書け、`DHCP=` はクライアントを有効にします。"
     - en: It runs a DHCP server on each interface named `en…`
-      ja: "`en` で始まる各インターフェイスで DHCP サーバーを動かす"
+      ja: "`en` で始まる各インターフェースで DHCP サーバーを動かす"
       noteEn: A server is enabled with `DHCPServer=yes`.
       noteJa: サーバーを有効にするのは `DHCPServer=yes` です。
     - en: It runs a DHCP client on the interface `wired`
-      ja: インターフェイス `wired` で DHCP クライアントを動かす
+      ja: インターフェース `wired` で DHCP クライアントを動かす
       noteEn: The file name only decides the order in which files are tried.
       noteJa: ファイル名は、ファイルを評価する順序を決めるだけです。
     - en: It renames each interface that uses DHCP to `en…`
-      ja: DHCP を使うインターフェイスを `en` で始まる名前に変える
+      ja: DHCP を使うインターフェースを `en` で始まる名前に変える
       noteEn: Interfaces are renamed by `.link` files.
-      noteJa: インターフェイス名の変更は `.link` ファイルで行います。
+      noteJa: インターフェース名の変更は `.link` ファイルで行います。
   explanationEn: In a `.network` file, `[Match]` selects the interfaces and `[Network]` says how to configure them. A static setup has `Address=`, `Gateway=` and `DNS=` in place of `DHCP=`.
-  explanationJa: "`.network` ファイルでは、`[Match]` で対象のインターフェイスを選び、`[Network]` に設定内容を書きます。静的に設定する場合は、`DHCP=` の代わりに `Address=`、`Gateway=`、`DNS=` を使います。"
+  explanationJa: "`.network` ファイルでは、`[Match]` で対象のインターフェースを選び、`[Network]` に設定内容を書きます。静的に設定する場合は、`DHCP=` の代わりに `Address=`、`Gateway=`、`DNS=` を使います。"
 
 - id: 109.2-networkd-file-location
   area: systemd-networkd (awareness)
@@ -732,7 +732,7 @@
       noteEn: That directory holds units, and systemd-networkd does not read it.
       noteJa: ユニット用のディレクトリで、systemd-networkd は読み込みません。
   explanationEn: The administrator's files for systemd-networkd go in `/etc/systemd/network/`, and IP settings need the suffix `.network`. Files are sorted by name, and the first one that matches an interface is applied.
-  explanationJa: 管理者が作る systemd-networkd の設定は `/etc/systemd/network/` に置き、IP の設定には拡張子 `.network` を使います。ファイルは名前順に評価され、インターフェイスに最初に一致したものが適用されます。
+  explanationJa: 管理者が作る systemd-networkd の設定は `/etc/systemd/network/` に置き、IP の設定には拡張子 `.network` を使います。ファイルは名前順に評価され、インターフェースに最初に一致したものが適用されます。
 
 - id: 109.2-networkctl-output
   area: systemd-networkd (awareness)

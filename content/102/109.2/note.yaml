@@ -1,19 +1,19 @@
 ideas:
   - en: Whatever `ip` or `hostname` sets is lost at reboot. A setting persists only in a file that a service applies at boot, and each interface should be managed by one service, whether NetworkManager, ifupdown or systemd-networkd.
-    ja: "`ip` や `hostname` で行った設定は、再起動で失われます。永続化するには、サービスが起動時に適用するファイルに保存します。1つのインターフェイスは、NetworkManager、ifupdown、systemd-networkd のいずれか1つで管理します。"
+    ja: "`ip` や `hostname` で行った設定は、再起動で失われます。永続化するには、サービスが起動時に適用するファイルに保存します。1つのインターフェースは、NetworkManager、ifupdown、systemd-networkd のいずれか1つで管理します。"
   - en: Four files deal with names. `/etc/hostname` names this machine, `/etc/hosts` maps addresses to names, `/etc/resolv.conf` lists the DNS servers, and `/etc/nsswitch.conf` sets which sources are asked in which order.
     ja: 名前に関するファイルは4つあります。`/etc/hostname` は自ホストの名前、`/etc/hosts` はアドレスと名前の対応、`/etc/resolv.conf` は DNS サーバー、`/etc/nsswitch.conf` は参照する情報源とその順序を指定します。
   - en: NetworkManager separates devices (interfaces) from connections (saved profiles). `nmcli` takes an object, such as `general`, `networking`, `radio`, `connection` or `device`, and then a command. Both may be abbreviated.
-    ja: NetworkManager は、デバイス（インターフェイス）と接続（保存されたプロファイル）を区別します。`nmcli` には `general`、`networking`、`radio`、`connection`、`device` などのオブジェクトとサブコマンドを指定し、どちらも省略形で書けます。
+    ja: NetworkManager は、デバイス（インターフェース）と接続（保存されたプロファイル）を区別します。`nmcli` には `general`、`networking`、`radio`、`connection`、`device` などのオブジェクトとサブコマンドを指定し、どちらも省略形で書けます。
   - en: "`ifup` and `ifdown` apply a stored configuration, from `/etc/network/interfaces` on Debian or from `ifcfg` files on older Red Hat systems. systemd-networkd reads `.network` files, in which `[Match]` picks the interfaces and `[Network]` configures them."
-    ja: "`ifup` と `ifdown` は、Debian では `/etc/network/interfaces`、古い Red Hat 系では `ifcfg` ファイルに保存された設定を使います。systemd-networkd は `.network` ファイルを読み、`[Match]` で選んだインターフェイスに `[Network]` の設定を適用します。"
+    ja: "`ifup` と `ifdown` は、Debian では `/etc/network/interfaces`、古い Red Hat 系では `ifcfg` ファイルに保存された設定を使います。systemd-networkd は `.network` ファイルを読み、`[Match]` で選んだインターフェースに `[Network]` の設定を適用します。"
 table:
   - code: hostnamectl set-hostname NAME
     en: Set the host name now and for later boots
     ja: ホスト名を即時かつ永続的に設定する
   - code: nmcli device status
     en: List interfaces and their states
-    ja: インターフェイスと状態を一覧表示する
+    ja: インターフェースと状態を一覧表示する
   - code: nmcli connection show
     en: List profiles
     ja: プロファイルを一覧表示する
@@ -37,7 +37,7 @@ table:
     ja: Wi-Fi の有効と無効を切り替える
   - code: ifup IF, ifdown IF
     en: Apply or remove an interface's stored configuration
-    ja: 保存されたインターフェイスの設定を適用、解除する
+    ja: 保存されたインターフェースの設定を適用、解除する
   - code: iface eth0 inet static|dhcp
     en: Start a stanza in `/etc/network/interfaces`
     ja: "`/etc/network/interfaces` の定義の先頭行"

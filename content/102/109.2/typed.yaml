@@ -39,7 +39,7 @@
     - «/usr¦»/sbin/ifup eth0
   sudo: true
   explanationEn: "`ifup` (interface up) reads the interface's stanza, enables the link and applies its addresses and routes."
-  explanationJa: "`ifup`（interface up）はインターフェイスの定義を読み込み、リンクを有効にしてアドレスと経路を設定します。"
+  explanationJa: "`ifup`（interface up）はインターフェースの定義を読み込み、リンクを有効にしてアドレスと経路を設定します。"
   run:
     setup: source /fixtures/interfaces.sh
     assert: |
@@ -72,7 +72,7 @@
   area: host name, IP settings
   command: ifup
   en: Bring up every interface that is marked `auto` in `/etc/network/interfaces`, without going through a service.
-  ja: サービスを経由せずに、`/etc/network/interfaces` で `auto` が指定されたインターフェイスをすべて有効にしてください。
+  ja: サービスを経由せずに、`/etc/network/interfaces` で `auto` が指定されたインターフェースをすべて有効にしてください。
   answers:
     - ifup «-a¦--all»
   also:
@@ -81,7 +81,7 @@
     - «/usr¦»/sbin/ifup «-a¦--all»
   sudo: true
   explanationEn: "`-a` (all) makes `ifup` process every interface on an `auto` line. Debian's networking service runs this at boot."
-  explanationJa: "`-a`（all）を付けると、`ifup` は `auto` の行にあるすべてのインターフェイスを処理します。Debian の networking サービスも起動時にこれを実行します。"
+  explanationJa: "`-a`（all）を付けると、`ifup` は `auto` の行にあるすべてのインターフェースを処理します。Debian の networking サービスも起動時にこれを実行します。"
   run:
     setup: source /fixtures/interfaces.sh
     assert: |
@@ -106,14 +106,14 @@
   area: NetworkManager wired and wireless
   command: nmcli
   en: Show NetworkManager's table of network interfaces, one line each with its type, state and active profile.
-  ja: NetworkManager が認識しているインターフェイスの種類、状態、有効なプロファイルを、1行ずつの表で表示してください。
+  ja: NetworkManager が認識しているインターフェースの種類、状態、有効なプロファイルを、1行ずつの表で表示してください。
   answers:
     - nmcli «device¦dev¦d» «status¦¦s¦st¦stat»
   also:
     - nmcli «-p¦--pretty¦-f DEVICE,TYPE,STATE,CONNECTION» «device¦dev¦d» «¦status¦s»
   sudo: true
   explanationEn: The `device` object stands for interfaces, and `status`, its default command, prints the summary table. `device show` prints the details, addresses included.
-  explanationJa: "`device` オブジェクトはインターフェイスを表し、デフォルトの動作である `status` は一覧表を表示します。アドレスなどの詳細は `device show` で表示します。"
+  explanationJa: "`device` オブジェクトはインターフェースを表し、デフォルトの動作である `status` は一覧表を表示します。アドレスなどの詳細は `device show` で表示します。"
 
 - id: 109.2-nmcli-activate-profile
   area: NetworkManager wired and wireless
@@ -124,7 +124,7 @@
     - nmcli «connection¦con¦conn¦c» «up¦u» «¦id» «quote?:office»
   sudo: true
   explanationEn: "`connection up` applies a profile to a suitable device, and `connection down` deactivates it. Both take the profile's name, not the interface's."
-  explanationJa: "`connection up` はプロファイルを適切なデバイスに適用し、`connection down` は無効化します。どちらもインターフェイス名ではなくプロファイル名を指定します。"
+  explanationJa: "`connection up` はプロファイルを適切なデバイスに適用し、`connection down` は無効化します。どちらもインターフェース名ではなくプロファイル名を指定します。"
 
 - id: 109.2-nmcli-set-gateway
   area: NetworkManager wired and wireless
@@ -191,7 +191,7 @@
     - nmcli «radio¦r¦rad» «wifi¦w» off
   sudo: true
   explanationEn: The `radio` object controls the wireless switches, and `wifi off` disables Wi-Fi only. `nmcli networking off` would take down every managed interface.
-  explanationJa: "`radio` オブジェクトは無線のスイッチを操作し、`wifi off` は Wi-Fi だけを無効にします。`nmcli networking off` では、管理対象のすべてのインターフェイスが停止します。"
+  explanationJa: "`radio` オブジェクトは無線のスイッチを操作し、`wifi off` は Wi-Fi だけを無効にします。`nmcli networking off` では、管理対象のすべてのインターフェースが停止します。"
 
 - id: 109.2-enable-networkd
   area: systemd-networkd (awareness)
@@ -202,7 +202,7 @@
     - systemctl enable systemd-networkd«¦.service»
   sudo: true
   explanationEn: "`systemd-networkd` (network daemon) configures interfaces from `/etc/systemd/network/`, and `enable` starts it at boot. Let only one service manage each interface."
-  explanationJa: "`systemd-networkd`（network daemon）は `/etc/systemd/network/` の内容でインターフェイスを設定し、`enable` で自動起動になります。1つのインターフェイスは1つのサービスだけで管理します。"
+  explanationJa: "`systemd-networkd`（network daemon）は `/etc/systemd/network/` の内容でインターフェースを設定し、`enable` で自動起動になります。1つのインターフェースは1つのサービスだけで管理します。"
   run:
     assert: test -L /etc/systemd/system/multi-user.target.wants/systemd-networkd.service
 
@@ -241,7 +241,7 @@
 - id: 109.2-networkd-match-section
   area: systemd-networkd (awareness)
   en: Which section of a systemd-networkd `.network` file selects the interfaces that the file applies to? Write its name exactly as in the file.
-  ja: systemd-networkd の `.network` ファイルで、適用対象のインターフェイスを選ぶセクションは何ですか。ファイルに書くとおりの名前で答えてください。
+  ja: systemd-networkd の `.network` ファイルで、適用対象のインターフェースを選ぶセクションは何ですか。ファイルに書くとおりの名前で答えてください。
   answers:
     - «[Match]¦Match»
   explanationEn: "`[Match]` selects interfaces by keys such as `Name=` or `MACAddress=`. Their settings follow in `[Network]`. Section names are case-sensitive."

@@ -24,7 +24,7 @@
       noteEn: A firewall drops packets, but leaves the carrier alone.
       noteJa: ファイアウォールはパケットを破棄しますが、キャリアには影響しません。
   explanationEn: The `UP` flag inside the angle brackets says that the interface is enabled, and `LOWER_UP` that the physical link works. `UP` together with `NO-CARRIER` is an enabled interface with no link, so its state is `DOWN`.
-  explanationJa: 山かっこ内の `UP` はインターフェイスが有効であること、`LOWER_UP` は物理リンクが確立していることを示します。`UP` と `NO-CARRIER` が並ぶ場合は、有効なのにリンクがないため、状態は `DOWN` になります。
+  explanationJa: 山かっこ内の `UP` はインターフェースが有効であること、`LOWER_UP` は物理リンクが確立していることを示します。`UP` と `NO-CARRIER` が並ぶ場合は、有効なのにリンクがないため、状態は `DOWN` になります。
 
 - id: 109.3-addr-add-keeps-existing
   area: iproute2 links and addresses
@@ -52,7 +52,7 @@
       noteEn: "`ip` changes the kernel's state at once."
       noteJa: "`ip` の変更はすぐにカーネルへ反映されます。"
   explanationEn: An interface can hold many addresses, and `ip addr add` never removes one. To change an address, also remove the old one with `ip addr del`.
-  explanationJa: インターフェイスには複数のアドレスを設定でき、`ip addr add` が既存のアドレスを消すことはありません。アドレスを変更する場合は、古いものを `ip addr del` で削除します。
+  explanationJa: インターフェースには複数のアドレスを設定でき、`ip addr add` が既存のアドレスを消すことはありません。アドレスを変更する場合は、古いものを `ip addr del` で削除します。
   run:
     setup: ip link add eth0 type veth peer name peer0
     assert: expect_match '10\.0\.0\.5/24 10\.0\.0\.6/24' <(ip -br addr show eth0)
@@ -457,7 +457,7 @@
 - id: 109.3-ping-link-local
   area: diagnosing connectivity faults
   en: A host has several interfaces. Which commands select the link of `eth0` to ping the link-local address `fe80::1`?
-  ja: 複数のインターフェイスを持つホストで、`eth0` のリンクを指定してリンクローカルアドレス `fe80::1` に ping を送るコマンドはどれですか。
+  ja: 複数のインターフェースを持つホストで、`eth0` のリンクを指定してリンクローカルアドレス `fe80::1` に ping を送るコマンドはどれですか。
   options:
     - en: "`ping6 fe80::1%eth0`"
       key: true
@@ -466,7 +466,7 @@
     - en: "`ping6 -I eth0 fe80::1`"
       key: true
       noteEn: Uppercase `-I` selects the outgoing interface.
-      noteJa: 大文字の `-I` で送信インターフェイスを指定します。
+      noteJa: 大文字の `-I` で送信インターフェースを指定します。
     - en: "`ping6 -i eth0 fe80::1`"
       noteEn: Lowercase `-i` sets the interval between packets.
       noteJa: 小文字の `-i` は送信間隔の指定です。
@@ -474,7 +474,7 @@
       noteEn: A slash introduces a prefix length, and `ping6` accepts none.
       noteJa: スラッシュはプレフィックス長の表記で、`ping6` には指定できません。
   explanationEn: Every link uses the same prefix `fe80::/64`, so the address alone does not say which interface to use. Name it with `%interface` or `-I`. Current `ping` handles IPv6 itself, and `ping6` remains as another name for `ping -6`.
-  explanationJa: どのリンクも同じ `fe80::/64` を使うため、アドレスだけでは送信インターフェイスが決まりません。`%インターフェイス名` か `-I` で指定します。現在の `ping` は IPv6 にも対応しており、`ping6` は `ping -6` と同じです。
+  explanationJa: どのリンクも同じ `fe80::/64` を使うため、アドレスだけでは送信インターフェースが決まりません。`%インターフェース名` か `-I` で指定します。現在の `ping` は IPv6 にも対応しており、`ping6` は `ping -6` と同じです。
 
 - id: 109.3-ping-without-count
   area: diagnosing connectivity faults
@@ -610,7 +610,7 @@
 - id: 109.3-route-flags
   area: legacy net-tools (awareness)
   en: What does the entry for `10.9.0.7` describe?
-  ja: "`10.9.0.7` のエントリーは何を表していますか。"
+  ja: "`10.9.0.7` のエントリは何を表していますか。"
   listing: |
     $ route -n
     Kernel IP routing table
@@ -654,10 +654,10 @@
       noteJa: どちらもキャッシュされた隣接ホストの MAC アドレスを表示します。
     - en: "`netstat -i` → `ss -i`"
       noteEn: "`ss -i` shows TCP internals; interface counters are in `ip -s link`."
-      noteJa: "`ss -i` は TCP の内部情報です。インターフェイスの統計は `ip -s link` で表示します。"
+      noteJa: "`ss -i` は TCP の内部情報です。インターフェースの統計は `ip -s link` で表示します。"
     - en: "`route -n` → `ip link`"
       noteEn: "`ip link` lists interfaces, not routes."
-      noteJa: "`ip link` が表示するのは経路ではなくインターフェイスです。"
+      noteJa: "`ip link` が表示するのは経路ではなくインターフェースです。"
   explanationEn: iproute2 replaces `ifconfig` with `ip addr` and `ip link`, `route` with `ip route`, and `arp` with `ip neigh`. `ss` takes over only the socket listing of `netstat`.
   explanationJa: iproute2 では、`ifconfig` は `ip addr` と `ip link`、`route` は `ip route`、`arp` は `ip neigh` に置き換わります。`ss` が引き継ぐのは、`netstat` のうちソケットを表示する機能だけです。
 
@@ -674,7 +674,7 @@
     - en: "`eth1` has no IPv4 address"
       ja: "`eth1` に IPv4 アドレスがない"
       noteEn: An enabled interface is listed with or without an address.
-      noteJa: 有効なインターフェイスは、アドレスがなくても表示されます。
+      noteJa: 有効なインターフェースは、アドレスがなくても表示されます。
     - en: "`eth1` has no cable"
       ja: "`eth1` のケーブルが抜けている"
       noteEn: It would be listed, only without the RUNNING flag.
@@ -684,7 +684,7 @@
       noteEn: "`ifconfig` reads the kernel's state, whoever set it."
       noteJa: "`ifconfig` は、設定したツールに関係なくカーネルの状態を表示します。"
   explanationEn: "`ifconfig` leaves out interfaces that are administratively down, unless you add `-a` (all) or name one. `ip link` and `ip addr` list them all by default."
-  explanationJa: "`ifconfig` は、`-a`（all）を付けるか名前を指定しない限り、無効なインターフェイスを表示しません。`ip link` と `ip addr` は、デフォルトですべてを表示します。"
+  explanationJa: "`ifconfig` は、`-a`（all）を付けるか名前を指定しない限り、無効なインターフェースを表示しません。`ip link` と `ip addr` は、デフォルトですべてを表示します。"
 
 - id: 109.3-route-add-net-syntax
   area: legacy net-tools (awareness)

@@ -10,7 +10,7 @@ ideas:
 table:
   - code: ip link set IF up|down
     en: Enable or disable an interface
-    ja: インターフェイスを有効、無効にする
+    ja: インターフェースを有効、無効にする
   - code: ip addr add|del ADDR/LEN dev IF
     en: Add or remove an address
     ja: アドレスを追加、削除する
@@ -43,7 +43,7 @@ table:
     ja: FQDN、すべてのアドレスを表示する
   - code: ifconfig -a
     en: List all interfaces (net-tools)
-    ja: すべてのインターフェイスを表示する（net-tools）
+    ja: すべてのインターフェースを表示する（net-tools）
   - code: route -n, netstat -rn
     en: Show the routing table (net-tools)
     ja: ルーティングテーブルを表示する（net-tools）

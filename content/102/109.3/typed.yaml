@@ -10,7 +10,7 @@
     - ip «-br¦-brief¦--brief¦-o¦-c» «addr¦address¦a» «show¦s¦list» «¦dev» eth0
     - sudo ip «addr¦address¦a» «show¦s¦list» «¦dev» eth0
   explanationEn: "`ip addr` (address) handles IP addresses, and `show` followed by an interface limits the list to it. The keyword `dev` is optional here, but `show` is not."
-  explanationJa: "`ip addr`（address）は IP アドレスを扱い、`show` にインターフェイス名を続けると対象を限定できます。この場合 `dev` は省略できますが、`show` は省略できません。"
+  explanationJa: "`ip addr`（address）は IP アドレスを扱い、`show` にインターフェース名を続けると対象を限定できます。この場合 `dev` は省略できますが、`show` は省略できません。"
   run:
     setup: &links source /fixtures/links.sh
     assert: |
@@ -33,7 +33,7 @@
     - ip ad «add¦ad¦a» 10.0.0.5/24 dev eth0
   sudo: true
   explanationEn: "`addr add` takes the address with its prefix length, and `dev` (device) names the interface. Existing addresses stay, and the new one is lost at reboot."
-  explanationJa: "`addr add` にはプレフィックス長付きのアドレスを、`dev`（device）にはインターフェイスを指定します。既存のアドレスは残り、追加したアドレスは再起動で消えます。"
+  explanationJa: "`addr add` にはプレフィックス長付きのアドレスを、`dev`（device）にはインターフェースを指定します。既存のアドレスは残り、追加したアドレスは再起動で消えます。"
   run:
     setup: *links
     assert: |
@@ -63,7 +63,7 @@
   area: iproute2 links and addresses
   command: ip
   en: The interface `eth1` is administratively disabled. Enable it with the iproute2 tool.
-  ja: インターフェイス `eth1` が無効になっています。iproute2 のコマンドで有効にしてください。
+  ja: インターフェース `eth1` が無効になっています。iproute2 のコマンドで有効にしてください。
   answers:
     - ip «link¦l» «set¦s» «any:«¦dev» eth1¦up»
   also:
@@ -113,14 +113,14 @@
   area: iproute2 routes, default gateway
   command: ip
   en: The host has no default gateway. With the iproute2 tool, make it `192.168.1.1`. Name no interface.
-  ja: ホストにデフォルトゲートウェイがありません。iproute2 のコマンドで `192.168.1.1` に設定してください。インターフェイスは指定しません。
+  ja: ホストにデフォルトゲートウェイがありません。iproute2 のコマンドで `192.168.1.1` に設定してください。インターフェースは指定しません。
   answers:
     - ip «route¦r¦ro» «add¦a¦replace» «default¦0.0.0.0/0» via 192.168.1.1
   also:
     - ip «¦-4» «route¦r» «add¦a¦replace» «¦to» «default¦0.0.0.0/0¦0/0» via 192.168.1.1
   sudo: true
   explanationEn: "`default` stands for `0.0.0.0/0`, which matches every destination, and `via` names the next hop. The kernel finds the interface from the gateway's subnet."
-  explanationJa: "`default` はすべての宛先に一致する `0.0.0.0/0` のことで、`via` でネクストホップを指定します。インターフェイスは、ゲートウェイのサブネットからカーネルが判断します。"
+  explanationJa: "`default` はすべての宛先に一致する `0.0.0.0/0` のことで、`via` でネクストホップを指定します。インターフェースは、ゲートウェイのサブネットからカーネルが判断します。"
   run:
     setup: &no-default-route |
       source /fixtures/network.sh
@@ -131,7 +131,7 @@
   area: iproute2 routes, default gateway
   command: ip
   en: Using iproute2, send traffic for the network `10.20.0.0/16` through the router `192.168.1.254`. Name no interface.
-  ja: iproute2 のコマンドで、ネットワーク `10.20.0.0/16` 宛ての通信がルーター `192.168.1.254` を経由するようにしてください。インターフェイスは指定しません。
+  ja: iproute2 のコマンドで、ネットワーク `10.20.0.0/16` 宛ての通信がルーター `192.168.1.254` を経由するようにしてください。インターフェースは指定しません。
   answers:
     - ip «route¦r¦ro» «add¦a¦replace» 10.20.0.0/16 via 192.168.1.254
   also:
@@ -167,7 +167,7 @@
   area: iproute2 routes, default gateway
   command: ip
   en: Without sending a packet, ask the kernel which gateway, interface and source address it would use to reach `192.0.2.80`.
-  ja: パケットを送らずに、`192.0.2.80` 宛てに使われるゲートウェイ、インターフェイス、送信元アドレスをカーネルに問い合わせてください。
+  ja: パケットを送らずに、`192.0.2.80` 宛てに使われるゲートウェイ、インターフェース、送信元アドレスをカーネルに問い合わせてください。
   answers:
     - ip «route¦r¦ro» «get¦g» 192.0.2.80
   also:
@@ -251,7 +251,7 @@
     - traceroute «any:-I¦-n¦192.0.2.80»
   sudo: true
   explanationEn: "`-I` (ICMP) probes with echo requests, and `-T` with TCP SYN packets. Both may need root. Lowercase `-i` selects an interface."
-  explanationJa: "`-I`（ICMP）はエコー要求を、`-T` は TCP の SYN を使います。どちらも root 権限が必要な場合があります。小文字の `-i` はインターフェイスの指定です。"
+  explanationJa: "`-I`（ICMP）はエコー要求を、`-T` は TCP の SYN を使います。どちらも root 権限が必要な場合があります。小文字の `-i` はインターフェースの指定です。"
   run:
     setup: *network
     assert: |
@@ -335,11 +335,11 @@
   area: diagnosing connectivity faults
   command: hostname
   en: With `hostname`, print the addresses configured on all non-loopback interfaces, without relying on name resolution.
-  ja: "`hostname` で、ループバック以外の全インターフェイスに設定されたアドレスを、名前解決に頼らずに表示してください。"
+  ja: "`hostname` で、ループバック以外の全インターフェースに設定されたアドレスを、名前解決に頼らずに表示してください。"
   answers:
     - hostname «-I¦--all-ip-addresses»
   explanationEn: Uppercase `-I` (all IP addresses) reads the interfaces. Lowercase `-i` resolves the host name instead, and often gives just `127.0.1.1`.
-  explanationJa: 大文字の `-I`（all IP addresses）はインターフェイスからアドレスを取得します。小文字の `-i` はホスト名を名前解決するため、`127.0.1.1` しか返らないことがよくあります。
+  explanationJa: 大文字の `-I`（all IP addresses）はインターフェースからアドレスを取得します。小文字の `-i` はホスト名を名前解決するため、`127.0.1.1` しか返らないことがよくあります。
   run:
     setup: *links
     assert: expect_match '192\.168\.1\.10 172\.16\.0\.9'
@@ -358,7 +358,7 @@
     - ifconfig eth1 «¦inet» 10.0.0.5 «any:netmask 255.255.255.0¦broadcast 10.0.0.255» «¦up»
   sudo: true
   explanationEn: "`ifconfig` (interface configuration) takes the interface first, then the address and `netmask`. It replaces the current IPv4 address and also brings the interface up."
-  explanationJa: "`ifconfig`（interface configuration）には、インターフェイス名、アドレス、`netmask` の順に指定します。現在の IPv4 アドレスは置き換えられ、インターフェイスも有効になります。"
+  explanationJa: "`ifconfig`（interface configuration）には、インターフェース名、アドレス、`netmask` の順に指定します。現在の IPv4 アドレスは置き換えられ、インターフェースも有効になります。"
   run:
     setup: *links
     assert: expect_match 'inet 10\.0\.0\.5/24' <(ip addr show eth1)
@@ -367,7 +367,7 @@
   area: legacy net-tools (awareness)
   command: route
   en: An old system has net-tools but no `ip`. Add `192.168.1.1` as its default gateway. Name no interface.
-  ja: net-tools はあるものの `ip` がない古いシステムで、デフォルトゲートウェイとして `192.168.1.1` を追加してください。インターフェイスは指定しません。
+  ja: net-tools はあるものの `ip` がない古いシステムで、デフォルトゲートウェイとして `192.168.1.1` を追加してください。インターフェースは指定しません。
   answers:
     - route add «¦-net» default «gw¦gateway» 192.168.1.1
   also:

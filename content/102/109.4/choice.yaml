@@ -91,7 +91,7 @@
     10.0.0.99       www.example.com
   options:
     - en: An entry in `/etc/hosts`
-      ja: "`/etc/hosts` のエントリー"
+      ja: "`/etc/hosts` のエントリ"
       key: true
       noteEn: "`files` comes first, and a match there ends the lookup."
       noteJa: "`files` が先に参照され、一致すればそこで検索が終わります。"

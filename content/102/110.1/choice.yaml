@@ -180,7 +180,7 @@
       noteEn: "`::1` is the IPv6 loopback address."
       noteJa: "`::1` は IPv6 のループバックアドレスです。"
   explanationEn: The Local Address column decides who can reach a listening socket. `0.0.0.0` and `::` accept connections on every interface, while `127.0.0.1` and `::1` accept them only from the host itself. On current systems `ss -tlnp` gives the same information.
-  explanationJa: 待ち受けソケットにどこから接続できるかは、Local Address の列で決まります。`0.0.0.0` と `::` はすべてのインターフェイスで、`127.0.0.1` と `::1` は自ホストからのみ接続を受け付けます。現在のシステムでは `ss -tlnp` で同じ情報を確認できます。
+  explanationJa: 待ち受けソケットにどこから接続できるかは、Local Address の列で決まります。`0.0.0.0` と `::` はすべてのインターフェースで、`127.0.0.1` と `::1` は自ホストからのみ接続を受け付けます。現在のシステムでは `ss -tlnp` で同じ情報を確認できます。
 
 - id: 110.1-nmap-filtered-state
   area: finding listening ports
@@ -361,7 +361,7 @@
       noteEn: "`ulimit` writes no file; permanent limits go in `limits.conf`."
       noteJa: "`ulimit` はファイルに保存しません。恒久的な制限は `limits.conf` に記述します。"
   explanationEn: "`ulimit` is a shell builtin that changes the limits of the current shell and of the processes that it starts later. `-u` is the number of processes, `-n` the number of open files, `-v` virtual memory and `-c` the size of core dumps. `ulimit -a` shows them all."
-  explanationJa: "`ulimit` はシェルの組み込みコマンドで、現在のシェルと、その後そこから起動するプロセスの制限値を変更します。`-u` はプロセス数、`-n` は開けるファイル数、`-v` は仮想メモリー、`-c` はコアファイルのサイズです。`ulimit -a` ですべての制限値を表示できます。"
+  explanationJa: "`ulimit` はシェルの組み込みコマンドで、現在のシェルと、その後そこから起動するプロセスの制限値を変更します。`-u` はプロセス数、`-n` は開けるファイル数、`-v` は仮想メモリ、`-c` はコアファイルのサイズです。`ulimit -a` ですべての制限値を表示できます。"
 
 - id: 110.1-identify-login-history
   area: current and past logins

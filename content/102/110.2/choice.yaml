@@ -174,7 +174,7 @@
       noteEn: That is Netfilter, configured with `iptables` or `nft`.
       noteJa: それは `iptables` や `nft` で設定する Netfilter の役割です。
     - en: It brings up the network interfaces at boot
-      ja: システムの起動時にインターフェイスを有効にする
+      ja: システムの起動時にインターフェースを有効にする
       noteEn: That is done by NetworkManager, systemd-networkd or ifupdown.
       noteJa: それは NetworkManager、systemd-networkd、ifupdown などの役割です。
     - en: It accepts graphical logins from X terminals
@@ -338,7 +338,7 @@
       ja: 行をコメントにして `telinit q` を実行する
       key: true
       noteEn: "`telinit q` makes init reread the file and end the removed entry's process."
-      noteJa: "`telinit q` で init がファイルを再読み込みし、なくなったエントリーのプロセスを終了させます。"
+      noteJa: "`telinit q` で init がファイルを再読み込みし、なくなったエントリのプロセスを終了させます。"
     - en: Comment the line out and run `telinit 6`
       ja: 行をコメントにして `telinit 6` を実行する
       noteEn: Runlevel 6 reboots the host.
@@ -352,7 +352,7 @@
       noteEn: "`respawn` restarts the process however it ended."
       noteJa: "`respawn` は、終了の理由にかかわらずプロセスを再起動します。"
   explanationEn: An inittab entry reads `id:runlevels:action:command`, and the action `respawn` restarts the command whenever it exits. Remove the entry, or change its action to `off`, and have init reread the file. systemd does not read `/etc/inittab`.
-  explanationJa: inittab のエントリーは `ID:ランレベル:アクション:コマンド` の形式で、アクション `respawn` はコマンドが終了するたびに再起動します。エントリーを削除するかアクションを `off` にして、init にファイルを再読み込みさせます。systemd は `/etc/inittab` を参照しません。
+  explanationJa: inittab のエントリは `ID:ランレベル:アクション:コマンド` の形式で、アクション `respawn` はコマンドが終了するたびに再起動します。エントリを削除するかアクションを `off` にして、init にファイルを再読み込みさせます。systemd は `/etc/inittab` を参照しません。
 
 - id: 110.2-sysv-persistent-disable
   area: disabling unneeded services

@@ -61,7 +61,7 @@
   area: shadow passwords (awareness)
   command: getent
   en: With `getent`, print the entry that holds the password hash and aging fields of `alice`.
-  ja: "`getent` で、`alice` のパスワードのハッシュと有効期限が入っているエントリーを表示してください。"
+  ja: "`getent` で、`alice` のパスワードのハッシュと有効期限が入っているエントリを表示してください。"
   answers:
     - getent shadow alice
   also:

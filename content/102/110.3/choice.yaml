@@ -183,7 +183,7 @@
 - id: 110.3-agent-purpose
   area: SSH client setup, use
   en: What does `ssh-agent` keep in memory?
-  ja: "`ssh-agent` がメモリー上に保持するものはどれですか。"
+  ja: "`ssh-agent` がメモリ上に保持するものはどれですか。"
   options:
     - en: Decrypted private keys
       ja: 復号済みの秘密鍵
@@ -315,7 +315,7 @@
       noteEn: The user's own key plays no part in host verification.
       noteJa: ユーザー自身の鍵は、ホスト認証には使われません。
   explanationEn: The key that the server presented differs from the one saved in `known_hosts`, and `ssh` cannot tell a harmless change from an attack. Confirm the new fingerprint with the server's administrator. Only then remove the old entry with `ssh-keygen -R web1`.
-  explanationJa: サーバーが提示した鍵が `known_hosts` に保存された鍵と異なっています。`ssh` には、正当な変更か攻撃かを区別できません。サーバーの管理者に新しいフィンガープリントを確認してから、`ssh-keygen -R web1` で古いエントリーを削除します。
+  explanationJa: サーバーが提示した鍵が `known_hosts` に保存された鍵と異なっています。`ssh` には、正当な変更か攻撃かを区別できません。サーバーの管理者に新しいフィンガープリントを確認してから、`ssh-keygen -R web1` で古いエントリを削除します。
 
 - id: 110.3-first-connection-fingerprint
   area: purpose of host keys
@@ -545,7 +545,7 @@
 - id: 110.3-read-secret-key-list
   area: GnuPG keys and revocation
   en: Which command printed this entry?
-  ja: 次のエントリーを表示したコマンドはどれですか。
+  ja: 次のエントリを表示したコマンドはどれですか。
   listing: |
     /home/alice/.gnupg/pubring.kbx
     ------------------------------

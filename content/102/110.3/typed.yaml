@@ -159,7 +159,7 @@
   also:
     - ssh-keygen «any:-f «~/.ssh/known_hosts¦$HOME/.ssh/known_hosts¦"$HOME/.ssh/known_hosts"¦"${HOME}/.ssh/known_hosts"»¦-R «quote?:web1»»
   explanationEn: "`ssh-keygen -R` (remove) deletes every key of that host from `~/.ssh/known_hosts`, even when the host names in it are hashed. `-F` (find) only shows the entries."
-  explanationJa: "`ssh-keygen -R`（remove）は、`~/.ssh/known_hosts` からそのホストの鍵をすべて削除します。ホスト名がハッシュ化されていても削除できます。`-F`（find）はエントリーの表示だけを行います。"
+  explanationJa: "`ssh-keygen -R`（remove）は、`~/.ssh/known_hosts` からそのホストの鍵をすべて削除します。ホスト名がハッシュ化されていても削除できます。`-F`（find）はエントリの表示だけを行います。"
   run:
     setup: |
       mkdir -p ~/.ssh

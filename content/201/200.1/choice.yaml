@@ -140,7 +140,7 @@
     - en: Zombies that their parent has not reaped
       ja: 親プロセスに回収されていないゾンビ
       noteEn: A task in state `Z` has exited and only holds a process table entry.
-      noteJa: 状態 `Z` のタスクは終了済みで、プロセステーブルのエントリーが残っているだけです。
+      noteJa: 状態 `Z` のタスクは終了済みで、プロセステーブルのエントリが残っているだけです。
   explanationEn: The load average is a moving average of the number of tasks in state `R` or `D`. A high load therefore does not prove a CPU shortage. The `r` and `b` columns of `vmstat` help to tell CPU demand from I/O waits.
   explanationJa: ロードアベレージは、状態が `R` または `D` のタスク数の移動平均です。そのため、値が高くても CPU 不足とは限りません。CPU の需要と I/O 待ちのどちらが原因かは、`vmstat` の `r` 列と `b` 列で切り分けます。
 
@@ -762,9 +762,9 @@
       noteJa: ソケットの数をプロトコルと状態ごとに集計します。
     - en: "`sar -n EDEV 5`"
       noteEn: Shows errors on the local interfaces, which know nothing about TCP.
-      noteJa: ローカルのインターフェイスのエラーを表示するもので、TCP の情報は含みません。
+      noteJa: ローカルのインターフェースのエラーを表示するもので、TCP の情報は含みません。
   explanationEn: A packet that is lost further along the path leaves no trace in the local interface counters, but TCP has to send it again. Compare retransmitted segments with segments sent; even a loss of 1% can cut throughput sharply on a long path.
-  explanationJa: 経路の途中で失われたパケットは、ローカルのインターフェイスのカウンターには現れませんが、TCP による再送として現れます。再送セグメント数は送信セグメント数と比べて評価します。遅延の大きい経路では、1% の損失でもスループットが大きく低下することがあります。
+  explanationJa: 経路の途中で失われたパケットは、ローカルのインターフェースのカウンターには現れませんが、TCP による再送として現れます。再送セグメント数は送信セグメント数と比べて評価します。遅延の大きい経路では、1% の損失でもスループットが大きく低下することがあります。
 
 - id: 200.1-conntrack-table-full
   area: firewall and router throughput
@@ -780,11 +780,11 @@
       ja: 接続を追跡するテーブルが満杯である
       key: true
       noteEn: A new flow needs a new entry; existing flows already have theirs.
-      noteJa: 新しい接続には新しいエントリーが必要ですが、既存の接続は登録済みです。
+      noteJa: 新しい接続には新しいエントリが必要ですが、既存の接続は登録済みです。
     - en: The router has no free source ports
       ja: ルーターの送信元ポートが枯渇している
       noteEn: The limit only happens to equal the number of ports; it counts table entries.
-      noteJa: 上限がポートの総数と同じなのは偶然で、この値はテーブルのエントリー数です。
+      noteJa: 上限がポートの総数と同じなのは偶然で、この値はテーブルのエントリ数です。
     - en: The rule set has reached its size limit
       ja: ファイアウォールのルール数が上限に達している
       noteEn: These values count flows, however many rules there are.
@@ -794,7 +794,7 @@
       noteEn: That would slow the established connections as well.
       noteJa: その場合は、確立済みの接続も遅くなります。
   explanationEn: "NAT and stateful filtering keep one connection tracking entry per flow. At `nf_conntrack_max` the kernel drops packets of new flows and logs `table full, dropping packet`. A firewall's capacity is therefore measured in concurrent connections as well as in bandwidth."
-  explanationJa: NAT やステートフルなフィルタリングでは、接続ごとに1つの追跡エントリーを保持します。`nf_conntrack_max` に達すると、カーネルは新しい接続のパケットを破棄し、`table full, dropping packet` とログに記録します。ファイアウォールの能力は、帯域幅だけでなく同時接続数でも評価する必要があります。
+  explanationJa: NAT やステートフルなフィルタリングでは、接続ごとに1つの追跡エントリを保持します。`nf_conntrack_max` に達すると、カーネルは新しい接続のパケットを破棄し、`table full, dropping packet` とログに記録します。ファイアウォールの能力は、帯域幅だけでなく同時接続数でも評価する必要があります。
 
 - id: 200.1-router-softirq
   area: firewall and router throughput
@@ -860,10 +860,10 @@
     - en: "`iptraf`"
       key: true
       noteEn: Captures packets and totals them by connection or LAN station.
-      noteJa: パケットをキャプチャーし、接続ごとや LAN 上の端末ごとに集計します。
+      noteJa: パケットをキャプチャし、接続ごとや LAN 上の端末ごとに集計します。
     - en: "`netstat`"
       noteEn: Its traffic counters are totals for each interface or protocol.
-      noteJa: 通信量のカウンターは、インターフェイス単位またはプロトコル単位の合計です。
+      noteJa: 通信量のカウンターは、インターフェース単位またはプロトコル単位の合計です。
     - en: "`ss`"
       noteEn: Lists the gateway's own sockets; forwarded traffic has none.
       noteJa: ゲートウェイ自身のソケットを表示します。転送される通信にはソケットがありません。
@@ -871,7 +871,7 @@
       noteEn: Shows disk I/O by process, not network traffic.
       noteJa: ネットワークではなく、プロセスごとのディスク I/O を表示します。
   explanationEn: Forwarded packets belong to no local process or socket, and interface counters do not separate clients. Breaking traffic down by client takes a tool that inspects packets, such as `iptraf` (packaged today as `iptraf-ng`) or `iftop`, or firewall rules that count them.
-  explanationJa: 転送されるパケットはローカルのプロセスやソケットに属さず、インターフェイスのカウンターでもクライアントは区別できません。クライアント別の内訳を得るには、`iptraf`（現在のパッケージは `iptraf-ng`）や `iftop` のようにパケットを調べるツールか、集計用のファイアウォールルールを使います。
+  explanationJa: 転送されるパケットはローカルのプロセスやソケットに属さず、インターフェースのカウンターでもクライアントは区別できません。クライアント別の内訳を得るには、`iptraf`（現在のパッケージは `iptraf-ng`）や `iftop` のようにパケットを調べるツールか、集計用のファイアウォールルールを使います。
 
 - id: 200.1-accounting-rules
   area: bandwidth per client
@@ -911,7 +911,7 @@
   ja: スイッチで構成された LAN のクライアントが、NAT ルーター経由でインターネットに接続しています。パケットモニターで、クライアントのアドレスごとにインターネット通信量を測定できる場所はどれですか。
   options:
     - en: The LAN interface of the router
-      ja: ルーターの LAN 側インターフェイス
+      ja: ルーターの LAN 側インターフェース
       key: true
       noteEn: All Internet traffic passes here with the clients' own addresses.
       noteJa: すべてのインターネット通信が、クライアント自身のアドレスのままここを通ります。
@@ -921,7 +921,7 @@
       noteEn: It gets a copy of every frame to and from the router.
       noteJa: ルーターが送受信するすべてのフレームのコピーが届きます。
     - en: The WAN interface of the router
-      ja: ルーターの WAN 側インターフェイス
+      ja: ルーターの WAN 側インターフェース
       noteEn: After NAT, all traffic carries the router's public address.
       noteJa: NAT の後では、すべての通信がルーターのグローバルアドレスになります。
     - en: Any switch port, with the NIC in promiscuous mode

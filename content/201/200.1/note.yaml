@@ -6,7 +6,7 @@ ideas:
   - en: Memory is short when `si` and `so` stay high and `available` is low. Swapping keeps the disk busy too, so rule it out before blaming storage. A saturated disk has a long queue and a high `await`, even at a low throughput.
     ja: "`si` と `so` が高いまま続き、`available` が小さければメモリ不足です。スワップはディスクにも負荷をかけるため、ストレージを疑う前に確認します。飽和したディスクでは、転送量が少なくてもキューが長くなり、`await` が大きくなります。"
   - en: "A router has three limits: bandwidth, packets per second and tracked connections. Forwarded traffic has no local sockets, so measure it with `iptraf` or the counters of the `FORWARD` chain. To tell clients apart, capture on the LAN side of NAT."
-    ja: ルーターには、帯域幅、毎秒のパケット数、追跡できる接続数という3つの限界があります。転送される通信にはローカルのソケットがないため、`iptraf` や `FORWARD` チェインのカウンターで測定します。クライアントを区別するには、NAT の LAN 側でキャプチャーします。
+    ja: ルーターには、帯域幅、毎秒のパケット数、追跡できる接続数という3つの限界があります。転送される通信にはローカルのソケットがないため、`iptraf` や `FORWARD` チェインのカウンターで測定します。クライアントを区別するには、NAT の LAN 側でキャプチャします。
 table:
   - code: vmstat 5 3
     en: "3 reports, 5 seconds apart: `r`, `b`, swap in and out, blocks in and out, CPU"
@@ -28,7 +28,7 @@ table:
     ja: メモリ、スワップ領域、スワップの入出力
   - code: sar -n DEV
     en: Traffic of each interface; `EDEV` shows errors
-    ja: インターフェイスごとの通信量（`EDEV` はエラー）
+    ja: インターフェースごとの通信量（`EDEV` はエラー）
   - code: sar -f FILE -s TIME -e TIME
     en: A period from a saved daily file
     ja: 保存された日ごとのファイルから、指定した時間帯を表示
@@ -52,7 +52,7 @@ table:
     ja: ソケット数の集計、TCP 接続ごとのラウンドトリップ時間とウィンドウ
   - code: netstat -i, netstat -s
     en: Counters by interface and by protocol
-    ja: インターフェイス別、プロトコル別のカウンター
+    ja: インターフェース別、プロトコル別のカウンター
   - code: iptraf-ng -l eth1
     en: Live traffic of each LAN station
     ja: LAN 上の端末ごとの通信量をリアルタイムに表示

@@ -142,14 +142,14 @@
   area: network traffic metrics
   command: sar
   en: From today's default sysstat data, show the packets and kilobytes per second of each network interface. Name no file.
-  ja: sysstat の今日のデフォルトのデータから、ネットワークインターフェイスごとの毎秒のパケット数とキロバイト数を表示してください。ファイル名は指定しません。
+  ja: sysstat の今日のデフォルトのデータから、ネットワークインターフェースごとの毎秒のパケット数とキロバイト数を表示してください。ファイル名は指定しません。
   answers:
     - sar -n DEV
   also:
     - sar «any:-n DEV¦«-f¦-0¦-p¦-h¦--human»»
   sudo: true
   explanationEn: "`-n` (network) needs a keyword in capitals. `DEV` (devices) gives the traffic of each interface, and `EDEV` its errors. Without an interval or a file, `sar` reads today's data."
-  explanationJa: "`-n`（network）には大文字のキーワードが必要です。`DEV`（devices）は各インターフェイスの通信量を、`EDEV` はエラーを表示します。間隔もファイルも指定しない場合、`sar` は今日のデータを読みます。"
+  explanationJa: "`-n`（network）には大文字のキーワードが必要です。`DEV`（devices）は各インターフェースの通信量を、`EDEV` はエラーを表示します。間隔もファイルも指定しない場合、`sar` は今日のデータを読みます。"
   run:
     setup: &current-data-file |
       # The second copy covers a check that runs across midnight.
@@ -448,7 +448,7 @@
 - id: 200.1-proc-net-dev
   area: network traffic metrics
   en: Give the full path of the file under `/proc` that holds the received and transmitted byte and packet counters of every network interface.
-  ja: すべてのネットワークインターフェイスについて、送受信したバイト数とパケット数のカウンターを保持している `/proc` 以下のファイルを、フルパスで答えてください。
+  ja: すべてのネットワークインターフェースについて、送受信したバイト数とパケット数のカウンターを保持している `/proc` 以下のファイルを、フルパスで答えてください。
   answers:
     - /proc/net/dev
   also:

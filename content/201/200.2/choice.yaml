@@ -195,7 +195,7 @@
       ja: 記録した値をグラフとして表示する
       key: true
       noteEn: collectd has no user interface and draws nothing.
-      noteJa: collectd にはユーザーインターフェイスがなく、描画は行いません。
+      noteJa: collectd にはユーザーインターフェースがなく、描画は行いません。
     - en: Starting each measurement on time
       ja: 測定を一定の間隔で開始する
       noteEn: The daemon has its own timer and needs no cron job.
@@ -275,7 +275,7 @@
       ja: ホストやサービスのチェック用プラグイン
       key: true
       noteEn: Both use the same interface of exit status and text output.
-      noteJa: どちらも、終了ステータスとテキスト出力という同じインターフェイスを使います。
+      noteJa: どちらも、終了ステータスとテキスト出力という同じインターフェースを使います。
     - en: The object definition files
       ja: オブジェクトの定義ファイル
       noteEn: Icinga2 has its own syntax, such as `object Host` for `define host`.
@@ -289,7 +289,7 @@
       noteEn: They are loaded into the Nagios core, whose code Icinga2 does not share.
       noteJa: Nagios 本体に組み込まれるもので、コードの異なる Icinga2 では使えません。
   explanationEn: Icinga began as a fork of Nagios, and Icinga2 is a complete rewrite with a new configuration language. It kept the plugin interface, so programs such as `check_disk` and `check_load` work with both.
-  explanationJa: Icinga は Nagios のフォークとして始まり、Icinga2 は新しい設定言語とともに全面的に書き直されたものです。プラグインのインターフェイスは引き継がれているため、`check_disk` や `check_load` などはどちらでも動作します。
+  explanationJa: Icinga は Nagios のフォークとして始まり、Icinga2 は新しい設定言語とともに全面的に書き直されたものです。プラグインのインターフェースは引き継がれているため、`check_disk` や `check_load` などはどちらでも動作します。
 
 - id: 200.2-plugin-exit-status
   area: Icinga2, Nagios (awareness)
@@ -333,7 +333,7 @@
   ja: 50台のスイッチの通信量をグラフ化するために、Cacti の導入を検討しています。Cacti についての正しい説明はどれですか。
   options:
     - en: Devices and graphs are set up in a web interface
-      ja: 機器やグラフを Web インターフェイスで設定する
+      ja: 機器やグラフを Web インターフェースで設定する
       key: true
       noteEn: It is a PHP application with templates and user accounts.
       noteJa: テンプレートやユーザー管理を備えた PHP アプリケーションです。
@@ -347,9 +347,9 @@
       noteEn: It polls the SNMP agent that the devices already have.
       noteJa: 機器がもともと備えている SNMP エージェントをポーリングします。
     - en: It measures traffic by capturing packets on a mirror port
-      ja: ミラーポートでパケットをキャプチャーして測定する
+      ja: ミラーポートでパケットをキャプチャして測定する
       noteEn: It reads interface counters and never sees the packets.
-      noteJa: インターフェイスのカウンターを読み取るだけで、パケット自体は見ません。
+      noteJa: インターフェースのカウンターを読み取るだけで、パケット自体は見ません。
   explanationEn: Cacti is a web front end to RRDtool. Its poller fetches values at regular intervals, mostly over SNMP, and templates apply the same graphs to many devices. MRTG does a similar job from a text configuration file and produces static pages.
   explanationJa: Cacti は RRDtool の Web フロントエンドです。ポーラーが主に SNMP で定期的に値を取得し、テンプレートによって多数の機器に同じグラフを適用できます。MRTG も同様の用途に使われますが、テキストの設定ファイルを使い、静的なページを生成します。
 

@@ -4,7 +4,7 @@ ideas:
   - en: For linear growth, the time left is the remaining capacity divided by the growth per period; for exponential growth, count the doublings. The first resource to be exhausted sets the limit of the whole system. Act earlier than that by the time that an upgrade takes.
     ja: 直線的な増加では、残りの容量を期間あたりの増加量で割って残り時間を求め、指数関数的な増加では、あと何回倍増できるかを数えます。システム全体の限界は、最初に枯渇するリソースで決まります。増強にかかる期間の分だけ、早めに着手します。
   - en: collectd gathers metrics through plugins and leaves the graphs to other programs. MRTG polls devices over SNMP and generates static pages of traffic graphs. Cacti does similar polling, but is managed in a web interface and built on RRDtool.
-    ja: collectd はプラグインでメトリクスを収集し、グラフの描画は他のプログラムに任せます。MRTG は SNMP で機器をポーリングし、通信量のグラフを静的なページとして生成します。Cacti も同様にポーリングしますが、RRDtool を基盤とし、Web インターフェイスで管理します。
+    ja: collectd はプラグインでメトリクスを収集し、グラフの描画は他のプログラムに任せます。MRTG は SNMP で機器をポーリングし、通信量のグラフを静的なページとして生成します。Cacti も同様にポーリングしますが、RRDtool を基盤とし、Web インターフェースで管理します。
   - en: Nagios and Icinga2 run checks against thresholds and notify people when a state changes. They share the same check plugins, but not their configuration syntax.
     ja: Nagios と Icinga2 は、しきい値に基づくチェックを実行し、状態が変わると担当者に通知します。チェック用のプラグインは共通ですが、設定の構文は異なります。
 table:

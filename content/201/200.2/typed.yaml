@@ -113,7 +113,7 @@
   also:
     - «mrtg¦Mrtg»
   explanationEn: MRTG (Multi Router Traffic Grapher) reads interface counters, every 5 minutes by default, and plots incoming and outgoing traffic. Its `cfgmaker` command generates the configuration for a device.
-  explanationJa: MRTG（Multi Router Traffic Grapher）は、インターフェイスのカウンターをデフォルトでは5分ごとに読み取り、受信と送信の通信量をグラフにします。機器ごとの設定は、付属の `cfgmaker` コマンドで生成できます。
+  explanationJa: MRTG（Multi Router Traffic Grapher）は、インターフェースのカウンターをデフォルトでは5分ごとに読み取り、受信と送信の通信量をグラフにします。機器ごとの設定は、付属の `cfgmaker` コマンドで生成できます。
 
 - id: 200.2-sysstat-retention
   area: tracking usage growth

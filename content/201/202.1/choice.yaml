@@ -235,7 +235,7 @@
       noteEn: Waits only for the network manager to start, not for an address.
       noteJa: ネットワーク管理ツールの起動を待つだけで、アドレスの設定は待ちません。
   explanationEn: "`network-online.target` is reached when the network has been configured, but it is part of the boot only if some unit asks for it. `Wants=` asks for it and `After=` waits for it. `network.target` gives no guarantee that any interface is configured."
-  explanationJa: "`network-online.target` はネットワークの設定が完了すると到達するターゲットですが、いずれかのユニットが要求しない限り起動処理に含まれません。`Wants=` で要求し、`After=` で到達を待ちます。`network.target` は、インターフェイスが設定済みであることを保証しません。"
+  explanationJa: "`network-online.target` はネットワークの設定が完了すると到達するターゲットですが、いずれかのユニットが要求しない限り起動処理に含まれません。`Wants=` で要求し、`After=` で到達を待ちます。`network.target` は、インターフェースが設定済みであることを保証しません。"
 
 - id: 202.1-drop-in-file-order
   area: systemd units and targets

@@ -25,7 +25,7 @@
       noteEn: This would be the result of three `ip addr add` commands.
       noteJa: 3回とも `ip addr add` を使った場合の結果です。
   explanationEn: "`ifconfig` knows one IPv4 address per interface name, so setting an address replaces the old one. `ip addr add` appends to the interface's list. To add an address with `ifconfig`, use an alias such as `eth0:1`."
-  explanationJa: "`ifconfig` はインターフェイス名1つにつき IPv4 アドレスを1つしか扱えないため、設定すると古いアドレスが置き換わります。`ip addr add` はアドレスを追加します。`ifconfig` で追加するには `eth0:1` のようなエイリアスを使います。"
+  explanationJa: "`ifconfig` はインターフェース名1つにつき IPv4 アドレスを1つしか扱えないため、設定すると古いアドレスが置き換わります。`ip addr add` はアドレスを追加します。`ifconfig` で追加するには `eth0:1` のようなエイリアスを使います。"
   run:
     setup: &link ip link add eth0 type veth peer name eth1
     assert: expect_match ' +[A-Z]+ +10\.0\.0\.6/24 10\.0\.0\.7/24 *$' <(ip -br -4 addr show eth0)
@@ -44,7 +44,7 @@
       ja: 専用のラベルがないため
       key: true
       noteEn: It shares the label `eth0` with the primary address, which is the one shown.
-      noteJa: ラベルがプライマリーアドレスと同じ `eth0` なので、プライマリーだけが表示されます。
+      noteJa: ラベルがプライマリアドレスと同じ `eth0` なので、プライマリだけが表示されます。
     - en: It has no broadcast address
       ja: ブロードキャストアドレスがないため
       noteEn: "`ifconfig` shows such addresses with `broadcast 0.0.0.0`."
@@ -141,7 +141,7 @@
       noteEn: "`arp -s` stores a neighbour's MAC address, and needs its IP address too."
       noteJa: "`arp -s` は他のホストの MAC アドレスを登録するもので、IP アドレスも必要です。"
   explanationEn: Both tool sets can override the MAC address until the next reboot. Many drivers accept the change only while the interface is down.
-  explanationJa: どちらのツールでも、次の再起動まで MAC アドレスを上書きできます。多くのドライバーでは、インターフェイスの停止中にしか変更できません。
+  explanationJa: どちらのツールでも、次の再起動まで MAC アドレスを上書きできます。多くのドライバーでは、インターフェースの停止中にしか変更できません。
 
 - id: 205.1-connected-route
   area: wired interface setup
@@ -166,12 +166,12 @@
       noteEn: That happens to senders for which no route exists.
       noteJa: 送信元への経路がない場合の症状です。
   explanationEn: When an interface that is up has an address and a mask, the kernel creates the route to that subnet by itself. Only routes through gateways, including the default route, have to be added.
-  explanationJa: 有効なインターフェイスにアドレスとマスクを設定すると、カーネルがそのサブネットへの経路を自動的に作成します。追加が必要なのは、デフォルトルートなどゲートウェイを経由する経路だけです。
+  explanationJa: 有効なインターフェースにアドレスとマスクを設定すると、カーネルがそのサブネットへの経路を自動的に作成します。追加が必要なのは、デフォルトルートなどゲートウェイを経由する経路だけです。
 
 - id: 205.1-arp-flags
   area: wired interface setup
   en: What distinguishes the entry for `192.168.1.30`?
-  ja: "`192.168.1.30` のエントリーの特徴はどれですか。"
+  ja: "`192.168.1.30` のエントリの特徴はどれですか。"
   listing: |
     # arp -n
     Address         HWtype  HWaddress           Flags Mask   Iface
@@ -182,7 +182,7 @@
       ja: 静的に登録され、期限切れにならない
       key: true
       noteEn: "`M` marks a permanent entry, such as `arp -s` creates."
-      noteJa: "`M` は `arp -s` などで登録した永続エントリーを示します。"
+      noteJa: "`M` は `arp -s` などで登録した永続エントリを示します。"
     - en: It belongs to a multicast group
       ja: マルチキャストグループのものである
       noteEn: Multicast MAC addresses are computed, not resolved by ARP.
@@ -190,13 +190,13 @@
     - en: It is published for proxy ARP replies
       ja: プロキシ ARP の応答用に公開されている
       noteEn: A published entry has the flag `P`.
-      noteJa: 公開されたエントリーにはフラグ `P` が付きます。
+      noteJa: 公開されたエントリにはフラグ `P` が付きます。
     - en: It is still waiting for a reply
       ja: まだ応答を待っている
       noteEn: Such an entry shows `(incomplete)` instead of a MAC address.
       noteJa: その場合は MAC アドレスの代わりに `(incomplete)` と表示されます。
   explanationEn: "`C` means complete, `M` permanent and `P` published. A permanent entry is not updated by ARP traffic, so it cuts the host off if the neighbour's network card is replaced. It still disappears at reboot."
-  explanationJa: "`C` は解決済み、`M` は永続、`P` は公開を表します。永続エントリーは ARP の通信で更新されないため、相手のネットワークカードを交換すると通信できなくなります。ただし再起動すると消えます。"
+  explanationJa: "`C` は解決済み、`M` は永続、`P` は公開を表します。永続エントリは ARP の通信で更新されないため、相手のネットワークカードを交換すると通信できなくなります。ただし再起動すると消えます。"
   run:
     setup: |
       ip link add eth0 type veth peer name eth1
@@ -215,10 +215,10 @@
     192.168.1.20 dev eth0 lladdr 52:54:00:ab:cd:20 STALE
   options:
     - en: It sends it to the cached MAC address, then verifies the entry
-      ja: キャッシュの MAC アドレスへ送信し、その後エントリーを確認する
+      ja: キャッシュの MAC アドレスへ送信し、その後エントリを確認する
       key: true
       noteEn: The entry moves to `DELAY`, and to `PROBE` if nothing confirms it.
-      noteJa: エントリーは `DELAY` になり、到達を確認できなければ `PROBE` に進みます。
+      noteJa: エントリは `DELAY` になり、到達を確認できなければ `PROBE` に進みます。
     - en: It queues it until a broadcast ARP request is answered
       ja: ブロードキャストの ARP 要求に応答があるまで保留する
       noteEn: That is the `INCOMPLETE` state, where no MAC address is known.
@@ -237,7 +237,7 @@
 - id: 205.1-remove-arp-entry
   area: wired interface setup
   en: The router `192.168.1.1` on `eth0` was replaced, and a server still holds its old MAC address. Which commands remove that cached entry?
-  ja: "`eth0` 側のルーター `192.168.1.1` を交換しましたが、サーバーに古い MAC アドレスが残っています。このキャッシュエントリーを削除するコマンドはどれですか。"
+  ja: "`eth0` 側のルーター `192.168.1.1` を交換しましたが、サーバーに古い MAC アドレスが残っています。このキャッシュエントリを削除するコマンドはどれですか。"
   options:
     - en: "`arp -d 192.168.1.1`"
       key: true
@@ -249,12 +249,12 @@
       noteJa: iproute2 での書き方で、デバイスの指定が必須です。
     - en: "`arp -f 192.168.1.1`"
       noteEn: "`-f` (file) loads entries from a file; it does not flush."
-      noteJa: "`-f`（file）はファイルからエントリーを読み込みます。消去ではありません。"
+      noteJa: "`-f`（file）はファイルからエントリを読み込みます。消去ではありません。"
     - en: "`ip addr del 192.168.1.1 dev eth0`"
       noteEn: This tries to remove one of the server's own addresses.
       noteJa: サーバー自身のアドレスを削除しようとします。
   explanationEn: The ARP cache is part of the kernel's neighbour table, which both `arp` and `ip neigh` edit. Once the entry is gone, the next packet triggers a new ARP request.
-  explanationJa: ARP キャッシュはカーネルの近隣テーブルの一部で、`arp` と `ip neigh` のどちらでも操作できます。エントリーを削除すると、次のパケットの送信時に改めて ARP 要求が送られます。
+  explanationJa: ARP キャッシュはカーネルの近隣テーブルの一部で、`arp` と `ip neigh` のどちらでも操作できます。エントリを削除すると、次のパケットの送信時に改めて ARP 要求が送られます。
 
 - id: 205.1-arp-remote-destination
   area: wired interface setup
@@ -306,9 +306,9 @@
       ja: "`eth0` で ARP を無効にする"
       key: true
       noteEn: The interface then shows the flag `NOARP`.
-      noteJa: インターフェイスにフラグ `NOARP` が付きます。
+      noteJa: インターフェースにフラグ `NOARP` が付きます。
     - en: It lists the ARP entries of `eth0`
-      ja: "`eth0` の ARP エントリーを表示する"
+      ja: "`eth0` の ARP エントリを表示する"
       noteEn: That is `arp -i eth0`.
       noteJa: それは `arp -i eth0` です。
     - en: It enables proxy ARP on `eth0`
@@ -320,7 +320,7 @@
       noteEn: A gratuitous ARP is sent with a tool such as `arping -U`.
       noteJa: Gratuitous ARP は `arping -U` などで送信します。
   explanationEn: "After the interface name, a leading hyphen turns a flag off: `arp` and `-arp`, `promisc` and `-promisc`. The iproute2 equivalent is `ip link set eth0 arp off`. On an ordinary Ethernet this breaks IPv4 traffic."
-  explanationJa: "インターフェイス名の後では、先頭のハイフンはフラグの無効化を意味します（`arp` と `-arp`、`promisc` と `-promisc`）。iproute2 では `ip link set eth0 arp off` です。通常のイーサネットでは IPv4 の通信ができなくなります。"
+  explanationJa: "インターフェース名の後では、先頭のハイフンはフラグの無効化を意味します（`arp` と `-arp`、`promisc` と `-promisc`）。iproute2 では `ip link set eth0 arp off` です。通常のイーサネットでは IPv4 の通信ができなくなります。"
 
 - id: 205.1-ipv6-dadfailed
   area: wired interface setup
@@ -371,14 +371,14 @@
       noteJa: "`iwconfig` はパラメーターの設定用で、スキャン機能はありません。"
     - en: "`iw dev wlan0 info`"
       noteEn: This shows the interface's own type, address and channel.
-      noteJa: インターフェイス自身の種類、アドレス、チャンネルを表示します。
+      noteJa: インターフェース自身の種類、アドレス、チャンネルを表示します。
   explanationEn: "In wireless-tools, `iwconfig` configures and `iwlist` queries; `iw` replaces both. Starting a scan needs root and an interface that is up."
-  explanationJa: "wireless-tools では `iwconfig` が設定、`iwlist` が照会を担当し、`iw` は両方を置き換えます。スキャンの開始には root 権限と、インターフェイスが有効であることが必要です。"
+  explanationJa: "wireless-tools では `iwconfig` が設定、`iwlist` が照会を担当し、`iw` は両方を置き換えます。スキャンの開始には root 権限と、インターフェースが有効であることが必要です。"
 
 - id: 205.1-iwconfig-not-associated
   area: joining wireless networks
   en: What is the state of this wireless interface?
-  ja: この無線インターフェイスの状態はどれですか。
+  ja: この無線インターフェースの状態はどれですか。
   listing: |
     # iwconfig wlan0
     wlan0     IEEE 802.11  ESSID:off/any
@@ -485,7 +485,7 @@
       noteJa: DHCP でアドレスとデフォルトルートを取得します。
     - en: "`ip link set wlan0 up`"
       noteEn: An interface that is connected is already up.
-      noteJa: 接続済みのインターフェイスは、すでに有効です。
+      noteJa: 接続済みのインターフェースは、すでに有効です。
     - en: "`iwconfig wlan0 essid Guest`"
       noteEn: This selects the network that is already joined.
       noteJa: すでに接続しているネットワークを選び直すだけです。
@@ -498,7 +498,7 @@
 - id: 205.1-iw-capabilities
   area: joining wireless networks
   en: Before building an access point, you want to know which interface modes the wireless card supports. Which command lists them?
-  ja: アクセスポイントを構築する前に、無線カードが対応しているインターフェイスのモードを調べます。一覧を表示するコマンドはどれですか。
+  ja: アクセスポイントを構築する前に、無線カードが対応しているインターフェースのモードを調べます。一覧を表示するコマンドはどれですか。
   options:
     - en: "`iw phy phy0 info`"
       key: true
@@ -506,7 +506,7 @@
       noteJa: 無線デバイスの周波数帯、暗号方式、対応モードを表示します。
     - en: "`iw dev wlan0 info`"
       noteEn: It shows only the mode that the interface is in now.
-      noteJa: インターフェイスの現在のモードしか表示しません。
+      noteJa: インターフェースの現在のモードしか表示しません。
     - en: "`iw dev wlan0 link`"
       noteEn: It shows the current connection to an access point.
       noteJa: アクセスポイントとの現在の接続状態を表示します。
@@ -514,7 +514,7 @@
       noteEn: It shows the regulatory rules in force.
       noteJa: 適用中の電波規制の内容を表示します。
   explanationEn: "`iw` separates the radio hardware (`phy`) from the network interfaces created on it (`dev`). Capabilities belong to the hardware. `iw list` prints the same information for every radio."
-  explanationJa: "`iw` は、無線ハードウェア（`phy`）とその上に作られるインターフェイス（`dev`）を区別します。対応機能はハードウェアの情報です。`iw list` は、すべての無線デバイスについて同じ情報を表示します。"
+  explanationJa: "`iw` は、無線ハードウェア（`phy`）とその上に作られるインターフェース（`dev`）を区別します。対応機能はハードウェアの情報です。`iw list` は、すべての無線デバイスについて同じ情報を表示します。"
 
 - id: 205.1-ad-hoc-mode
   area: joining wireless networks
@@ -534,9 +534,9 @@
       noteJa: アクセスポイントのクライアントになるモードです。
     - en: "`iw dev wlan0 set type monitor`"
       noteEn: A monitor interface captures frames without joining a network.
-      noteJa: ネットワークに参加せず、フレームをキャプチャーするモードです。
+      noteJa: ネットワークに参加せず、フレームをキャプチャするモードです。
   explanationEn: "What `iwconfig` calls the mode, `iw` calls the interface type. After switching to `ibss`, each laptop joins with `iw dev wlan0 ibss join SSID FREQUENCY`."
-  explanationJa: "`iwconfig` のモードは、`iw` ではインターフェイスのタイプと呼ばれます。`ibss` に切り替えた後、それぞれの PC で `iw dev wlan0 ibss join SSID FREQUENCY` を実行して参加します。"
+  explanationJa: "`iwconfig` のモードは、`iw` ではインターフェースのタイプと呼ばれます。`ibss` に切り替えた後、それぞれの PC で `iw dev wlan0 ibss join SSID FREQUENCY` を実行して参加します。"
 
 - id: 205.1-select-access-point
   area: joining wireless networks
@@ -573,7 +573,7 @@
       noteJa: 現在の規制で無効なチャンネルは、カーネルに拒否されます。
     - en: "`iw dev wlan0 set country JP`"
       noteEn: There is no such setting on an interface.
-      noteJa: インターフェイスにこのような設定項目はありません。
+      noteJa: インターフェースにこのような設定項目はありません。
     - en: "`iwconfig wlan0 txpower auto`"
       noteEn: It changes the transmit power, not the list of channels.
       noteJa: 送信電力の設定で、使えるチャンネルは変わりません。

@@ -1,12 +1,12 @@
 ideas:
   - en: "A wired interface needs three things: a link that is up, an address with its prefix length, and a default route. The kernel adds the route to the local subnet by itself. Nothing set with `ip`, `ifconfig`, `route` or `arp` survives a reboot."
-    ja: 有線インターフェイスに必要なのは、有効なリンク、プレフィックス長付きのアドレス、デフォルトルートの3つです。自分のサブネットへの経路はカーネルが自動的に追加します。`ip`、`ifconfig`、`route`、`arp` での設定は再起動すると消えます。
+    ja: 有線インターフェースに必要なのは、有効なリンク、プレフィックス長付きのアドレス、デフォルトルートの3つです。自分のサブネットへの経路はカーネルが自動的に追加します。`ip`、`ifconfig`、`route`、`arp` での設定は再起動すると消えます。
   - en: "`ip` keeps a list of addresses on each interface. `ifconfig` sees one IPv4 address per name, so it needs aliases such as `eth0:1`, which `ip` calls labels."
-    ja: "`ip` はインターフェイスごとに複数のアドレスを扱えます。`ifconfig` は名前1つにつき IPv4 アドレスを1つしか扱えないため、`eth0:1` のようなエイリアス（`ip` ではラベル）を使います。"
+    ja: "`ip` はインターフェースごとに複数のアドレスを扱えます。`ifconfig` は名前1つにつき IPv4 アドレスを1つしか扱えないため、`eth0:1` のようなエイリアス（`ip` ではラベル）を使います。"
   - en: "The neighbour table maps the IP addresses of the local link to MAC addresses. `arp` shows its IPv4 part, and `ip neigh` shows IPv6 too. `REACHABLE` and `STALE` are healthy; `FAILED` means that nobody answered."
     ja: 近隣テーブルは、同じリンク上の IP アドレスと MAC アドレスの対応表です。`arp` は IPv4 の分を、`ip neigh` は IPv6 の分も表示します。`REACHABLE` と `STALE` は正常で、`FAILED` は応答がなかったことを示します。
   - en: "To join a wireless network, bring the interface up, scan, associate, and then get an address. `iw` replaces the deprecated `iwconfig` and `iwlist`. A WPA network also needs `wpa_supplicant`."
-    ja: 無線ネットワークには、インターフェイスの有効化、スキャン、接続、アドレスの取得の順で参加します。`iw` は非推奨の `iwconfig` と `iwlist` の後継です。WPA のネットワークには `wpa_supplicant` も必要です。
+    ja: 無線ネットワークには、インターフェースの有効化、スキャン、接続、アドレスの取得の順で参加します。`iw` は非推奨の `iwconfig` と `iwlist` の後継です。WPA のネットワークには `wpa_supplicant` も必要です。
 table:
   - code: ip addr flush dev eth0
     en: Remove every address
@@ -19,10 +19,10 @@ table:
     ja: MAC アドレスを変更する（`ifconfig eth0 hw ether MAC`）
   - code: arp -s ADDRESS MAC
     en: Add a static ARP entry; `-d` deletes one
-    ja: 静的な ARP エントリーを追加する。削除は `-d`
+    ja: 静的な ARP エントリを追加する。削除は `-d`
   - code: ip neigh flush dev eth0
     en: Discard learned neighbour entries
-    ja: 学習した近隣エントリーを消去する
+    ja: 学習した近隣エントリを消去する
   - code: iw list
     en: Capabilities of each radio
     ja: 無線デバイスの対応機能

@@ -11,7 +11,7 @@
     - ifconfig eth0:1 10.0.0.5 netmask 255.255.255.0 broadcast 10.0.0.255 «¦up»
   sudo: true
   explanationEn: An alias is the interface name, a colon and a label. Without `:1`, `ifconfig` would replace the main address of `eth0`.
-  explanationJa: エイリアスは、インターフェイス名にコロンとラベルを付けて表します。`:1` を付けないと、`eth0` の元のアドレスが置き換わります。
+  explanationJa: エイリアスは、インターフェース名にコロンとラベルを付けて表します。`:1` を付けないと、`eth0` の元のアドレスが置き換わります。
   run:
     setup: &links |
       ip -batch - <<'BATCH'
@@ -104,7 +104,7 @@
   area: wired interface setup
   command: arp
   en: With net-tools, create a static mapping from `192.168.1.1` to the MAC address `52:54:00:12:34:56`. Do not name an interface.
-  ja: net-tools のコマンドで、`192.168.1.1` と MAC アドレス `52:54:00:12:34:56` の対応を静的に登録してください。インターフェイスは指定しません。
+  ja: net-tools のコマンドで、`192.168.1.1` と MAC アドレス `52:54:00:12:34:56` の対応を静的に登録してください。インターフェースは指定しません。
   answers:
     - arp «¦-n¦-v» «-s¦--set» 192.168.1.1 52:54:00:12:34:56
   also:
@@ -112,7 +112,7 @@
     - arp «-ns¦-sn¦-vs¦-sv¦-H ether -s» 192.168.1.1 52:54:00:12:34:56
   sudo: true
   explanationEn: "`-s` (set) takes the IP address and then the hardware address. The entry does not expire, but it is lost at reboot."
-  explanationJa: "`-s`（set）には IP アドレス、ハードウェアアドレスの順に指定します。このエントリーは期限切れになりませんが、再起動すると消えます。"
+  explanationJa: "`-s`（set）には IP アドレス、ハードウェアアドレスの順に指定します。このエントリは期限切れになりませんが、再起動すると消えます。"
   run:
     setup: &neighbours |
       ip -batch - <<'BATCH'
@@ -138,7 +138,7 @@
   area: wired interface setup
   command: ip
   en: With iproute2, discard all the dynamically learned ARP entries of `eth0`, and of no other interface.
-  ja: iproute2 のコマンドで、`eth0` で動的に学習した ARP エントリーをすべて消去してください。他のインターフェイスのものは残します。
+  ja: iproute2 のコマンドで、`eth0` で動的に学習した ARP エントリをすべて消去してください。他のインターフェースのものは残します。
   answers:
     - ip «¦-4» «neigh¦neighbor¦neighbour¦n» flush dev eth0
   also:
@@ -148,7 +148,7 @@
     - ip «¦-s¦-s -s» «neigh¦neighbor¦neighbour¦n» flush «any:all¦dev eth0»
   sudo: true
   explanationEn: "`neigh` (neighbour) is the table of ARP and IPv6 neighbour entries, and `flush` empties it for the device after `dev`. Permanent entries are kept."
-  explanationJa: "`neigh`（neighbour）は ARP と IPv6 の近隣エントリーのテーブルで、`flush` は `dev` で指定したデバイスの分を消去します。永続エントリーは残ります。"
+  explanationJa: "`neigh`（neighbour）は ARP と IPv6 の近隣エントリのテーブルで、`flush` は `dev` で指定したデバイスの分を消去します。永続エントリは残ります。"
   run:
     setup: *neighbours
     assert: |
@@ -166,7 +166,7 @@
     - «/sbin/¦/usr/sbin/»iw «dev¦» wlan0 link
   sudo: true
   explanationEn: "`dev` (device) selects the interface, and `link` reports its connection, or `Not connected.` if there is none. `station dump` gives more counters but no SSID."
-  explanationJa: "`dev`（device）でインターフェイスを指定し、`link` で接続状態を表示します。未接続なら `Not connected.` と表示されます。`station dump` は統計が詳しい一方、SSID は表示しません。"
+  explanationJa: "`dev`（device）でインターフェースを指定し、`link` で接続状態を表示します。未接続なら `Not connected.` と表示されます。`station dump` は統計が詳しい一方、SSID は表示しません。"
 
 - id: 205.1-iw-connect
   area: joining wireless networks
@@ -209,7 +209,7 @@
     - «/sbin/¦/usr/sbin/»iwlist wlan0 «channel¦chan¦frequency¦freq»
   sudo: true
   explanationEn: "`iwlist` takes the interface and then a category. `channel` and `frequency` are synonyms that print each channel with its frequency."
-  explanationJa: "`iwlist` にはインターフェイス、情報の種類の順に指定します。`channel` と `frequency` は同じ意味で、各チャンネルとその周波数を表示します。"
+  explanationJa: "`iwlist` にはインターフェース、情報の種類の順に指定します。`channel` と `frequency` は同じ意味で、各チャンネルとその周波数を表示します。"
 
 - id: 205.1-wpa-passphrase
   area: joining wireless networks
@@ -223,10 +223,10 @@
 - id: 205.1-managed-type
   area: joining wireless networks
   en: After a wireless capture, `wlan0` must become an ordinary client of an access point again. Which word completes `iw dev wlan0 set type`?
-  ja: 無線のキャプチャーを終え、`wlan0` をアクセスポイントの通常のクライアントに戻します。`iw dev wlan0 set type` に続ける語は何ですか。
+  ja: 無線のキャプチャを終え、`wlan0` をアクセスポイントの通常のクライアントに戻します。`iw dev wlan0 set type` に続ける語は何ですか。
   answers:
     - managed
   also:
     - «station¦mgd»
   explanationEn: "`managed` is the client mode, in which an access point manages the cell. `monitor` captures raw frames, and `ibss` is ad hoc mode."
-  explanationJa: "`managed` は、アクセスポイントの管理下に入るクライアントのモードです。`monitor` はフレームのキャプチャー用、`ibss` はアドホックモードです。"
+  explanationJa: "`managed` は、アクセスポイントの管理下に入るクライアントのモードです。`monitor` はフレームのキャプチャ用、`ibss` はアドホックモードです。"

@@ -69,7 +69,7 @@
       noteEn: The dashes mean that the route has no gateway by design.
       noteJa: ハイフンは、この経路がそもそもゲートウェイを持たないことを表します。
   explanationEn: "`route add -net 10.66.0.0/16 reject` creates this entry, which `ip route` shows as `unreachable`. It takes part in longest-prefix matching like any route, so it keeps traffic for that network away from the default gateway."
-  explanationJa: "このエントリーは `route add -net 10.66.0.0/16 reject` で作成され、`ip route` では `unreachable` と表示されます。通常の経路と同じく最長一致の対象になるため、そのネットワーク宛ての通信がデフォルトゲートウェイに流れるのを防げます。"
+  explanationJa: "このエントリは `route add -net 10.66.0.0/16 reject` で作成され、`ip route` では `unreachable` と表示されます。通常の経路と同じく最長一致の対象になるため、そのネットワーク宛ての通信がデフォルトゲートウェイに流れるのを防げます。"
   run:
     setup: |
       source /fixtures/network.sh
@@ -99,9 +99,9 @@
       noteEn: Routing is classless, and any prefix length is allowed.
       noteJa: ルーティングはクラスレスで、任意のプレフィックス長を使えます。
     - en: The mask differs from that of the interface
-      ja: マスクがインターフェイスのものと異なるため
+      ja: マスクがインターフェースのものと異なるため
       noteEn: A route's mask is independent of the interface's mask.
-      noteJa: 経路のマスクは、インターフェイスのマスクとは無関係です。
+      noteJa: 経路のマスクは、インターフェースのマスクとは無関係です。
   explanationEn: "The destination of a network route must be a network address, with every host bit zero. Either `10.20.0.0` with `255.255.0.0` or `10.20.1.0` with `255.255.255.0` would be accepted."
   explanationJa: "ネットワーク経路の宛先は、ホスト部がすべて0のネットワークアドレスでなければなりません。`10.20.0.0` と `255.255.0.0`、または `10.20.1.0` と `255.255.255.0` の組み合わせなら登録できます。"
 
@@ -125,7 +125,7 @@
       noteEn: Without a prefix length, it looks for `10.20.0.0/32`.
       noteJa: プレフィックス長がないため、`10.20.0.0/32` を探します。
   explanationEn: A route is identified by its destination together with the prefix length. If no entry matches both, the kernel answers `No such process`, even when the gateway is right.
-  explanationJa: 経路は宛先とプレフィックス長の組で識別されます。両方に一致するエントリーがなければ、ゲートウェイが正しくても `No such process` というエラーになります。
+  explanationJa: 経路は宛先とプレフィックス長の組で識別されます。両方に一致するエントリがなければ、ゲートウェイが正しくても `No such process` というエラーになります。
 
 - id: 205.2-blackhole-route
   area: editing routes
@@ -167,7 +167,7 @@
       noteEn: "`::1` is the loopback address; the default prefix is `::/0`."
       noteJa: "`::1` はループバックアドレスです。デフォルトは `::/0` です。"
   explanationEn: Every interface has the prefix `fe80::/64`, so a link-local gateway does not identify a link. The route must name the device. With a global gateway address, the kernel works the device out by itself.
-  explanationJa: プレフィックス `fe80::/64` はすべてのインターフェイスにあるため、リンクローカルのゲートウェイだけではリンクを特定できず、デバイスの指定が必要です。グローバルアドレスのゲートウェイなら、カーネルがデバイスを判断します。
+  explanationJa: プレフィックス `fe80::/64` はすべてのインターフェースにあるため、リンクローカルのゲートウェイだけではリンクを特定できず、デバイスの指定が必要です。グローバルアドレスのゲートウェイなら、カーネルがデバイスを判断します。
   run:
     setup: |
       source /fixtures/network.sh
@@ -274,7 +274,7 @@
     - en: "`10.0.0.10`"
       key: true
       noteEn: The host's address on the outgoing interface `eth1`.
-      noteJa: 送出インターフェイス `eth1` のアドレスです。
+      noteJa: 送出インターフェース `eth1` のアドレスです。
     - en: "`192.168.1.10`"
       noteEn: The source for traffic that leaves through `eth0`.
       noteJa: "`eth0` から出る通信の送信元アドレスです。"
@@ -285,7 +285,7 @@
       noteEn: The wildcard of an unbound socket, replaced when it connects.
       noteJa: バインド前のソケットのワイルドカードで、接続時に置き換えられます。
   explanationEn: The kernel picks the route first, and then a source address that suits the outgoing interface and next hop. This matters when the far end filters by address. Adding `src ADDRESS` to the route overrides the choice.
-  explanationJa: カーネルはまず経路を選び、次に送出インターフェイスとネクストホップに合う送信元アドレスを選びます。相手がアドレスでアクセスを制限している場合に重要です。経路に `src ADDRESS` を付けると、この選択を上書きできます。
+  explanationJa: カーネルはまず経路を選び、次に送出インターフェースとネクストホップに合う送信元アドレスを選びます。相手がアドレスでアクセスを制限している場合に重要です。経路に `src ADDRESS` を付けると、この選択を上書きできます。
   run:
     setup: |
       source /fixtures/network.sh
@@ -296,12 +296,12 @@
 - id: 205.2-reverse-path-filter
   area: wired, multi-homed interface setup
   en: A server's only default route uses `eth0`. `tcpdump` shows Internet clients' packets arriving for its address on `eth1`, but no reply leaves on any interface, and there are no firewall rules. Which setting under `net.ipv4.conf.all` explains this?
-  ja: サーバーのデフォルトルートは `eth0` 側だけです。`tcpdump` ではインターネットのクライアントから `eth1` のアドレスにパケットが届いていますが、どのインターフェイスからも応答が出ません。ファイアウォールのルールはありません。原因となる `net.ipv4.conf.all` の設定はどれですか。
+  ja: サーバーのデフォルトルートは `eth0` 側だけです。`tcpdump` ではインターネットのクライアントから `eth1` のアドレスにパケットが届いていますが、どのインターフェースからも応答が出ません。ファイアウォールのルールはありません。原因となる `net.ipv4.conf.all` の設定はどれですか。
   options:
     - en: "`rp_filter = 1`"
       key: true
       noteEn: Strict mode drops a packet whose source is routed through another interface.
-      noteJa: 厳密モードでは、送信元への経路が別のインターフェイスにあるパケットを破棄します。
+      noteJa: 厳密モードでは、送信元への経路が別のインターフェースにあるパケットを破棄します。
     - en: "`forwarding = 0`"
       noteEn: It affects only packets addressed to other hosts.
       noteJa: 影響するのは、他のホスト宛てのパケットだけです。
@@ -317,7 +317,7 @@
 - id: 205.2-vlan-interface
   area: wired, multi-homed interface setup
   en: "`eth0` is connected to a trunk port. Which command creates an interface for the tagged VLAN 10?"
-  ja: "`eth0` はトランクポートに接続されています。タグ付き VLAN 10 用のインターフェイスを作成するコマンドはどれですか。"
+  ja: "`eth0` はトランクポートに接続されています。タグ付き VLAN 10 用のインターフェースを作成するコマンドはどれですか。"
   options:
     - en: "`ip link add link eth0 name eth0.10 type vlan id 10`"
       key: true
@@ -333,7 +333,7 @@
       noteEn: This renames `eth0` and puts it in an administrative group.
       noteJa: "`eth0` の名前を変更し、管理用のグループに入れます。"
   explanationEn: A VLAN device adds and strips one tag on top of a parent interface, and has its own addresses and routes. That lets one card belong to several networks. The name `eth0.10` is only a convention; `id` sets the tag.
-  explanationJa: VLAN デバイスは親インターフェイスの上でタグの付与と除去を行い、独自のアドレスと経路を持ちます。これにより1枚のカードで複数のネットワークに所属できます。`eth0.10` という名前は慣例にすぎず、タグを決めるのは `id` です。
+  explanationJa: VLAN デバイスは親インターフェースの上でタグの付与と除去を行い、独自のアドレスと経路を持ちます。これにより1枚のカードで複数のネットワークに所属できます。`eth0.10` という名前は慣例にすぎず、タグを決めるのは `id` です。
 
 - id: 205.2-netstat-interface-flags
   area: checking device status
@@ -366,7 +366,7 @@
       noteEn: "`B` and `M` mean broadcast and multicast support."
       noteJa: "`B` と `M` は、ブロードキャストとマルチキャストへの対応を表します。"
   explanationEn: "`netstat -i` prints packet counters and flags for each interface. `U` is the administrator's setting, while `R` shows that the link is operational, so `U` without `R` usually means no carrier."
-  explanationJa: "`netstat -i` はインターフェイスごとのパケット数とフラグを表示します。`U` は管理者による設定、`R` はリンクが動作していることを示すので、`U` だけで `R` がなければ通常はキャリアを検出していません。"
+  explanationJa: "`netstat -i` はインターフェースごとのパケット数とフラグを表示します。`U` は管理者による設定、`R` はリンクが動作していることを示すので、`U` だけで `R` がなければ通常はキャリアを検出していません。"
 
 - id: 205.2-listen-queue-full
   area: checking device status
@@ -497,7 +497,7 @@
       noteEn: "`::1` is the host's own loopback address."
       noteJa: "`::1` は自ホストのループバックアドレスです。"
   explanationEn: IPv6 has no broadcast, and uses multicast groups instead. Addresses that start with `ff02` have link scope, so the interface must be given. Current iputils also accepts `ping -6`.
-  explanationJa: IPv6 にはブロードキャストがなく、代わりにマルチキャストを使います。`ff02` で始まるアドレスはリンクスコープなので、インターフェイスを指定します。現在の iputils では `ping -6` も使えます。
+  explanationJa: IPv6 にはブロードキャストがなく、代わりにマルチキャストを使います。`ff02` で始まるアドレスはリンクスコープなので、インターフェースを指定します。現在の iputils では `ping -6` も使えます。
 
 - id: 205.2-interface-counters
   area: checking device status
@@ -511,15 +511,15 @@
     - en: "`cat /proc/net/dev`"
       key: true
       noteEn: This is the kernel's table of counters for each interface.
-      noteJa: カーネルが提供する、インターフェイスごとのカウンターの表です。
+      noteJa: カーネルが提供する、インターフェースごとのカウンターの表です。
     - en: "`ip link show eth0`"
       noteEn: It prints counters only with `-s`.
       noteJa: "`-s` を付けない限り、カウンターは表示しません。"
     - en: "`ss -s`"
       noteEn: It summarises sockets, not interfaces.
-      noteJa: インターフェイスではなく、ソケットの集計を表示します。
+      noteJa: インターフェースではなく、ソケットの集計を表示します。
   explanationEn: "`ifconfig`, `netstat -i` and `ip -s link` all report the kernel's counters for an interface. The values are totals, so take two readings to see whether drops are still occurring."
-  explanationJa: "`ifconfig`、`netstat -i`、`ip -s link` は、いずれもカーネルが持つインターフェイスのカウンターを表示します。値は累計なので、現在も破棄が続いているかは2回測って比べます。"
+  explanationJa: "`ifconfig`、`netstat -i`、`ip -s link` は、いずれもカーネルが持つインターフェースのカウンターを表示します。値は累計なので、現在も破棄が続いているかは2回測って比べます。"
 
 - id: 205.2-tcpdump-reset
   area: capturing and inspecting traffic
@@ -575,7 +575,7 @@
     - en: A MAC address with the flag `C`
       ja: MAC アドレスとフラグ `C` が表示される
       noteEn: A complete entry needs a reply, and the capture has none.
-      noteJa: 解決済みになるには応答が必要ですが、キャプチャーにはありません。
+      noteJa: 解決済みになるには応答が必要ですが、キャプチャにはありません。
   explanationEn: A working neighbour answers `who-has` with a `Reply` that has `is-at` and its MAC address. Repeated requests with no reply mean that the host is off, or on another segment or VLAN. The ping itself is never sent.
   explanationJa: 正常なら、`who-has` に対して `is-at` と MAC アドレスを含む `Reply` が返ります。応答がなく要求だけが繰り返される場合は、相手が停止しているか、別のセグメントや VLAN にいます。ping のパケット自体は送信されません。
   run:
@@ -644,9 +644,9 @@
       noteEn: "`-p` keeps the interface out of promiscuous mode."
       noteJa: "`-p` はプロミスキャスモードにしないためのオプションです。"
     - en: The pseudo-interface `any`
-      ja: 疑似インターフェイス `any` の指定
+      ja: 疑似インターフェース `any` の指定
       noteEn: "`-i any` merges only this host's own interfaces."
-      noteJa: "`-i any` は自ホストのインターフェイスをまとめて対象にするだけです。"
+      noteJa: "`-i any` は自ホストのインターフェースをまとめて対象にするだけです。"
     - en: IP forwarding on the workstation
       ja: ワークステーションでの IP 転送の有効化
       noteEn: It does not change where the switch delivers frames.

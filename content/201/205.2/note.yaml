@@ -22,7 +22,7 @@ table:
     ja: 送信元アドレスでテーブルを選ぶ
   - code: ip -s link
     en: Interface counters (`netstat -i`)
-    ja: インターフェイスのカウンター（`netstat -i`）
+    ja: インターフェースのカウンター（`netstat -i`）
   - code: ss -tn dst IP
     en: TCP connections with one peer
     ja: 特定の相手との TCP 接続

@@ -109,7 +109,7 @@
     - ping «any:«-nc 1¦-nc1»¦-I eth1» 192.0.2.80
   sudo: true
   explanationEn: "`-I` (interface) takes an interface name or a source address, and `-c` (count) limits the number of requests. Lowercase `-i` is the interval."
-  explanationJa: "`-I`（interface）にはインターフェイス名または送信元アドレスを指定し、`-c`（count）で回数を指定します。小文字の `-i` は送信間隔です。"
+  explanationJa: "`-I`（interface）にはインターフェース名または送信元アドレスを指定し、`-c`（count）で回数を指定します。小文字の `-i` は送信間隔です。"
   run:
     setup: |
       source /fixtures/network.sh
@@ -189,9 +189,9 @@
   area: capturing and inspecting traffic
   command: tcpdump
   en: With the classic command-line packet sniffer, save all the raw packets seen on `eth1` to `out.pcap` until you interrupt it. No other options are needed.
-  ja: 定番のコマンドラインのパケットキャプチャーツールで、中断するまでの間、`eth1` のすべてのパケットをそのまま `out.pcap` に保存してください。ほかのオプションは不要です。
+  ja: 定番のコマンドラインのパケットキャプチャツールで、中断するまでの間、`eth1` のすべてのパケットをそのまま `out.pcap` に保存してください。ほかのオプションは不要です。
   answers:
-    - tcpdump «any:«-i eth1¦-ieth1¦--interface=eth1¦--interface eth1»¦-w out.pcap»
+    - tcpdump «any:«-i eth1¦-ieth1¦--interface=eth1¦--interface eth1»¦-w «¦./»out.pcap»
   also:
     - tcpdump «any:«-ni¦-nni¦-vi» eth1¦-w out.pcap»
     - tcpdump «any:«-n¦-nn¦-v¦-U¦-s 0¦-s0»¦-i eth1¦-w out.pcap»
@@ -200,7 +200,7 @@
     - tcpdump «-i eth1 -w ./out.pcap¦-ieth1 -wout.pcap»
   sudo: true
   explanationEn: "`-i` (interface) chooses where to capture, and `-w` (write) stores the packets in pcap format for `tcpdump -r` or Wireshark. Redirecting with `>` would save only the text summaries."
-  explanationJa: "`-i`（interface）でキャプチャーする場所を指定し、`-w`（write）で `tcpdump -r` や Wireshark で読める pcap 形式に保存します。`>` でリダイレクトすると、要約のテキストしか残りません。"
+  explanationJa: "`-i`（interface）でキャプチャする場所を指定し、`-w`（write）で `tcpdump -r` や Wireshark で読める pcap 形式に保存します。`>` でリダイレクトすると、要約のテキストしか残りません。"
   run:
     setup: |
       source /fixtures/network.sh
@@ -217,7 +217,7 @@
   area: capturing and inspecting traffic
   command: tcpdump
   en: With `tcpdump`, print only the packets in the capture file `lan.pcap` that were sent by `192.168.1.20`.
-  ja: "`tcpdump` で、キャプチャーファイル `lan.pcap` のうち `192.168.1.20` が送信したパケットだけを表示してください。"
+  ja: "`tcpdump` で、キャプチャファイル `lan.pcap` のうち `192.168.1.20` が送信したパケットだけを表示してください。"
   answers:
     - tcpdump «-r¦-nr¦-n -r¦-nn -r» lan.pcap «quote?:src «host ¦»192.168.1.20»
   also:
@@ -226,7 +226,7 @@
     - tcpdump «¦-n¦-nn» «quote?:src «host ¦»192.168.1.20» -r lan.pcap
   sudo: true
   explanationEn: "`-r` (read) takes packets from a file instead of an interface. In the filter, `src` (source) limits `host` to one direction."
-  explanationJa: "`-r`（read）はインターフェイスの代わりにファイルからパケットを読み込みます。フィルターの `src`（source）は、`host` を送信元に限定します。"
+  explanationJa: "`-r`（read）はインターフェースの代わりにファイルからパケットを読み込みます。フィルターの `src`（source）は、`host` を送信元に限定します。"
   run:
     setup: |
       echo 'hosts: files' > /etc/nsswitch.conf
@@ -258,11 +258,11 @@
 - id: 205.2-tcpdump-any-interface
   area: capturing and inspecting traffic
   en: Which name do you give to `tcpdump -i` on Linux to capture on every interface at once?
-  ja: Linux で、すべてのインターフェイスを同時にキャプチャーするために `tcpdump -i` に指定する名前は何ですか。
+  ja: Linux で、すべてのインターフェースを同時にキャプチャするために `tcpdump -i` に指定する名前は何ですか。
   answers:
     - any
   explanationEn: "`any` is a pseudo-interface that shows where packets enter and leave a multi-homed host. It does not use promiscuous mode. `tcpdump -D` lists the available interfaces."
-  explanationJa: "`any` は疑似インターフェイスで、マルチホームのホストでパケットの出入りを調べるのに便利です。プロミスキャスモードにはなりません。使えるインターフェイスは `tcpdump -D` で確認できます。"
+  explanationJa: "`any` は疑似インターフェースで、マルチホームのホストでパケットの出入りを調べるのに便利です。プロミスキャスモードにはなりません。使えるインターフェースは `tcpdump -D` で確認できます。"
 
 - id: 205.2-filter-udp-port
   area: capturing and inspecting traffic

@@ -9,7 +9,7 @@
       ja: "`/etc/hosts.deny` の中"
       key: true
       noteEn: "`refused connect from` is the message of the TCP wrappers library."
-      noteJa: "`refused connect from` は TCP ラッパーのライブラリーが出すメッセージです。"
+      noteJa: "`refused connect from` は TCP ラッパーのライブラリが出すメッセージです。"
     - en: In `/etc/ssh/sshd_config`
       ja: "`/etc/ssh/sshd_config` の中"
       noteEn: A refusal by `DenyUsers` or `AllowUsers` names the user in the log.
@@ -160,7 +160,7 @@
       noteEn: "`ip` does not update `/run/network/ifstate`."
       noteJa: "`ip` は `/run/network/ifstate` を更新しません。"
     - en: It skips interfaces that still have an address
-      ja: アドレスが残っているインターフェイスは対象外になるため
+      ja: アドレスが残っているインターフェースは対象外になるため
       noteEn: It does not inspect the kernel's addresses to decide.
       noteJa: カーネルのアドレスを調べて判断しているわけではありません。
     - en: "`/etc/network/interfaces` lacks `auto eth0`"
@@ -168,7 +168,7 @@
       noteEn: "`auto` matters only to `ifup -a`."
       noteJa: "`auto` が関係するのは `ifup -a` だけです。"
     - en: NetworkManager has taken over the interface
-      ja: NetworkManager がインターフェイスの管理を引き継いだため
+      ja: NetworkManager がインターフェースの管理を引き継いだため
       noteEn: The message comes from ifupdown's own records.
       noteJa: このメッセージは ifupdown 自身の記録に基づくものです。
   explanationEn: ifupdown trusts its own record of what it has configured, so changes made with `ip` or `ifconfig` put it out of step. Run `ifdown eth0` and then `ifup eth0` to bring the two back together.
@@ -202,7 +202,7 @@
 - id: 205.3-ifcfg-dhcp-side-effects
   area: fixing interface settings
   en: On CentOS 7, bringing up this backup interface changes the default route and the name servers. Which added lines stop those changes and still let it get an address?
-  ja: CentOS 7 でこのバックアップ用インターフェイスを起動すると、デフォルトルートとネームサーバーが変わってしまいます。アドレスは取得しつつ、これらの変更を防ぐために追加する行はどれですか。
+  ja: CentOS 7 でこのバックアップ用インターフェースを起動すると、デフォルトルートとネームサーバーが変わってしまいます。アドレスは取得しつつ、これらの変更を防ぐために追加する行はどれですか。
   listing: |
     # cat /etc/sysconfig/network-scripts/ifcfg-eth1
     DEVICE=eth1
@@ -213,19 +213,19 @@
     - en: "`DEFROUTE=no`"
       key: true
       noteEn: The interface is never used for the default route.
-      noteJa: このインターフェイスをデフォルトルートに使いません。
+      noteJa: このインターフェースをデフォルトルートに使いません。
     - en: "`PEERDNS=no`"
       key: true
       noteEn: The name servers of the lease stay out of `/etc/resolv.conf`.
       noteJa: DHCP で得たネームサーバーを `/etc/resolv.conf` に書き込みません。
     - en: "`USERCTL=no`"
       noteEn: It forbids ordinary users to start and stop the interface.
-      noteJa: 一般ユーザーによるインターフェイスの起動と停止を禁止します。
+      noteJa: 一般ユーザーによるインターフェースの起動と停止を禁止します。
     - en: "`NM_CONTROLLED=no`"
       noteEn: It hands the interface to the network scripts, which apply the lease too.
       noteJa: 管理がネットワークスクリプトに移るだけで、DHCP の内容は同様に適用されます。
   explanationEn: A DHCP lease carries a gateway and name servers as well as an address, and all are applied by default. On a secondary interface, `DEFROUTE=no` and `PEERDNS=no` keep the primary interface's settings in force.
-  explanationJa: DHCP のリースにはアドレスのほかにゲートウェイやネームサーバーも含まれ、デフォルトではすべて適用されます。2つ目のインターフェイスに `DEFROUTE=no` と `PEERDNS=no` を指定すると、主インターフェイスの設定が保たれます。
+  explanationJa: DHCP のリースにはアドレスのほかにゲートウェイやネームサーバーも含まれ、デフォルトではすべて適用されます。2つ目のインターフェースに `DEFROUTE=no` と `PEERDNS=no` を指定すると、主インターフェースの設定が保たれます。
 
 - id: 205.3-two-gateway-lines
   area: fixing routes
@@ -260,18 +260,18 @@
       noteEn: The same commands would run, with the same conflict.
       noteJa: 同じコマンドが実行され、同じ競合が起きます。
   explanationEn: "`gateway` does not describe an interface's own router: it adds the host's default route. A second one with the same metric conflicts with the first. Reach networks behind `10.0.0.1` with specific routes instead."
-  explanationJa: "`gateway` はインターフェイスごとのルーターの指定ではなく、ホスト全体のデフォルトルートを追加します。同じメトリックで2つ目を追加すると競合します。`10.0.0.1` の先のネットワークには、個別の経路を設定します。"
+  explanationJa: "`gateway` はインターフェースごとのルーターの指定ではなく、ホスト全体のデフォルトルートを追加します。同じメトリックで2つ目を追加すると競合します。`10.0.0.1` の先のネットワークには、個別の経路を設定します。"
 
 - id: 205.3-persistent-static-route
   area: fixing routes
   en: A static route through `eth1` is lost at every reboot. Which methods restore it whenever the interface is brought up?
-  ja: "`eth1` 経由の静的経路が、再起動のたびに失われます。インターフェイスの起動時に毎回この経路が設定されるようにする方法はどれですか。"
+  ja: "`eth1` 経由の静的経路が、再起動のたびに失われます。インターフェースの起動時に毎回この経路が設定されるようにする方法はどれですか。"
   options:
     - en: On Debian, an `up ip route add` line in `/etc/network/interfaces`
       ja: Debian で、`/etc/network/interfaces` に `up ip route add` の行を書く
       key: true
       noteEn: "`ifup` runs the `up` commands of the stanza."
-      noteJa: "`ifup` は、そのインターフェイスの `up` に書かれたコマンドを実行します。"
+      noteJa: "`ifup` は、そのインターフェースの `up` に書かれたコマンドを実行します。"
     - en: On CentOS 7, a line in `/etc/sysconfig/network-scripts/route-eth1`
       ja: CentOS 7 で、`/etc/sysconfig/network-scripts/route-eth1` に経路を書く
       key: true
@@ -284,9 +284,9 @@
     - en: On CentOS 7, running `ip route save` after adding the route
       ja: CentOS 7 で、経路の追加後に `ip route save` を実行する
       noteEn: It writes a binary dump to standard output, which nothing loads at boot.
-      noteJa: バイナリー形式で標準出力に書き出すだけで、起動時には読み込まれません。
+      noteJa: バイナリ形式で標準出力に書き出すだけで、起動時には読み込まれません。
   explanationEn: The routing table lives only in the kernel, so the service that configures the interface must add the route again. With NetworkManager, the equivalent is the profile's `ipv4.routes` property.
-  explanationJa: ルーティングテーブルはカーネル内にしかないため、インターフェイスを設定するサービスが毎回経路を追加する必要があります。NetworkManager では、プロファイルの `ipv4.routes` プロパティが相当します。
+  explanationJa: ルーティングテーブルはカーネル内にしかないため、インターフェースを設定するサービスが毎回経路を追加する必要があります。NetworkManager では、プロファイルの `ipv4.routes` プロパティが相当します。
 
 - id: 205.3-routes-after-link-restart
   area: fixing routes
@@ -304,7 +304,7 @@
     - en: The address and all routes are missing
       ja: アドレスとすべての経路が失われる
       noteEn: IPv4 addresses stay on an interface that is down.
-      noteJa: IPv4 アドレスは、インターフェイスを停止しても残ります。
+      noteJa: IPv4 アドレスは、インターフェースを停止しても残ります。
     - en: Only the route to the subnet is missing
       ja: サブネットへの経路だけが失われる
       noteEn: That route is derived from the address when the link comes up.
@@ -314,7 +314,7 @@
       noteEn: The kernel does not remember the routes that it removed.
       noteJa: カーネルは、削除した経路を記憶していません。
   explanationEn: Setting an interface down deletes every route through it, and only the directly connected ones come back. The host then reaches its LAN but nothing else. `ifdown` and `ifup` avoid this by applying the stored configuration again.
-  explanationJa: インターフェイスを停止すると、そこを通る経路はすべて削除され、復活するのは直接接続の経路だけです。その結果、LAN 以外には到達できなくなります。`ifdown` と `ifup` なら、保存された設定が再適用されます。
+  explanationJa: インターフェースを停止すると、そこを通る経路はすべて削除され、復活するのは直接接続の経路だけです。その結果、LAN 以外には到達できなくなります。`ifdown` と `ifup` なら、保存された設定が再適用されます。
   run:
     setup: source /fixtures/network.sh
     assert: |
@@ -571,7 +571,7 @@
       noteJa: デーモンがバインドするアドレスは変えられません。
     - en: "`/etc/network/interfaces`"
       noteEn: "`hostname -I` shows that the interface has the right address."
-      noteJa: "`hostname -I` のとおり、インターフェイスのアドレスは正しい値です。"
+      noteJa: "`hostname -I` のとおり、インターフェースのアドレスは正しい値です。"
   explanationEn: "`hostname -i` resolves the host's name, while `-I` lists the configured addresses. Debian maps the name to `127.0.1.1` when it is installed without a fixed address. A daemon that binds by name then listens on loopback only."
   explanationJa: "`hostname -i` はホスト名を解決した結果を、`-I` は設定されているアドレスを表示します。Debian は固定アドレスなしでインストールすると、ホスト名を `127.0.1.1` に対応付けます。そのため、名前でバインドするデーモンはループバックでしか待ち受けません。"
 
@@ -618,7 +618,7 @@
     - en: Create the device file `/dev/eth0`
       ja: デバイスファイル `/dev/eth0` を作成する
       noteEn: Network interfaces have no device files.
-      noteJa: ネットワークインターフェイスにデバイスファイルはありません。
+      noteJa: ネットワークインターフェースにデバイスファイルはありません。
     - en: Install firmware for the card
       ja: カードのファームウェアをインストールする
       noteEn: Missing firmware is reported as a failure to load a file.
@@ -728,7 +728,7 @@
       noteJa: CentOS 6 は systemd を使用していません。
     - en: "`ifup eth0 boot`"
       noteEn: It brings the interface up once and stores nothing.
-      noteJa: インターフェイスをその場で起動するだけで、何も保存しません。
+      noteJa: インターフェースをその場で起動するだけで、何も保存しません。
   explanationEn: "`ONBOOT=yes` is read by the `network` init script, so it has no effect unless that script runs. A `K` link stops the service in that runlevel, and an `S` link starts it. `chkconfig` manages the links."
   explanationJa: "`ONBOOT=yes` を読むのは init スクリプト `network` なので、スクリプトが実行されなければ効果はありません。`K` のリンクはそのランレベルでサービスを停止し、`S` のリンクは起動します。リンクは `chkconfig` で管理します。"
 

@@ -10,7 +10,7 @@ ideas:
 table:
   - code: ip -br addr
     en: State and addresses, one line per interface
-    ja: 状態とアドレスをインターフェイスごとに1行で表示する
+    ja: 状態とアドレスをインターフェースごとに1行で表示する
   - code: ethtool eth0
     en: Speed, duplex and link; `-i` shows the driver
     ja: 速度、二重モード、リンク状態。`-i` はドライバー
@@ -40,7 +40,7 @@ table:
     ja: 保存されたホスト名。以前の SUSE は `/etc/HOSTNAME`
   - code: ifcfg-eth0, route-eth0
     en: Red Hat's interface settings and static routes
-    ja: Red Hat 系のインターフェイス設定と静的経路
+    ja: Red Hat 系のインターフェース設定と静的経路
   - code: network-online.target
     en: Reached when the network is configured
     ja: ネットワークの設定完了時に到達するターゲット

@@ -107,7 +107,7 @@
   area: inspecting current network settings
   command: ip
   en: "With iproute2, print the compact table that has one line per interface: name, state and all its IP addresses."
-  ja: iproute2 のコマンドで、名前、状態、すべての IP アドレスをインターフェイスごとに1行にまとめた簡潔な表を表示してください。
+  ja: iproute2 のコマンドで、名前、状態、すべての IP アドレスをインターフェースごとに1行にまとめた簡潔な表を表示してください。
   answers:
     - ip «-br¦-brief¦--brief» «addr¦address¦a¦add» «¦show¦s¦list»
   also:
@@ -220,7 +220,7 @@
     - ethtool «-i¦--driver» eth0
   sudo: true
   explanationEn: "`-i` (information, also `--driver`) queries the driver. Its `bus-info` line matches the interface to a device in `lspci`. With no option, `ethtool` shows speed, duplex and link state."
-  explanationJa: "`-i`（information、長い形式は `--driver`）はドライバーの情報を表示します。`bus-info` の行で、インターフェイスと `lspci` のデバイスを対応付けられます。オプションなしでは、速度、二重モード、リンク状態を表示します。"
+  explanationJa: "`-i`（information、長い形式は `--driver`）はドライバーの情報を表示します。`bus-info` の行で、インターフェースと `lspci` のデバイスを対応付けられます。オプションなしでは、速度、二重モード、リンク状態を表示します。"
 
 - id: 205.3-nmcli-unmanage
   area: NetworkManager side effects (awareness)
@@ -246,11 +246,11 @@
 - id: 205.3-ifcfg-path
   area: fixing interface settings
   en: On CentOS 7, `eth0` gets a wrong static address at every boot. Which file holds that interface's settings? Give the full path.
-  ja: CentOS 7 で、起動のたびに `eth0` に誤った静的アドレスが設定されます。このインターフェイスの設定ファイルは何ですか。フルパスで答えてください。
+  ja: CentOS 7 で、起動のたびに `eth0` に誤った静的アドレスが設定されます。このインターフェースの設定ファイルは何ですか。フルパスで答えてください。
   answers:
     - /etc/sysconfig/network-scripts/ifcfg-eth0
   explanationEn: "Each interface has an `ifcfg-` (interface configuration) file with `IPADDR`, `PREFIX` and `GATEWAY`. RHEL 9 stores new profiles in `/etc/NetworkManager/system-connections/` instead."
-  explanationJa: "インターフェイスごとに `ifcfg-`（interface configuration）ファイルがあり、`IPADDR`、`PREFIX`、`GATEWAY` を記述します。RHEL 9 では、新しいプロファイルは `/etc/NetworkManager/system-connections/` に保存されます。"
+  explanationJa: "インターフェースごとに `ifcfg-`（interface configuration）ファイルがあり、`IPADDR`、`PREFIX`、`GATEWAY` を記述します。RHEL 9 では、新しいプロファイルは `/etc/NetworkManager/system-connections/` に保存されます。"
 
 - id: 205.3-tcpdmatch
   area: host allow/deny files

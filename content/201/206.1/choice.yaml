@@ -407,7 +407,7 @@
       noteJa: ローカルにインストールするソフトウェアのソースを置く場所です。
     - en: "`/usr/share/src/`"
       noteEn: "`/usr/share/` is for architecture-independent data, and the FHS defines no `src` in it."
-      noteJa: "`/usr/share/` はアーキテクチャーに依存しないデータ用で、FHS はその下に `src` を定めていません。"
+      noteJa: "`/usr/share/` はアーキテクチャに依存しないデータ用で、FHS はその下に `src` を定めていません。"
     - en: "`/var/lib/src/`"
       noteEn: "`/var/lib/` is for the state that programs change while they run."
       noteJa: "`/var/lib/` は、プログラムが実行中に更新する状態データを置く場所です。"

@@ -102,7 +102,7 @@
     - en: BackupPC
       key: true
       noteEn: It is a disk-based server with file deduplication and a web interface.
-      noteJa: ファイルの重複排除と Web インターフェイスを備えた、ディスクに保存するサーバーです。
+      noteJa: ファイルの重複排除と Web インターフェースを備えた、ディスクに保存するサーバーです。
     - en: Amanda
       noteEn: Its client runs `tar` or `dump`, and the server writes the images to real or virtual tapes.
       noteJa: クライアントが `tar` や `dump` を実行し、サーバーがそのイメージをテープや仮想テープに書き込みます。

@@ -6,7 +6,7 @@ ideas:
   - en: Tape is cheap in bulk and easy to keep offline, but sequential. Disks restore quickly but are exposed while online, optical discs are small, and remote storage depends on bandwidth. Keep one copy off-site, and test restores regularly.
     ja: テープは大容量では安価でオフラインで保管しやすい一方、シーケンシャルアクセスです。ディスクは復元が速いもののオンラインの間は被害を受けやすく、光ディスクは容量が小さく、リモートストレージは回線の帯域に左右されます。コピーの1つは遠隔地に置き、定期的に復元を試します。
   - en: Amanda runs `tar` or `dump` on its clients from one server. Bacula and its fork Bareos consist of a Director, a Storage Daemon and a File Daemon on each client. BackupPC needs no agent, pools identical files on disk and has a web interface.
-    ja: Amanda は、1台のサーバーから各クライアントの `tar` や `dump` を実行します。Bacula とその派生の Bareos は、Director、Storage Daemon、各クライアントの File Daemon で構成されます。BackupPC はエージェントが不要で、同じ内容のファイルをディスク上で共有し、Web インターフェイスを備えています。
+    ja: Amanda は、1台のサーバーから各クライアントの `tar` や `dump` を実行します。Bacula とその派生の Bareos は、Director、Storage Daemon、各クライアントの File Daemon で構成されます。BackupPC はエージェントが不要で、同じ内容のファイルをディスク上で共有し、Web インターフェースを備えています。
 table:
   - code: /dev/st0, /dev/nst0
     en: First SCSI tape drive, with and without rewind on close

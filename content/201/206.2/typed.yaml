@@ -155,7 +155,7 @@
     - zcat -t home.tar.gz
   sudo: true
   explanationEn: "`-t` (test) decompresses in memory and compares the result with the stored CRC and length. It prints nothing and exits with 0 when the file is intact. `bzip2` and `xz` have the same option."
-  explanationJa: "`-t`（test）はメモリー上で展開し、結果を保存されている CRC およびサイズと照合します。ファイルが正常なら何も表示せず、終了ステータス0を返します。`bzip2` と `xz` にも同じオプションがあります。"
+  explanationJa: "`-t`（test）はメモリ上で展開し、結果を保存されている CRC およびサイズと照合します。ファイルが正常なら何も表示せず、終了ステータス0を返します。`bzip2` と `xz` にも同じオプションがあります。"
   run:
     setup: |
       # The 8-byte trailer holds the CRC and the length.

@@ -11,7 +11,7 @@ table:
     ja: "`agetty` がログイン前に表示するローカル用のバナー"
   - code: \n \s \r \m \l
     en: Host name, OS name, kernel release, architecture and terminal
-    ja: ホスト名、OS 名、カーネルのリリース番号、アーキテクチャー、端末名
+    ja: ホスト名、OS 名、カーネルのリリース番号、アーキテクチャ、端末名
   - code: Banner /etc/issue.net
     en: Make `sshd` send the file before authentication
     ja: "`sshd` が認証の前にこのファイルを送信する"

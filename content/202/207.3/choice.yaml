@@ -128,7 +128,7 @@
       ja: root で起動した後に権限を手放すため
       key: true
       noteEn: On Linux it keeps just the capabilities to bind low ports and set resource limits.
-      noteJa: Linux では、特権ポートの使用とリソース制限の設定に必要なケーパビリティーだけを残します。
+      noteJa: Linux では、特権ポートの使用とリソース制限の設定に必要なケーパビリティだけを残します。
     - en: Accounts with a UID below 1000 may bind any port
       ja: UID が1000未満のアカウントは任意のポートを使えるため
       noteEn: The range for system accounts is a convention that grants no privileges.

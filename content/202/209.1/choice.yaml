@@ -1066,7 +1066,7 @@
     - en: "`bind interfaces only = yes`"
       key: true
       noteEn: It makes `smbd` bind to the listed interfaces alone.
-      noteJa: "`smbd` が、列挙したインターフェイスだけにバインドするようになります。"
+      noteJa: "`smbd` が、列挙したインターフェースだけにバインドするようになります。"
     - en: "`hosts deny = 0.0.0.0/0`"
       noteEn: It refuses clients after they connect; the socket stays open.
       noteJa: 接続後にクライアントを拒否するもので、待ち受けは続きます。
@@ -1077,5 +1077,5 @@
       noteEn: It keeps `nmbd` from becoming the master browser.
       noteJa: "`nmbd` がマスターブラウザーにならないようにします。"
   explanationEn: "`interfaces` alone does not limit where `smbd` listens; it takes `bind interfaces only = yes` as well. Keep the loopback interface in the list, because `smbpasswd` run by an ordinary user connects to `127.0.0.1`."
-  explanationJa: "`interfaces` だけでは `smbd` の待ち受け先は制限されず、`bind interfaces only = yes` も必要です。一般ユーザーが実行する `smbpasswd` は `127.0.0.1` に接続するため、リストにはループバックインターフェイスを残しておきます。"
+  explanationJa: "`interfaces` だけでは `smbd` の待ち受け先は制限されず、`bind interfaces only = yes` も必要です。一般ユーザーが実行する `smbpasswd` は `127.0.0.1` に接続するため、リストにはループバックインターフェースを残しておきます。"
   config: { checker: samba, template: "[global]\ninterfaces = lo eth0\n%KEY%" }

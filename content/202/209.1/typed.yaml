@@ -60,7 +60,7 @@
   area: Samba commands and daemons
   command: smbpasswd
   en: With Samba's password-changing tool, block SMB logons by `ken` for the time being, keeping his entry in the database.
-  ja: Samba のパスワード変更ツールで、データベースのエントリーは残したまま、`ken` の SMB ログオンを一時的に禁止してください。
+  ja: Samba のパスワード変更ツールで、データベースのエントリは残したまま、`ken` の SMB ログオンを一時的に禁止してください。
   answers:
     - smbpasswd -d ken
   also:
@@ -85,7 +85,7 @@
     - pdbedit «opts:-x,--delete¦-u,--user=ken»
   sudo: true
   explanationEn: "`-x` deletes the entry, in both `smbpasswd` and `pdbedit`. Do not confuse it with `smbpasswd -d`, which stands for disable."
-  explanationJa: "`smbpasswd` でも `pdbedit` でも、エントリーの削除は `-x` です。無効化（disable）を意味する `smbpasswd -d` と混同しないようにします。"
+  explanationJa: "`smbpasswd` でも `pdbedit` でも、エントリの削除は `-x` です。無効化（disable）を意味する `smbpasswd -d` と混同しないようにします。"
   run:
     setup: *stopped-server
     assert: expect_equal "$(pdbedit -L | cut -d ':' -f 1 | sort | xargs)" 'aya visitor'

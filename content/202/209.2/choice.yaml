@@ -9,7 +9,7 @@
       ja: "`web1` は読み取り専用、ほかのすべてのホストは読み書き可能"
       key: true
       noteEn: The space makes two entries, and the second has no host name.
-      noteJa: 空白によって2つのエントリーになり、後のほうにはホスト名がありません。
+      noteJa: 空白によって2つのエントリになり、後のほうにはホスト名がありません。
     - en: Read-write for `web1`, none for other hosts
       ja: "`web1` は読み書き可能、ほかのホストはアクセス不可"
       noteEn: That is `web1.example.com(rw)`, without the space.
@@ -148,7 +148,7 @@
 - id: 209.2-client-precedence
   area: limiting exports by client
   en: The client `build.example.com` has the address `10.0.0.8` and matches all three entries of this export. Which options apply to it?
-  ja: クライアント `build.example.com` のアドレスは `10.0.0.8` で、このエクスポートの3つのエントリーすべてに一致します。適用されるオプションはどれですか。
+  ja: クライアント `build.example.com` のアドレスは `10.0.0.8` で、このエクスポートの3つのエントリすべてに一致します。適用されるオプションはどれですか。
   listing: |
     /srv/repo  *.example.com(ro,all_squash) \
                10.0.0.8(rw) \
@@ -162,17 +162,17 @@
     - en: Those of the wildcard
       ja: ワイルドカードのオプション
       noteEn: Position decides only between entries of the same kind.
-      noteJa: 記述順が意味を持つのは、同じ形式のエントリーどうしだけです。
+      noteJa: 記述順が意味を持つのは、同じ形式のエントリどうしだけです。
     - en: Those of the network
       ja: ネットワーク指定のオプション
       noteEn: They apply to the other hosts of that subnet.
       noteJa: そのサブネットのほかのホストに適用されます。
     - en: The strictest of each entry, combined
-      ja: 各エントリーの最も厳しい設定の組み合わせ
+      ja: 各エントリの最も厳しい設定の組み合わせ
       noteEn: One entry is chosen; options are never merged.
-      noteJa: 選ばれるエントリーは1つで、オプションは合成されません。
+      noteJa: 選ばれるエントリは1つで、オプションは合成されません。
   explanationEn: "When a client matches several entries, the kind of entry decides: single host, IP network, wildcard name, netgroup, and last the bare `*`. This lets you export read-only to a subnet and read-write to one of its hosts."
-  explanationJa: "クライアントが複数のエントリーに一致する場合は、単一ホスト、IP ネットワーク、ワイルドカード、ネットグループ、単独の `*` の順に優先されます。これにより、サブネットには読み取り専用、その中の1台には読み書き可能というエクスポートができます。"
+  explanationJa: "クライアントが複数のエントリに一致する場合は、単一ホスト、IP ネットワーク、ワイルドカード、ネットグループ、単独の `*` の順に優先されます。これにより、サブネットには読み取り専用、その中の1台には読み書き可能というエクスポートができます。"
 
 - id: 209.2-subnet-notations
   area: limiting exports by client
@@ -238,9 +238,9 @@
       noteJa: カーネルのキャッシュを消去しますが、同じテーブルから再び登録されます。
     - en: "`exportfs -av`"
       noteEn: It only adds entries again, and reports them.
-      noteJa: 経過を表示しながら、再びエントリーを追加するだけです。
+      noteJa: 経過を表示しながら、再びエントリを追加するだけです。
   explanationEn: "The active export table is `/var/lib/nfs/etab`, which `exportfs` maintains and `rpc.mountd` reads. `-a` adds what `/etc/exports` and `/etc/exports.d/*.exports` list. `-r` also removes whatever they no longer list."
-  explanationJa: "有効なエクスポートテーブルは `/var/lib/nfs/etab` で、`exportfs` が管理し、`rpc.mountd` が参照します。`-a` は `/etc/exports` と `/etc/exports.d/*.exports` の内容を追加します。`-r` は、これらのファイルにないエントリーの削除も行います。"
+  explanationJa: "有効なエクスポートテーブルは `/var/lib/nfs/etab` で、`exportfs` が管理し、`rpc.mountd` が参照します。`-a` は `/etc/exports` と `/etc/exports.d/*.exports` の内容を追加します。`-r` は、これらのファイルにないエントリの削除も行います。"
 
 - id: 209.2-access-denied-by-server
   area: limiting exports by client
@@ -368,7 +368,7 @@
       noteEn: "`mountd` knows nothing about open files."
       noteJa: "`mountd` は、開かれているファイルを把握していません。"
   explanationEn: "`showmount -a` prints the record that `mountd` keeps in `/var/lib/nfs/rmtab`: an entry is added for each mount request and removed on an unmount request. Treat it as a hint. Established connections to port 2049, shown by `ss`, are a useful cross-check."
-  explanationJa: "`showmount -a` は、`mountd` が `/var/lib/nfs/rmtab` に残した記録を表示します。エントリーはマウント要求で追加され、アンマウント要求で削除されるだけなので、目安と考えます。`ss` で 2049 番ポートへの接続も確認すると確実性が高まります。"
+  explanationJa: "`showmount -a` は、`mountd` が `/var/lib/nfs/rmtab` に残した記録を表示します。エントリはマウント要求で追加され、アンマウント要求で削除されるだけなので、目安と考えます。`ss` で 2049 番ポートへの接続も確認すると確実性が高まります。"
 
 - id: 209.2-nfsstat-retransmissions
   area: NFS admin commands

@@ -12,7 +12,7 @@
     - /usr/sbin/exportfs «-r¦-ra¦-ar»
   sudo: true
   explanationEn: "`-r` (re-export) synchronizes the export table with `/etc/exports`, without a restart. `-a` (all) is added by habit; alone it adds entries but removes none."
-  explanationJa: "`-r`（re-export）は、再起動せずにエクスポートテーブルを `/etc/exports` と同期します。`-a`（all）は慣習的に併用されますが、単独ではエントリーを追加するだけで削除はしません。"
+  explanationJa: "`-r`（re-export）は、再起動せずにエクスポートテーブルを `/etc/exports` と同期します。`-a`（all）は慣習的に併用されますが、単独ではエントリを追加するだけで削除はしません。"
 
 - id: 209.2-exportfs-list-options
   area: NFS admin commands
@@ -147,7 +147,7 @@
     - /usr/sbin/nfsstat -m
   sudo: true
   explanationEn: "`-m` (mounts) prints the NFS entries of `/proc/mounts`. They show what was negotiated with the server, such as `vers`, `rsize` and `wsize`, which can differ from the request in `/etc/fstab`."
-  explanationJa: "`-m`（mounts）は、`/proc/mounts` の NFS のエントリーを表示します。`vers`、`rsize`、`wsize` など、サーバーとのネゴシエーションの結果がわかり、これは `/etc/fstab` での指定と異なることがあります。"
+  explanationJa: "`-m`（mounts）は、`/proc/mounts` の NFS のエントリを表示します。`vers`、`rsize`、`wsize` など、サーバーとのネゴシエーションの結果がわかり、これは `/etc/fstab` での指定と異なることがあります。"
 
 - id: 209.2-mount-version-three
   area: export and mount options

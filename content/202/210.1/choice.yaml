@@ -15,7 +15,7 @@
     - en: Name `eth0` on the `dhcpd` command line
       ja: "`dhcpd` のコマンドラインで `eth0` を指定する"
       noteEn: This selects the interface, which still needs a subnet declaration.
-      noteJa: インターフェイスを選ぶだけで、サブネット宣言は引き続き必要です。
+      noteJa: インターフェースを選ぶだけで、サブネット宣言は引き続き必要です。
     - en: Add `authoritative;` at the top of the file
       ja: ファイルの先頭に `authoritative;` を追加する
       noteEn: This lets the server reject requests for wrong addresses.
@@ -25,7 +25,7 @@
       noteEn: A missing lease file also stops the server, but with another message.
       noteJa: リースファイルがない場合も起動に失敗しますが、メッセージが異なります。
   explanationEn: "`dhcpd` ignores an interface whose address is in no declared subnet, and exits when no interface is left. An empty block, `subnet 192.168.10.0 netmask 255.255.255.0 { }`, describes the local network without serving it. Relayed requests can then arrive through that interface."
-  explanationJa: "`dhcpd` は、宣言済みのサブネットに属さないインターフェイスを無視し、使えるインターフェイスがなければ終了します。`subnet 192.168.10.0 netmask 255.255.255.0 { }` のような空のブロックを書くと、アドレスを配布せずにネットワークの存在だけを知らせられます。これで、リレーされた要求を受信できます。"
+  explanationJa: "`dhcpd` は、宣言済みのサブネットに属さないインターフェースを無視し、使えるインターフェースがなければ終了します。`subnet 192.168.10.0 netmask 255.255.255.0 { }` のような空のブロックを書くと、アドレスを配布せずにネットワークの存在だけを知らせられます。これで、リレーされた要求を受信できます。"
   config:
     checker: dhcpd
     template: subnet 192.168.10.0 netmask 255.255.255.0 { }
@@ -109,7 +109,7 @@
       ja: 要求はリレーエージェントを経由して届いた
       key: true
       noteEn: "`via` is followed by the relay's address; for a local client it names an interface."
-      noteJa: "`via` の後ろがリレーのアドレスです。直接届いた場合はインターフェイス名になります。"
+      noteJa: "`via` の後ろがリレーのアドレスです。直接届いた場合はインターフェース名になります。"
     - en: No pool has a free address for this client
       ja: このクライアントに貸せる空きアドレスがプールにない
       key: true
@@ -212,7 +212,7 @@
       noteEn: It is used only once the block matches the client.
       noteJa: ブロックがクライアントに一致して初めて使われる値です。
     - en: The server's ARP cache entry
-      ja: サーバーの ARP キャッシュのエントリー
+      ja: サーバーの ARP キャッシュのエントリ
       noteEn: The cache only reflects who has the address; `dhcpd` reads the MAC from the request.
       noteJa: キャッシュは現状を映しているだけです。`dhcpd` は要求に含まれる MAC アドレスを見ます。
   explanationEn: "`arp` shows which MAC address is using an IPv4 address on the local link. It differs from the one in the reservation, so the block does not match and the printer is served from the dynamic range. Correct the line and restart `dhcpd`, which reads its configuration only at start-up."
@@ -279,13 +279,13 @@
 - id: 210.1-relay-subnet-selection
   area: relaying DHCP requests
   en: One DHCP server with a single interface serves five remote subnets through relay agents. By default, what tells it which subnet a new client is on?
-  ja: インターフェイスが1つの DHCP サーバーが、リレーエージェント経由で5つの遠隔サブネットを担当しています。デフォルトでは、新しいクライアントのサブネットを何から判断しますか。
+  ja: インターフェースが1つの DHCP サーバーが、リレーエージェント経由で5つの遠隔サブネットを担当しています。デフォルトでは、新しいクライアントのサブネットを何から判断しますか。
   options:
     - en: The relay's address in the `giaddr` field
       ja: "`giaddr` フィールドに入ったリレーのアドレス"
       key: true
       noteEn: The relay writes the address of its client-side interface there.
-      noteJa: リレーは、クライアント側インターフェイスのアドレスをここに書き込みます。
+      noteJa: リレーは、クライアント側インターフェースのアドレスをここに書き込みます。
     - en: The client's address in the `ciaddr` field
       ja: "`ciaddr` フィールドに入ったクライアントのアドレス"
       noteEn: A new client has no address yet and leaves this at 0.0.0.0.
@@ -295,7 +295,7 @@
       noteEn: This tells who made the hardware, not where it is connected.
       noteJa: 機器の製造元は分かりますが、接続場所は分かりません。
     - en: The server interface that got the request
-      ja: 要求を受信したサーバーのインターフェイス
+      ja: 要求を受信したサーバーのインターフェース
       noteEn: This decides only for clients that are directly attached.
       noteJa: これで判断するのは、直接接続されたクライアントの場合だけです。
   explanationEn: Routers do not forward DHCP broadcasts, so a relay agent such as `dhcrelay` sends them on to the server by unicast. It puts its own address on the client's network into `giaddr` (gateway IP address). The server picks the `subnet` that contains this address and replies to the relay.
@@ -380,7 +380,7 @@
     - en: "`AdvSendAdvert on;`"
       key: true
       noteEn: It turns advertising on for the interface, and is off by default.
-      noteJa: インターフェイスでの広告の送信を有効にします。デフォルトは off です。
+      noteJa: インターフェースでの広告の送信を有効にします。デフォルトは off です。
     - en: "`AdvAutonomous on;`"
       noteEn: This marks a prefix as usable for SLAAC, and is already on by default.
       noteJa: プレフィックスを SLAAC に使えるようにする設定で、デフォルトで on です。
@@ -389,9 +389,9 @@
       noteJa: アドレスを DHCPv6 から取得するようホストに伝える、広告内のフラグです。
     - en: "`IgnoreIfMissing on;`"
       noteEn: This lets the daemon start when the interface is absent.
-      noteJa: インターフェイスが存在しなくてもデーモンを起動できるようにします。
+      noteJa: インターフェースが存在しなくてもデーモンを起動できるようにします。
   explanationEn: "`radvd` sends periodic advertisements and answers router solicitations only on interfaces that have `AdvSendAdvert on`. Hosts then build their own addresses from each announced /64 `prefix` (SLAAC), so the router keeps no leases."
-  explanationJa: "`radvd` が定期的な広告の送信とルーター要請への応答を行うのは、`AdvSendAdvert on` を設定したインターフェイスだけです。ホストは広告された /64 の `prefix` から自分でアドレスを生成する（SLAAC）ため、ルーターはリースを管理しません。"
+  explanationJa: "`radvd` が定期的な広告の送信とルーター要請への応答を行うのは、`AdvSendAdvert on` を設定したインターフェースだけです。ホストは広告された /64 の `prefix` から自分でアドレスを生成する（SLAAC）ため、ルーターはリースを管理しません。"
   run:
     script: |
       sed "1a $KEY" "$LISTING" > /etc/radvd.conf

@@ -13,7 +13,7 @@ table:
     ja: 設定ファイルを検査する
   - code: dhcpd -d eth1
     en: Run in the foreground on one interface, logging to standard error
-    ja: 指定したインターフェイスでフォアグラウンド実行し、ログを標準エラー出力に出す
+    ja: 指定したインターフェースでフォアグラウンド実行し、ログを標準エラー出力に出す
   - code: range FIRST LAST;
     en: Dynamic addresses; `range dynamic-bootp` serves BOOTP too
     ja: 動的に割り当てる範囲。`range dynamic-bootp` なら BOOTP にも使う
@@ -49,7 +49,7 @@ table:
     ja: "`radvd.conf` でルーター広告を有効にする"
 traps:
   - en: The network of a listening interface needs a `subnet` declaration, even an empty one.
-    ja: 待ち受けるインターフェイスのネットワークには、空でもよいので `subnet` 宣言が必要です。
+    ja: 待ち受けるインターフェースのネットワークには、空でもよいので `subnet` 宣言が必要です。
   - en: "`dhcpd` has no reload: restart it after each change."
     ja: "`dhcpd` に再読み込みの機能はありません。設定を変えたら再起動します。"
   - en: Times in `dhcpd.leases` are in UTC, and fixed addresses do not appear there.

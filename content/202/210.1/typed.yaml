@@ -53,7 +53,7 @@
     - /usr/sbin/dhcpd «-d¦-d -f¦-f -d» eth1
   sudo: true
   explanationEn: "`-d` (debug) logs to standard error and implies `-f` (foreground). Interfaces are plain operands; with none, `dhcpd` listens on every broadcast interface that has a subnet declaration."
-  explanationJa: "`-d`（debug）はログを標準エラー出力に出し、`-f`（foreground）の動作も含みます。インターフェイスは引数として並べます。省略すると、サブネット宣言のあるすべてのブロードキャストインターフェイスで待ち受けます。"
+  explanationJa: "`-d`（debug）はログを標準エラー出力に出し、`-f`（foreground）の動作も含みます。インターフェースは引数として並べます。省略すると、サブネット宣言のあるすべてのブロードキャストインターフェースで待ち受けます。"
   run:
     setup: |
       ip link add eth1 type veth peer name eth2
@@ -76,7 +76,7 @@
   area: relaying DHCP requests
   command: dhcrelay
   en: On a router, start the ISC program that forwards DHCPv4 requests to the server `10.0.0.5`. Let it listen on all interfaces.
-  ja: ルーター上で、DHCPv4 の要求をサーバー `10.0.0.5` へ転送する ISC のプログラムを起動してください。すべてのインターフェイスで待ち受けさせます。
+  ja: ルーター上で、DHCPv4 の要求をサーバー `10.0.0.5` へ転送する ISC のプログラムを起動してください。すべてのインターフェースで待ち受けさせます。
   answers:
     - dhcrelay «¦-4» 10.0.0.5
   also:
@@ -84,7 +84,7 @@
     - /usr/sbin/dhcrelay «¦-4» 10.0.0.5
   sudo: true
   explanationEn: "`dhcrelay` (DHCP relay) takes the servers as operands and listens on all broadcast interfaces by default. If you restrict it with `-i` (interface), name the interface toward the server too, since the replies arrive there."
-  explanationJa: "`dhcrelay`（DHCP relay）は転送先のサーバーを引数に取り、デフォルトではすべてのブロードキャストインターフェイスで待ち受けます。`-i`（interface）で限定する場合は、応答が届くサーバー側のインターフェイスも指定します。"
+  explanationJa: "`dhcrelay`（DHCP relay）は転送先のサーバーを引数に取り、デフォルトではすべてのブロードキャストインターフェースで待ち受けます。`-i`（interface）で限定する場合は、応答が届くサーバー側のインターフェースも指定します。"
 
 - id: 210.1-radvd-test-config
   area: DHCPv6, router advertisements (awareness)
@@ -108,7 +108,7 @@
   area: fixed and BOOTP hosts
   command: arp
   en: For a reservation you need the MAC address of `192.168.10.143`, which you have just pinged. Show only that host's cache entry, with the net-tools command and no pipe.
-  ja: 固定割り当てのため、直前に ping を送った `192.168.10.143` の MAC アドレスを調べます。net-tools のコマンドで、パイプを使わずに、このホストのキャッシュエントリーだけを表示してください。
+  ja: 固定割り当てのため、直前に ping を送った `192.168.10.143` の MAC アドレスを調べます。net-tools のコマンドで、パイプを使わずに、このホストのキャッシュエントリだけを表示してください。
   answers:
     - arp «-n¦¦-a¦-e¦-an¦-na¦-a -n¦-n -a¦-en¦-ne¦-v¦-vn¦--numeric» 192.168.10.143
   also:
@@ -117,7 +117,7 @@
     - /usr/sbin/arp «¦-n¦-a» 192.168.10.143
   sudo: true
   explanationEn: "`arp` with an address prints that one entry of the ARP cache, and `-n` (numeric) skips the name lookup. It works only for hosts on the same link; for a relayed client, read the MAC address from `dhcpd.leases`."
-  explanationJa: "`arp` にアドレスを渡すと、ARP キャッシュのそのエントリーだけを表示します。`-n`（numeric）は名前解決を省きます。調べられるのは同じリンク上のホストだけなので、リレー経由のクライアントは `dhcpd.leases` で確認します。"
+  explanationJa: "`arp` にアドレスを渡すと、ARP キャッシュのそのエントリだけを表示します。`-n`（numeric）は名前解決を省きます。調べられるのは同じリンク上のホストだけなので、リレー経由のクライアントは `dhcpd.leases` で確認します。"
   run:
     setup: |
       echo 'hosts: files' > /etc/nsswitch.conf

@@ -582,7 +582,7 @@
 - id: 210.2-sssd-no-enumeration
   area: LDAP logins through SSSD
   en: On a host that uses SSSD, LDAP users can log in and `getent passwd hana` prints her entry. Yet plain `getent passwd` lists only local accounts. Why?
-  ja: SSSD を使うホストで、LDAP ユーザーはログインでき、`getent passwd hana` でもエントリーが表示されます。しかし、ユーザー名を付けない `getent passwd` ではローカルのアカウントしか表示されません。理由はどれですか。
+  ja: SSSD を使うホストで、LDAP ユーザーはログインでき、`getent passwd hana` でもエントリが表示されます。しかし、ユーザー名を付けない `getent passwd` ではローカルのアカウントしか表示されません。理由はどれですか。
   options:
     - en: Enumeration is off by default
       ja: デフォルトでは列挙が無効である
@@ -598,7 +598,7 @@
       noteEn: "`getent` uses NSS only and never calls PAM."
       noteJa: "`getent` が使うのは NSS だけで、PAM は呼び出しません。"
     - en: The entries lack the `posixAccount` class
-      ja: エントリーに `posixAccount` クラスがない
+      ja: エントリに `posixAccount` クラスがない
       noteEn: The lookup by name would then fail as well.
       noteJa: その場合は、名前での検索も失敗します。
   explanationEn: Listing every account would make each client download the whole directory, so `enumerate` defaults to `false`. Test an SSSD set-up with a specific name, using `getent passwd NAME` or `id NAME`.

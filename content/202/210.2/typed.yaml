@@ -34,7 +34,7 @@
     - /usr/sbin/pwck -r
   sudo: true
   explanationEn: "`pwck` (password check) finds wrong field counts, duplicate names and accounts without a shadow entry, which `pam_unix` cannot authenticate. `-r` (read-only) reports without offering repairs. `grpck` does the same for groups."
-  explanationJa: "`pwck`（password check）は、フィールド数の誤り、名前の重複、シャドウのエントリーがなく `pam_unix` で認証できないアカウントなどを検出します。`-r`（read-only）では修正せずに報告だけを行います。グループの検査には `grpck` を使います。"
+  explanationJa: "`pwck`（password check）は、フィールド数の誤り、名前の重複、シャドウのエントリがなく `pam_unix` で認証できないアカウントなどを検出します。`-r`（read-only）では修正せずに報告だけを行います。グループの検査には `grpck` を使います。"
   run:
     setup: echo 'batch:x:1100:100::/tmp:/bin/sh' >> /etc/passwd
     assert: expect_match "add user 'batch' in /etc/shadow\\? No"
@@ -118,7 +118,7 @@
   area: LDAP logins through SSSD
   command: sss_cache
   en: A client still shows old LDAP data. With an SSSD tool, mark every cached entry as expired, without deleting the cache files or restarting the daemon.
-  ja: クライアントに古い LDAP の情報が残っています。SSSD のツールで、キャッシュファイルの削除やデーモンの再起動をせずに、キャッシュされた全エントリーを期限切れにしてください。
+  ja: クライアントに古い LDAP の情報が残っています。SSSD のツールで、キャッシュファイルの削除やデーモンの再起動をせずに、キャッシュされた全エントリを期限切れにしてください。
   answers:
     - sss_cache «-E¦--everything»
     - sssctl cache-expire «-E¦--everything»

@@ -1,7 +1,7 @@
 - id: 210.3-filter-missing-attribute
   area: searches and filters
   en: Which filter finds the entries that have `ou=sales` but no `mail` attribute?
-  ja: "`ou=sales` を持ち、`mail` 属性を持たないエントリーを検索するフィルターはどれですか。"
+  ja: "`ou=sales` を持ち、`mail` 属性を持たないエントリを検索するフィルターはどれですか。"
   options:
     - en: "`(&(ou=sales)(!(mail=*)))`"
       key: true
@@ -9,7 +9,7 @@
       noteJa: 部署の条件と、存在検査の否定の両方を要求します。
     - en: "`(|(ou=sales)(!(mail=*)))`"
       noteEn: "`|` is OR, so everyone in sales matches, as does every entry without `mail`."
-      noteJa: "`|` は OR なので、sales の全員と、`mail` のない全エントリーが一致します。"
+      noteJa: "`|` は OR なので、sales の全員と、`mail` のない全エントリが一致します。"
     - en: "`(&(ou=sales)(mail!=*))`"
       noteEn: LDAP filters have no `!=` operator.
       noteJa: LDAP のフィルターに `!=` 演算子はありません。
@@ -17,7 +17,7 @@
       noteEn: "`NULL` is ordinary text here, so people with an address match too."
       noteJa: "`NULL` は単なる文字列なので、アドレスを持つ人も一致します。"
   explanationEn: Filters put the operator first, `&` for AND, `|` for OR and `!` for NOT, and enclose each operand in parentheses. `attr=*` is true when the attribute is present, so `(!(attr=*))` finds the entries that lack it.
-  explanationJa: フィルターでは、`&`（AND）、`|`（OR）、`!`（NOT）の演算子を先頭に置き、各条件をかっこで囲みます。`属性=*` は属性が存在するときに真になるため、`(!(属性=*))` でその属性のないエントリーを検索できます。
+  explanationJa: フィルターでは、`&`（AND）、`|`（OR）、`!`（NOT）の演算子を先頭に置き、各条件をかっこで囲みます。`属性=*` は属性が存在するときに真になるため、`(!(属性=*))` でその属性のないエントリを検索できます。
   run:
     setup: source /fixtures/start-slapd.sh
     script: ldapsearch -x -LLL "$KEY" dn
@@ -26,7 +26,7 @@
 - id: 210.3-read-nested-filter
   area: searches and filters
   en: Which of these entries (shortened) does the filter `(&(sn=sato)(|(ou=dev)(cn=K*)))` match?
-  ja: 次のエントリー（一部省略）のうち、フィルター `(&(sn=sato)(|(ou=dev)(cn=K*)))` に一致するものはどれですか。
+  ja: 次のエントリ（一部省略）のうち、フィルター `(&(sn=sato)(|(ou=dev)(cn=K*)))` に一致するものはどれですか。
   listing: |
     cn: Aya Sato
     sn: Sato
@@ -67,7 +67,7 @@
 - id: 210.3-default-scope-count
   area: searches and filters
   en: A directory holds exactly these entries, all readable anonymously. How many does `ldapsearch -x -b ou=people,dc=example,dc=com` return?
-  ja: ディレクトリには次のエントリーだけがあり、すべて匿名で読み取れます。`ldapsearch -x -b ou=people,dc=example,dc=com` が返すエントリーはいくつですか。
+  ja: ディレクトリには次のエントリだけがあり、すべて匿名で読み取れます。`ldapsearch -x -b ou=people,dc=example,dc=com` が返すエントリはいくつですか。
   listing: |
     dn: dc=example,dc=com
     dn: ou=people,dc=example,dc=com
@@ -81,18 +81,18 @@
     - en: "`4`"
       key: true
       noteEn: The default scope covers the base entry and everything below it.
-      noteJa: デフォルトのスコープは、ベースのエントリーとその配下すべてです。
+      noteJa: デフォルトのスコープは、ベースのエントリとその配下すべてです。
     - en: "`3`"
       noteEn: "`-s one` returns the children without the base."
       noteJa: ベースを除いて直下だけを返す、`-s one` の結果です。
     - en: "`1`"
       noteEn: "`-s base` returns the base entry alone."
-      noteJa: ベースのエントリーだけを返す、`-s base` の結果です。
+      noteJa: ベースのエントリだけを返す、`-s base` の結果です。
     - en: "`8`"
       noteEn: This needs the base `dc=example,dc=com`.
       noteJa: ベースを `dc=example,dc=com` にした場合の結果です。
   explanationEn: A search has a base (`-b`), a scope (`-s`) and a filter. The scope defaults to `sub`, the whole subtree including the base, and the filter to `(objectClass=*)`, which every entry matches.
-  explanationJa: 検索は、ベース（`-b`）、スコープ（`-s`）、フィルターで決まります。スコープのデフォルトはベース自身を含むサブツリー全体の `sub` で、フィルターのデフォルトは全エントリーに一致する `(objectClass=*)` です。
+  explanationJa: 検索は、ベース（`-b`）、スコープ（`-s`）、フィルターで決まります。スコープのデフォルトはベース自身を含むサブツリー全体の `sub` で、フィルターのデフォルトは全エントリに一致する `(objectClass=*)` です。
   run:
     setup: source /fixtures/start-slapd.sh
     script: ldapsearch -x -b ou=people,dc=example,dc=com | grep -c '^dn:'
@@ -107,24 +107,24 @@
     Matched DN: dc=example,dc=com
   options:
     - en: The entry named as the search base does not exist
-      ja: 検索ベースに指定したエントリーがディレクトリに存在しない
+      ja: 検索ベースに指定したエントリがディレクトリに存在しない
       key: true
       noteEn: The server could follow the name only as far as `dc=example,dc=com`.
       noteJa: サーバーは `dc=example,dc=com` までしか名前をたどれませんでした。
     - en: "`ou=staff` exists but has no entry for `aya`"
-      ja: "`ou=staff` はあるが、`aya` のエントリーがない"
+      ja: "`ou=staff` はあるが、`aya` のエントリがない"
       noteEn: A search with no match succeeds, with zero entries.
       noteJa: 一致するものがない検索は、0件の成功になります。
     - en: The server does not hold `dc=example,dc=com`
       ja: "`dc=example,dc=com` が存在しない"
       noteEn: "`Matched DN` shows that this entry was found."
-      noteJa: "`Matched DN` は、このエントリーが見つかったことを示します。"
+      noteJa: "`Matched DN` は、このエントリが見つかったことを示します。"
     - en: The filter must be enclosed in parentheses
       ja: フィルターをかっこで囲む必要がある
       noteEn: "`ldapsearch` accepts a single test without them."
       noteJa: 条件が1つなら、`ldapsearch` はかっこなしでも受け付けます。
   explanationEn: Result 32 is about a DN, never about the filter. `Matched DN` is the deepest ancestor that does exist, so the component just before it, here `ou=staff`, is the one to check.
-  explanationJa: 結果コード 32 はフィルターではなく、DN に関するエラーです。`Matched DN` は存在が確認できた最も深い上位エントリーなので、その直前の要素（ここでは `ou=staff`）を確認します。
+  explanationJa: 結果コード 32 はフィルターではなく、DN に関するエラーです。`Matched DN` は存在が確認できた最も深い上位エントリなので、その直前の要素（ここでは `ou=staff`）を確認します。
   run:
     setup: source /fixtures/start-slapd.sh
     script: ldapsearch -x -LLL -b ou=staff,dc=example,dc=com uid=aya 2>&1
@@ -133,7 +133,7 @@
 - id: 210.3-operational-attributes
   area: searches and filters
   en: "`ldapsearch -x uid=aya` does not show who last changed the entry, or when. Which argument at the end of the command shows `modifiersName` and `modifyTimestamp`?"
-  ja: "`ldapsearch -x uid=aya` では、エントリーを最後に変更したユーザーと日時が表示されません。コマンドの末尾に付けると `modifiersName` と `modifyTimestamp` が表示される引数はどれですか。"
+  ja: "`ldapsearch -x uid=aya` では、エントリを最後に変更したユーザーと日時が表示されません。コマンドの末尾に付けると `modifiersName` と `modifyTimestamp` が表示される引数はどれですか。"
   options:
     - en: "`+`"
       key: true
@@ -234,7 +234,7 @@
 - id: 210.3-add-stops-at-error
   area: adding, changing, deleting entries
   en: "`users.ldif` holds 50 entries, and the import ends as shown. What is the state of the directory?"
-  ja: "`users.ldif` には 50 件のエントリーがあり、取り込みは次のように終了しました。ディレクトリはどのような状態ですか。"
+  ja: "`users.ldif` には 50 件のエントリがあり、取り込みは次のように終了しました。ディレクトリはどのような状態ですか。"
   listing: |
     $ ldapadd -x -D cn=admin,dc=example,dc=com -W -f users.ldif
     Enter LDAP Password:
@@ -251,7 +251,7 @@
     - en: Nothing has been added
       ja: 何も追加されていない
       noteEn: Each entry is a separate operation, and none is rolled back.
-      noteJa: エントリーごとに独立した操作なので、取り消されません。
+      noteJa: エントリごとに独立した操作なので、取り消されません。
     - en: All but `aya` have been added
       ja: "`aya` 以外がすべて追加された"
       noteEn: That needs `-c`, which continues after errors.
@@ -259,9 +259,9 @@
     - en: "`rin` was added and `aya` overwritten"
       ja: "`rin` が追加され、`aya` は上書きされた"
       noteEn: An add never replaces an existing entry.
-      noteJa: 追加の操作で既存のエントリーが置き換わることはありません。
+      noteJa: 追加の操作で既存のエントリが置き換わることはありません。
   explanationEn: "`ldapadd` and `ldapmodify` send the records one by one and exit at the first failure. Run the file again with `-c` (continue) to report the existing entries and add the rest."
-  explanationJa: "`ldapadd` と `ldapmodify` はレコードを1件ずつ送信し、最初の失敗で終了します。`-c`（continue）を付けて再実行すると、既存のエントリーはエラーを報告するだけにして、残りを追加できます。"
+  explanationJa: "`ldapadd` と `ldapmodify` はレコードを1件ずつ送信し、最初の失敗で終了します。`-c`（continue）を付けて再実行すると、既存のエントリはエラーを報告するだけにして、残りを追加できます。"
   run:
     setup: |
       source /fixtures/start-slapd.sh
@@ -275,18 +275,18 @@
 - id: 210.3-ldapadd-equivalent
   area: adding, changing, deleting entries
   en: An LDIF file lists new entries and has no `changetype` lines. Given the same bind options and `-f`, which command does the same as `ldapadd`?
-  ja: 新しいエントリーを並べた、`changetype` の行がない LDIF ファイルがあります。同じバインドのオプションと `-f` を指定したとき、`ldapadd` と同じ動作をするコマンドはどれですか。
+  ja: 新しいエントリを並べた、`changetype` の行がない LDIF ファイルがあります。同じバインドのオプションと `-f` を指定したとき、`ldapadd` と同じ動作をするコマンドはどれですか。
   options:
     - en: "`ldapmodify -a`"
       key: true
       noteEn: "`-a` (add) treats records without a change type as new entries."
-      noteJa: "`-a`（add）は、変更の種類がないレコードを新しいエントリーとして扱います。"
+      noteJa: "`-a`（add）は、変更の種類がないレコードを新しいエントリとして扱います。"
     - en: "`ldapmodify -n`"
       noteEn: "`-n` shows what would be done and changes nothing."
       noteJa: "`-n` は実行内容を表示するだけで、何も変更しません。"
     - en: "`ldapmodrdn -r`"
       noteEn: This renames entries and removes the old RDN value.
-      noteJa: エントリーの名前を変更し、古い RDN の値を削除します。
+      noteJa: エントリの名前を変更し、古い RDN の値を削除します。
     - en: "`slapadd -c`"
       noteEn: It writes to the database files without binding, and its `-f` names a configuration file.
       noteJa: バインドせずにデータベースファイルへ書き込みます。`-f` は設定ファイルの指定です。
@@ -304,10 +304,10 @@
     ldap_delete: Operation not allowed on non-leaf (66)
   options:
     - en: There are still entries below it
-      ja: 配下にまだエントリーが残っている
+      ja: 配下にまだエントリが残っている
       key: true
       noteEn: Only a leaf, an entry with no children, can be deleted.
-      noteJa: 削除できるのは、子を持たないリーフのエントリーだけです。
+      noteJa: 削除できるのは、子を持たないリーフのエントリだけです。
     - en: The bind DN has no write access to it
       ja: バインドした DN に書き込み権限がない
       noteEn: That gives `Insufficient access (50)`.
@@ -321,7 +321,7 @@
       noteEn: "`ldapdelete` takes bare DNs, as operands or one a line with `-f`."
       noteJa: "`ldapdelete` には DN そのものを、引数か `-f` のファイル（1行に1つ）で渡します。"
   explanationEn: The LDAP delete operation removes one entry and refuses while it has children. Delete or move them first, or let `ldapdelete -r` remove the subtree from the bottom up.
-  explanationJa: LDAP の削除操作の対象は1つのエントリーで、子がある間は拒否されます。先に子を削除または移動するか、`ldapdelete -r` でサブツリーを末端から削除します。
+  explanationJa: LDAP の削除操作の対象は1つのエントリで、子がある間は拒否されます。先に子を削除または移動するか、`ldapdelete -r` でサブツリーを末端から削除します。
   run:
     setup: source /fixtures/start-slapd.sh
     script: ldapdelete -x -w secret ou=old,dc=example,dc=com
@@ -349,7 +349,7 @@
       noteEn: What `-W` reads is used only for the bind.
       noteJa: "`-W` で入力した値は、バインドにだけ使われます。"
     - en: Ken's password is removed from his entry
-      ja: ken のエントリーからパスワードが削除される
+      ja: ken のエントリからパスワードが削除される
       noteEn: Removing `userPassword` takes `ldapmodify`.
       noteJa: "`userPassword` の削除には `ldapmodify` を使います。"
   explanationEn: Unlike `passwd`, `ldappasswd` does not ask for a new password by default. Without `-S` (prompt), `-s` (value) or `-T` (file), the server generates one and the tool prints it after `New password:`. The old password stops working at once.
@@ -408,24 +408,24 @@
     ldap_bind: Invalid credentials (49)
   options:
     - en: No entry has the DN given with `-D`
-      ja: "`-D` に指定した DN のエントリーがない"
+      ja: "`-D` に指定した DN のエントリがない"
       key: true
       noteEn: Her entry is named by `uid`; `cn` is just one of its attributes.
-      noteJa: このエントリーの名前は `uid` で付けられており、`cn` は属性の1つにすぎません。
+      noteJa: このエントリの名前は `uid` で付けられており、`cn` は属性の1つにすぎません。
     - en: "`slapd` has not been restarted yet"
       ja: "`slapd` をまだ再起動していない"
       noteEn: Changes to entries take effect immediately.
-      noteJa: エントリーの変更は直ちに反映されます。
+      noteJa: エントリの変更は直ちに反映されます。
     - en: The space in the DN is not escaped
       ja: DN の中の空白をエスケープしていない
       noteEn: Only a space at the start or end of a value needs escaping.
       noteJa: エスケープが必要なのは、値の先頭と末尾の空白だけです。
     - en: Her entry has no `userPassword` attribute
-      ja: エントリーに `userPassword` 属性がない
+      ja: エントリに `userPassword` 属性がない
       noteEn: The reset stored one; the search asked for `cn` only.
       noteJa: 再設定で保存されています。検索では `cn` だけを要求しています。
   explanationEn: A simple bind needs the entry's exact DN. OpenLDAP answers 49 for an unknown DN as well as for a wrong password, so that a bind does not reveal which accounts exist. Look the DN up before you suspect the password.
-  explanationJa: 簡易認証には、エントリーの正確な DN が必要です。OpenLDAP は、アカウントの有無を知られないよう、DN が存在しない場合もパスワードが誤っている場合も 49 を返します。パスワードを疑う前に、DN を検索して確かめます。
+  explanationJa: 簡易認証には、エントリの正確な DN が必要です。OpenLDAP は、アカウントの有無を知られないよう、DN が存在しない場合もパスワードが誤っている場合も 49 を返します。パスワードを疑う前に、DN を検索して確かめます。
   run:
     setup: source /fixtures/start-slapd.sh
     script: ldapwhoami -x -w secret -D 'cn=Aya Sato,ou=people,dc=example,dc=com'

@@ -4,7 +4,7 @@ ideas:
   - en: A search is a base, a scope, a filter and a list of attributes. Filters put the operator first, as in `(&(ou=sales)(!(mail=*)))`. `*` matches any substring, and alone it tests that the attribute is present.
     ja: 検索は、ベース、スコープ、フィルター、取得する属性で決まります。フィルターは `(&(ou=sales)(!(mail=*)))` のように演算子を先頭に書きます。`*` は任意の文字列に一致し、単独では属性の有無を調べます。
   - en: "`ldapadd` and `ldapmodify` read LDIF, while `ldapdelete` and `ldappasswd` take a DN as an operand. Learn the common results: 32 no such object, 49 invalid credentials, 50 insufficient access, 66 not a leaf and 68 already exists."
-    ja: "`ldapadd` と `ldapmodify` は LDIF を読み、`ldapdelete` と `ldappasswd` は DN を引数に取ります。主な結果コードは、32（エントリーがない）、49（認証失敗）、50（権限不足）、66（リーフではない）、68（既に存在する）です。"
+    ja: "`ldapadd` と `ldapmodify` は LDIF を読み、`ldapdelete` と `ldappasswd` は DN を引数に取ります。主な結果コードは、32（エントリがない）、49（認証失敗）、50（権限不足）、66（リーフではない）、68（既に存在する）です。"
 table:
   - code: ldapsearch -x -b BASE FILTER ATTR
     en: Search anonymously and return the named attributes
@@ -20,16 +20,16 @@ table:
     ja: StartTLS を必須にする
   - code: ldapadd -f FILE
     en: Add entries; the same as `ldapmodify -a`
-    ja: エントリーを追加する。`ldapmodify -a` と同じ
+    ja: エントリを追加する。`ldapmodify -a` と同じ
   - code: ldapmodify -c -f FILE
     en: Apply changes and continue after errors
     ja: 変更を適用し、エラーがあっても続行する
   - code: ldapdelete -r DN
     en: Delete an entry with its subtree
-    ja: エントリーをサブツリーごと削除する
+    ja: エントリをサブツリーごと削除する
   - code: ldapmodrdn -r DN RDN
     en: Rename an entry and drop the old value
-    ja: エントリーの名前を変更し、古い値を削除する
+    ja: エントリの名前を変更し、古い値を削除する
   - code: ldappasswd -S DN
     en: Set a password, prompting for it
     ja: 新しいパスワードを対話入力で設定する

@@ -2,7 +2,7 @@
   area: searches and filters
   command: ldapsearch
   en: With an anonymous simple bind, fetch only the `mail` attribute of the entry whose `uid` is `aya`. The server and base are set in `ldap.conf`.
-  ja: 匿名の簡易認証で、`uid` が `aya` のエントリーの `mail` 属性だけを取得してください。サーバーとベースは `ldap.conf` に設定済みです。
+  ja: 匿名の簡易認証で、`uid` が `aya` のエントリの `mail` 属性だけを取得してください。サーバーとベースは `ldap.conf` に設定済みです。
   answers:
     - ldapsearch «-x¦-x -LLL¦-LLL -x¦-xLLL» ««quote?:uid=aya»¦«quote:(uid=aya)»» mail
   also:
@@ -46,7 +46,7 @@
   area: searches and filters
   command: ldapsearch
   en: In one search with an anonymous simple bind, show the entries whose `uid` is `aya` or `ken`. The server and base are set in `ldap.conf`.
-  ja: 匿名の簡易認証による1回の検索で、`uid` が `aya` または `ken` のエントリーを表示してください。サーバーとベースは `ldap.conf` に設定済みです。
+  ja: 匿名の簡易認証による1回の検索で、`uid` が `aya` または `ken` のエントリを表示してください。サーバーとベースは `ldap.conf` に設定済みです。
   answers:
     - ldapsearch «-x¦-x -LLL¦-LLL -x¦-xLLL» «quote:(|(uid=aya)(uid=ken))¦(|(uid=ken)(uid=aya))»
   also:
@@ -63,7 +63,7 @@
   area: searches and filters
   command: ldapsearch
   en: With an anonymous simple bind, show only the entries directly below the search base. The server and base are set in `ldap.conf`; give no filter or attribute list.
-  ja: 匿名の簡易認証で、検索ベースの直下にあるエントリーだけを表示してください。サーバーとベースは `ldap.conf` に設定済みで、フィルターや属性は指定しません。
+  ja: 匿名の簡易認証で、検索ベースの直下にあるエントリだけを表示してください。サーバーとベースは `ldap.conf` に設定済みで、フィルターや属性は指定しません。
   answers:
     - ldapsearch «opts:-x¦-s=«one¦onelevel»»
   also:
@@ -72,7 +72,7 @@
     - ldapsearch ««any:-x¦«-L¦-LL»»¦-xL¦-xLL» -s one
     - ldapsearch -xLLLs one
   explanationEn: "`-s` (scope) `one` returns the immediate children and not the base itself. `base` returns only the base, `sub` the whole subtree, and `children` the subtree without the base."
-  explanationJa: "`-s`（scope）に `one` を指定すると、ベース自身を除いた直下のエントリーが返ります。`base` はベースだけ、`sub` はサブツリー全体、`children` はベースを除くサブツリーが対象です。"
+  explanationJa: "`-s`（scope）に `one` を指定すると、ベース自身を除いた直下のエントリが返ります。`base` はベースだけ、`sub` はサブツリー全体、`children` はベースを除くサブツリーが対象です。"
   run:
     setup: source /fixtures/start-slapd.sh
     assert: expect_equal "$(grep -c '^dn:' "$OUT")" 3
@@ -81,7 +81,7 @@
   area: adding, changing, deleting entries
   command: ldapadd
   en: Create the entries in `users.ldif` on the running server. Use a simple bind that prompts for the password; the server and bind DN are set in `~/.ldaprc`.
-  ja: "`users.ldif` のエントリーを、稼働中のサーバーに追加してください。簡易認証を使い、パスワードは対話的に入力します。サーバーとバインド DN は `~/.ldaprc` に設定済みです。"
+  ja: "`users.ldif` のエントリを、稼働中のサーバーに追加してください。簡易認証を使い、パスワードは対話的に入力します。サーバーとバインド DN は `~/.ldaprc` に設定済みです。"
   answers:
     - ldapadd «any:-x¦-W¦-f users.ldif»
     - ldapmodify «any:-a¦-x¦-W» -f users.ldif
@@ -109,7 +109,7 @@
   area: adding, changing, deleting entries
   command: ldapmodify
   en: Apply `mail.ldif` with the client tool made for changing existing entries. Use a simple bind that prompts for the password; the server and bind DN are set in `~/.ldaprc`.
-  ja: 既存のエントリーを変更するためのクライアントツールで、`mail.ldif` を適用してください。簡易認証を使い、パスワードは対話的に入力します。サーバーとバインド DN は `~/.ldaprc` に設定済みです。
+  ja: 既存のエントリを変更するためのクライアントツールで、`mail.ldif` を適用してください。簡易認証を使い、パスワードは対話的に入力します。サーバーとバインド DN は `~/.ldaprc` に設定済みです。
   answers:
     - ldapmodify «any:-x¦-W¦-f mail.ldif»
   also:
@@ -121,7 +121,7 @@
     - cat mail.ldif | ldapmodify «opts:-x¦-W»
     - ldapmodify «any:-x¦-W¦-c» -f mail.ldif
   explanationEn: "`ldapmodify` sends the change records in the file named by `-f` (file), binding with `-x` (simple) and `-W` (prompt). The entry and attributes to change are in the LDIF, not on the command line. Add `-n` for a dry run."
-  explanationJa: "`ldapmodify` は、`-x`（簡易認証）と `-W`（対話入力）でバインドし、`-f`（file）のファイルの変更レコードを送信します。対象のエントリーと属性は、コマンドラインではなく LDIF に書きます。`-n` を付けると、変更せずに内容を確認できます。"
+  explanationJa: "`ldapmodify` は、`-x`（簡易認証）と `-W`（対話入力）でバインドし、`-f`（file）のファイルの変更レコードを送信します。対象のエントリと属性は、コマンドラインではなく LDIF に書きます。`-n` を付けると、変更せずに内容を確認できます。"
   run:
     setup: |
       source /fixtures/start-slapd.sh
@@ -138,7 +138,7 @@
   area: adding, changing, deleting entries
   command: ldapdelete
   en: Remove `ou=old,dc=example,dc=com` and everything below it. Use a simple bind that prompts for the password; the server and bind DN are set in `~/.ldaprc`.
-  ja: "`ou=old,dc=example,dc=com` を配下のエントリーごと削除してください。簡易認証を使い、パスワードは対話的に入力します。サーバーとバインド DN は `~/.ldaprc` に設定済みです。"
+  ja: "`ou=old,dc=example,dc=com` を配下のエントリごと削除してください。簡易認証を使い、パスワードは対話的に入力します。サーバーとバインド DN は `~/.ldaprc` に設定済みです。"
   answers:
     - ldapdelete ««any:-x¦-W¦-r»¦«any:-xW¦-r»¦-xWr¦-xrW¦-rxW» «quote?:ou=old,dc=example,dc=com»
   also:
@@ -148,7 +148,7 @@
     - ldapdelete «any:-x¦-r» «quote?:ou=old,dc=example,dc=com» -W
     - ldapdelete «any:-x¦-W» «quote?:ou=old,dc=example,dc=com» -r
   explanationEn: "`ldapdelete` takes the DN as an operand. `-r` (recursive) deletes the children first, without asking for confirmation. `-x` selects a simple bind and `-W` prompts for its password."
-  explanationJa: "`ldapdelete` には DN を引数で渡します。`-r`（recursive）は、確認を求めずに配下のエントリーから順に削除します。`-x` は簡易認証、`-W` はパスワードの対話入力です。"
+  explanationJa: "`ldapdelete` には DN を引数で渡します。`-r`（recursive）は、確認を求めずに配下のエントリから順に削除します。`-x` は簡易認証、`-W` はパスワードの対話入力です。"
   run:
     setup: |
       source /fixtures/start-slapd.sh
@@ -172,7 +172,7 @@
     - ldappasswd «any:-x¦-S» «quote?:cn=app,dc=example,dc=com» -W
     - ldappasswd «any:-x¦-W» «quote?:cn=app,dc=example,dc=com» -S
   explanationEn: The operand is the entry whose password changes. `-S` prompts for the new password and `-W` for the bind password, and `-x` selects a simple bind. Without `-S` the server would generate a password.
-  explanationJa: 引数には、パスワードを変更するエントリーを指定します。`-S` は新しいパスワード、`-W` はバインドパスワードの対話入力で、`-x` は簡易認証です。`-S` がないと、パスワードはサーバーが生成します。
+  explanationJa: 引数には、パスワードを変更するエントリを指定します。`-S` は新しいパスワード、`-W` はバインドパスワードの対話入力で、`-x` は簡易認証です。`-S` がないと、パスワードはサーバーが生成します。
   run:
     setup: |
       source /fixtures/start-slapd.sh

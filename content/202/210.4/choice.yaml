@@ -47,30 +47,30 @@
     - en: "It applies `changetype: modify` records"
       ja: "`changetype: modify` のレコードも適用できる"
       noteEn: It takes whole entries only, such as those that `slapcat` writes.
-      noteJa: 扱えるのは、`slapcat` の出力のような完全なエントリーだけです。
+      noteJa: 扱えるのは、`slapcat` の出力のような完全なエントリだけです。
   explanationEn: "`slapadd` is the fast, offline way to load a database, and it keeps operational attributes such as `entryUUID`. `ldapadd` goes through the running server, with its access rules, overlays and replication."
   explanationJa: "`slapadd` はオフラインで高速にデータを取り込むツールで、`entryUUID` などの運用属性もそのまま保持します。`ldapadd` は稼働中のサーバーを経由するため、アクセス制御、オーバーレイ、レプリケーションが働きます。"
 
 - id: 210.4-stale-index
   area: slapd administration
   en: On a server that uses `slapd.conf`, you add `index mail eq` and restart. Searches for `(mail=aya@example.com)` now miss entries that existed before the change. What should you run, with `slapd` stopped?
-  ja: "`slapd.conf` を使うサーバーで、`index mail eq` を追加して再起動しました。すると、`(mail=aya@example.com)` の検索で、変更前からあるエントリーが見つからなくなりました。`slapd` を停止して実行すべきコマンドはどれですか。"
+  ja: "`slapd.conf` を使うサーバーで、`index mail eq` を追加して再起動しました。すると、`(mail=aya@example.com)` の検索で、変更前からあるエントリが見つからなくなりました。`slapd` を停止して実行すべきコマンドはどれですか。"
   options:
     - en: "`slapindex`"
       key: true
       noteEn: It builds the indexes from the entries already stored.
-      noteJa: 格納済みのエントリーからインデックスを作成します。
+      noteJa: 格納済みのエントリからインデックスを作成します。
     - en: "`slaptest`"
       noteEn: It checks the configuration, which is valid here.
       noteJa: 設定を検査しますが、この設定に誤りはありません。
     - en: "`slapschema`"
       noteEn: It checks stored entries against the schema.
-      noteJa: 格納済みのエントリーがスキーマに適合するかを検査します。
+      noteJa: 格納済みのエントリがスキーマに適合するかを検査します。
     - en: "`slapcat`"
       noteEn: It exports the entries and changes nothing.
-      noteJa: エントリーを出力するだけで、何も変更しません。
+      noteJa: エントリを出力するだけで、何も変更しません。
   explanationEn: The server trusts an index once it is configured, but after an edit to `slapd.conf` only later writes are entered in it. `slapindex` adds the older entries. When `olcDbIndex` is changed online through `cn=config`, the server reindexes by itself.
-  explanationJa: サーバーは設定されたインデックスを信頼して検索しますが、`slapd.conf` を編集しただけでは、その後に書き込まれた分しか登録されません。既存のエントリーは `slapindex` で登録します。`cn=config` の `olcDbIndex` をオンラインで変更した場合は、サーバーが自動で再構築します。
+  explanationJa: サーバーは設定されたインデックスを信頼して検索しますが、`slapd.conf` を編集しただけでは、その後に書き込まれた分しか登録されません。既存のエントリは `slapindex` で登録します。`cn=config` の `olcDbIndex` をオンラインで変更した場合は、サーバーが自動で再構築します。
 
 - id: 210.4-loglevel-sum
   area: slapd administration
@@ -150,7 +150,7 @@
 - id: 210.4-index-entry
   area: cn=config settings
   en: These are some of the entries in a server's configuration. Which one do you modify to add an `olcDbIndex` value for the users under `dc=example,dc=com`?
-  ja: サーバーの設定には、次のようなエントリーがあります。`dc=example,dc=com` 配下のユーザー用に `olcDbIndex` を追加するとき、変更するエントリーはどれですか。
+  ja: サーバーの設定には、次のようなエントリがあります。`dc=example,dc=com` 配下のユーザー用に `olcDbIndex` を追加するとき、変更するエントリはどれですか。
   listing: |
     dn: cn=config
     dn: cn=module{0},cn=config
@@ -166,7 +166,7 @@
       noteJa: ディレクトリのデータを格納するデータベースの定義です。
     - en: "`olcDatabase={0}config,cn=config`"
       noteEn: It governs access to the configuration tree itself.
-      noteJa: 設定ツリー自体へのアクセスを管理するエントリーです。
+      noteJa: 設定ツリー自体へのアクセスを管理するエントリです。
     - en: "`olcDatabase={-1}frontend,cn=config`"
       noteEn: It holds defaults for all databases, but stores no data to index.
       noteJa: 全データベース共通のデフォルトを持ちますが、索引の対象となるデータはありません。
@@ -174,7 +174,7 @@
       noteEn: It defines attributes and classes, not their indexes.
       noteJa: 属性やクラスを定義する場所で、インデックスは設定しません。
   explanationEn: Global settings such as `olcLogLevel` are attributes of `cn=config`. Each database has its own entry, with its `olcSuffix`, `olcDbDirectory`, `olcDbIndex` and `olcAccess`. The number in braces fixes the order and is part of the DN.
-  explanationJa: "`olcLogLevel` などのグローバルな設定は、`cn=config` の属性です。データベースにはそれぞれ専用のエントリーがあり、`olcSuffix`、`olcDbDirectory`、`olcDbIndex`、`olcAccess` を設定します。波かっこ内の番号は順序を表し、DN の一部です。"
+  explanationJa: "`olcLogLevel` などのグローバルな設定は、`cn=config` の属性です。データベースにはそれぞれ専用のエントリがあり、`olcSuffix`、`olcDbDirectory`、`olcDbIndex`、`olcAccess` を設定します。波かっこ内の番号は順序を表し、DN の一部です。"
   run:
     setup: &running-server |
       source /fixtures/install-directory.sh
@@ -187,7 +187,7 @@
 - id: 210.4-config-insufficient-access
   area: cn=config settings
   en: On a default Debian installation, `cn=admin,dc=example,dc=com` can change every user entry. Why is this change refused?
-  ja: Debian のデフォルト構成で、`cn=admin,dc=example,dc=com` はすべてのユーザーエントリーを変更できます。次の変更が拒否される理由はどれですか。
+  ja: Debian のデフォルト構成で、`cn=admin,dc=example,dc=com` はすべてのユーザーエントリを変更できます。次の変更が拒否される理由はどれですか。
   listing: |
     # ldapmodify -x -D cn=admin,dc=example,dc=com -W -f log.ldif
     Enter LDAP Password:
@@ -223,7 +223,7 @@
 - id: 210.4-root-dn-powers
   area: cn=config settings
   en: A database has these settings, and no entry named `cn=admin,dc=example,dc=com`. Which statements about that DN are true?
-  ja: データベースの設定は次のとおりで、`cn=admin,dc=example,dc=com` というエントリーは存在しません。この DN について正しい説明はどれですか。
+  ja: データベースの設定は次のとおりで、`cn=admin,dc=example,dc=com` というエントリは存在しません。この DN について正しい説明はどれですか。
   listing: |
     dn: olcDatabase={1}mdb,cn=config
     olcDbDirectory: /var/lib/ldap
@@ -233,7 +233,7 @@
     olcRootPW: {SSHA}yDYp8YwMXO66xk57yKV/4aSTwPvN/Tiq
   options:
     - en: It can bind although it has no entry
-      ja: エントリーがなくてもバインドできる
+      ja: エントリがなくてもバインドできる
       key: true
       noteEn: The password is checked against `olcRootPW`.
       noteJa: パスワードは `olcRootPW` と照合されます。
@@ -247,11 +247,11 @@
       noteEn: Anyone who knows the password can bind with it.
       noteJa: パスワードを知っていれば、誰でもバインドできます。
     - en: It is the top entry of the directory tree
-      ja: ディレクトリツリーの最上位のエントリーである
+      ja: ディレクトリツリーの最上位のエントリである
       noteEn: The top is the suffix, `dc=example,dc=com`.
       noteJa: 最上位はサフィックスの `dc=example,dc=com` です。
   explanationEn: "`olcRootDN` names a database's superuser, who is exempt from access rules and limits. With `olcRootPW` set it needs no entry, which is how an empty database gets its first one. `slapd.conf` calls the two `rootdn` and `rootpw`."
-  explanationJa: "`olcRootDN` はデータベースの管理者を指定し、この DN はアクセス制御や各種の制限を受けません。`olcRootPW` があればエントリーは不要なので、空のデータベースにも最初のエントリーを追加できます。`slapd.conf` では `rootdn` と `rootpw` に当たります。"
+  explanationJa: "`olcRootDN` はデータベースの管理者を指定し、この DN はアクセス制御や各種の制限を受けません。`olcRootPW` があればエントリは不要なので、空のデータベースにも最初のエントリを追加できます。`slapd.conf` では `rootdn` と `rootpw` に当たります。"
   run:
     setup: *running-server
     script: |
@@ -301,7 +301,7 @@
 - id: 210.4-access-rule-order
   area: slapd access rules
   en: A database has exactly these access rules. Apart from the root DN, who can read the `userPassword` of Aya's entry?
-  ja: データベースのアクセス制御は次の2つだけです。ルート DN を除くと、aya のエントリーの `userPassword` を読めるのは誰ですか。
+  ja: データベースのアクセス制御は次の2つだけです。ルート DN を除くと、aya のエントリの `userPassword` を読めるのは誰ですか。
   listing: |
     olcAccess: {0}to * by * read
     olcAccess: {1}to attrs=userPassword
@@ -375,7 +375,7 @@
 - id: 210.4-search-access-level
   area: slapd access rules
   en: An application must find entries with the filter `(mail=aya@example.com)`, but the `mail` values must not be returned to it. Which access level on `mail` fits?
-  ja: アプリケーションがフィルター `(mail=aya@example.com)` でエントリーを見つけられるようにしつつ、`mail` の値は返さないようにします。`mail` に設定するアクセスレベルはどれですか。
+  ja: アプリケーションがフィルター `(mail=aya@example.com)` でエントリを見つけられるようにしつつ、`mail` の値は返さないようにします。`mail` に設定するアクセスレベルはどれですか。
   options:
     - en: "`search`"
       key: true
@@ -383,7 +383,7 @@
       noteJa: 属性をフィルターには使えますが、結果には含まれません。
     - en: "`compare`"
       noteEn: This allows testing a value of a known entry, but no filters.
-      noteJa: 特定のエントリーの値の比較はできますが、フィルターには使えません。
+      noteJa: 特定のエントリの値の比較はできますが、フィルターには使えません。
     - en: "`read`"
       noteEn: Filters work, but the values are returned too.
       noteJa: フィルターに使えますが、値も返されてしまいます。
@@ -442,7 +442,7 @@
 - id: 210.4-read-dn
   area: DN structure
   en: Which statements about the entry with this DN are true?
-  ja: 次の DN を持つエントリーについて、正しい説明はどれですか。
+  ja: 次の DN を持つエントリについて、正しい説明はどれですか。
   listing: |
     uid=rin,ou=tokyo,ou=staff,dc=example,dc=com
   options:
@@ -463,14 +463,14 @@
     - en: No other branch can hold a `uid=rin`
       ja: ほかの枝には `uid=rin` を作成できない
       noteEn: An RDN must be unique only among the children of one parent.
-      noteJa: RDN は、同じ親を持つエントリーの中で一意であれば十分です。
+      noteJa: RDN は、同じ親を持つエントリの中で一意であれば十分です。
   explanationEn: A distinguished name lists the RDNs from the entry up to the top of the tree, the reverse of a file path. The whole DN is unique in the directory. Moving or renaming an entry therefore changes its DN and those of all its descendants.
-  explanationJa: 識別名（DN）は、エントリーからツリーの頂点までの RDN を、ファイルのパスとは逆の順に並べたものです。DN 全体がディレクトリ内で一意になります。エントリーを移動したり名前を変えたりすると、配下のエントリーの DN も変わります。
+  explanationJa: 識別名（DN）は、エントリからツリーの頂点までの RDN を、ファイルのパスとは逆の順に並べたものです。DN 全体がディレクトリ内で一意になります。エントリを移動したり名前を変えたりすると、配下のエントリの DN も変わります。
 
 - id: 210.4-comma-in-dn
   area: DN structure
   en: An entry directly below `dc=example,dc=com` is named by the `cn` value `Sato, Aya`. How is its DN written?
-  ja: "`dc=example,dc=com` の直下に、`cn` の値 `Sato, Aya` を名前とするエントリーがあります。DN の正しい書き方はどれですか。"
+  ja: "`dc=example,dc=com` の直下に、`cn` の値 `Sato, Aya` を名前とするエントリがあります。DN の正しい書き方はどれですか。"
   options:
     - en: '`cn=Sato\, Aya,dc=example,dc=com`'
       key: true
@@ -486,7 +486,7 @@
       noteEn: "`+` joins separate attribute values into a multi-valued RDN."
       noteJa: "`+` は、複数の属性値を組み合わせた RDN を作る記号です。"
   explanationEn: 'Commas separate the components of a DN, so one inside a value is escaped as `\,` or `\2C`. The same goes for `+`, `"`, `\`, `<`, `>` and `;`. The `cn:` line of the entry holds the value unescaped.'
-  explanationJa: 'カンマは DN の要素の区切りなので、値に含めるときは `\,` または `\2C` とエスケープします。`+`、`"`、`\`、`<`、`>`、`;` も同様です。エントリーの `cn:` の行には、エスケープせずに値を書きます。'
+  explanationJa: 'カンマは DN の要素の区切りなので、値に含めるときは `\,` または `\2C` とエスケープします。`+`、`"`、`\`、`<`、`>`、`;` も同様です。エントリの `cn:` の行には、エスケープせずに値を書きます。'
   run:
     setup: source /fixtures/install-directory.sh
     script: slapdn -P "$KEY"
@@ -495,7 +495,7 @@
 - id: 210.4-missing-parents
   area: directory tree concepts
   en: An import fails as shown. What must you do before this entry can be added?
-  ja: 取り込みが次のように失敗しました。このエントリーを追加する前に必要な作業はどれですか。
+  ja: 取り込みが次のように失敗しました。このエントリを追加する前に必要な作業はどれですか。
   listing: |
     adding new entry "uid=rin,ou=tokyo,ou=staff,dc=example,dc=com"
     ldap_add: No such object (32)
@@ -513,13 +513,13 @@
     - en: Add `dc=com`, then `dc=example`
       ja: "`dc=com`、`dc=example` の順に追加する"
       noteEn: The suffix entry already exists, and it needs no parent.
-      noteJa: サフィックスのエントリーは既にあり、その親は不要です。
+      noteJa: サフィックスのエントリは既にあり、その親は不要です。
     - en: Load the schema that defines `ou`
       ja: "`ou` を定義したスキーマを読み込む"
       noteEn: An unknown attribute in a DN gives `Invalid DN syntax` instead.
       noteJa: DN に未定義の属性がある場合は、`Invalid DN syntax` になります。
   explanationEn: Every entry except the suffix needs an existing parent, and the server never creates intermediate entries. `matched DN` shows how much of the path exists. Order an LDIF file from the top of the tree downward.
-  explanationJa: サフィックス以外のエントリーには親が必要で、途中のエントリーが自動で作られることはありません。`matched DN` は、どこまでが存在するかを示します。LDIF ファイルには、ツリーの上位から順にエントリーを書きます。
+  explanationJa: サフィックス以外のエントリには親が必要で、途中のエントリが自動で作られることはありません。`matched DN` は、どこまでが存在するかを示します。LDIF ファイルには、ツリーの上位から順にエントリを書きます。
   run:
     setup: *running-server
     script: |
@@ -556,7 +556,7 @@
       noteEn: A referral is an LDAP URL, set with `olcReferral`.
       noteJa: 紹介先は、`olcReferral` に LDAP の URL で設定します。
   explanationEn: The entry with the empty DN is the root DSE, where a server describes itself. `namingContexts` lists the top entry of each directory information tree (DIT) that it serves. Other attributes there list its controls and SASL mechanisms.
-  explanationJa: DN が空のエントリーはルート DSE と呼ばれ、サーバー自身の情報を持ちます。`namingContexts` は、提供しているディレクトリ情報ツリー（DIT）の最上位エントリーの一覧です。対応するコントロールや SASL の機構も、ここで確認できます。
+  explanationJa: DN が空のエントリはルート DSE と呼ばれ、サーバー自身の情報を持ちます。`namingContexts` は、提供しているディレクトリ情報ツリー（DIT）の最上位エントリの一覧です。対応するコントロールや SASL の機構も、ここで確認できます。
   run:
     setup: *running-server
     script: ldapsearch -x -LLL -s base -b '' namingContexts
@@ -565,7 +565,7 @@
 - id: 210.4-replace-all-values
   area: LDIF change records
   en: Aya's entry has two `mail` values, both different from the one below. How many does it have after this record is applied?
-  ja: aya のエントリーには `mail` の値が2つあり、どちらも次の値とは異なります。このレコードを適用した後、値はいくつになりますか。
+  ja: aya のエントリには `mail` の値が2つあり、どちらも次の値とは異なります。このレコードを適用した後、値はいくつになりますか。
   listing: |
     dn: uid=aya,ou=people,dc=example,dc=com
     changetype: modify
@@ -651,15 +651,15 @@
       noteEn: "That takes `deleteoldrdn: 1`."
       noteJa: "`deleteoldrdn: 1` の場合の結果です。"
     - en: The entry is copied, so both DNs exist
-      ja: エントリーが複製され、両方の DN が存在する
+      ja: エントリが複製され、両方の DN が存在する
       noteEn: The flag is about an attribute value; the old DN always disappears.
       noteJa: このフラグの対象は属性値です。古い DN は必ずなくなります。
     - en: The old DN becomes an alias of the new one
       ja: 古い DN が、新しい DN を指すエイリアスになる
       noteEn: An alias is a separate entry that you would have to add.
-      noteJa: エイリアスは別のエントリーで、自分で追加する必要があります。
+      noteJa: エイリアスは別のエントリで、自分で追加する必要があります。
   explanationEn: "`changetype: modrdn` changes the leftmost component of a DN, which a `modify` record cannot do. `deleteoldrdn` says whether the former naming value is removed from the entry. An added `newsuperior` line moves the entry to another parent."
-  explanationJa: "`changetype: modrdn` は、`modify` では変えられない DN の左端の要素を変更します。`deleteoldrdn` は、名前に使っていた値をエントリーから削除するかどうかの指定です。`newsuperior` の行を加えると、別の親の下へ移動できます。"
+  explanationJa: "`changetype: modrdn` は、`modify` では変えられない DN の左端の要素を変更します。`deleteoldrdn` は、名前に使っていた値をエントリから削除するかどうかの指定です。`newsuperior` の行を加えると、別の親の下へ移動できます。"
   run:
     setup: *running-server
     script: |
@@ -705,7 +705,7 @@
 - id: 210.4-inherited-must
   area: OIDs, attributes, object classes
   en: "`inetOrgPerson` descends from the class below and adds no required attribute. Which attributes must every `inetOrgPerson` entry have?"
-  ja: "`inetOrgPerson` は次のクラスを継承しており、必須属性は追加していません。`inetOrgPerson` のエントリーが必ず持つ属性はどれですか。"
+  ja: "`inetOrgPerson` は次のクラスを継承しており、必須属性は追加していません。`inetOrgPerson` のエントリが必ず持つ属性はどれですか。"
   listing: |
     objectclass ( 2.5.6.6 NAME 'person'
         DESC 'RFC2256: a person'
@@ -733,12 +733,12 @@
       noteEn: That attribute is `c`, not `cn`.
       noteJa: 国名の属性は `cn` ではなく `c` です。
   explanationEn: "`MUST` lists required attributes and `MAY` optional ones; `$` is only a separator and does not mean \"or\". A class inherits both lists from the class named by `SUP`. An entry that lacks a required attribute is refused with `Object class violation (65)`."
-  explanationJa: "`MUST` は必須の属性、`MAY` は任意の属性です。`$` は単なる区切りで、「または」の意味はありません。クラスは `SUP` に書かれた親クラスから両方の一覧を継承します。必須属性のないエントリーは `Object class violation (65)` で拒否されます。"
+  explanationJa: "`MUST` は必須の属性、`MAY` は任意の属性です。`$` は単なる区切りで、「または」の意味はありません。クラスは `SUP` に書かれた親クラスから両方の一覧を継承します。必須属性のないエントリは `Object class violation (65)` で拒否されます。"
 
 - id: 210.4-no-structural-class
   area: OIDs, attributes, object classes
   en: The server refuses this entry with `no structural object class provided`. Which additional line makes it valid?
-  ja: このエントリーは `no structural object class provided` というエラーで拒否されます。追加すると登録できるようになる行はどれですか。
+  ja: このエントリは `no structural object class provided` というエラーで拒否されます。追加すると登録できるようになる行はどれですか。
   listing: |
     dn: uid=rin,ou=people,dc=example,dc=com
     objectClass: posixAccount
@@ -760,9 +760,9 @@
       noteJa: ほかのクラスの継承元となる、抽象型のクラスです。
     - en: "`objectClass: person`"
       noteEn: It is structural, but the entry lacks the `sn` that it requires.
-      noteJa: 構造型ですが、必須属性の `sn` がこのエントリーにありません。
+      noteJa: 構造型ですが、必須属性の `sn` がこのエントリにありません。
   explanationEn: Every entry needs one structural class, which says what kind of thing it is. Auxiliary classes such as `posixAccount` only add attributes to it. Login accounts are usually built on `account` or `inetOrgPerson`.
-  explanationJa: どのエントリーにも、それが何であるかを表す構造型（STRUCTURAL）のクラスが1つ必要です。`posixAccount` などの補助型（AUXILIARY）は、属性を付け加えるだけです。ログイン用のアカウントは通常、`account` か `inetOrgPerson` を基にします。
+  explanationJa: どのエントリにも、それが何であるかを表す構造型（STRUCTURAL）のクラスが1つ必要です。`posixAccount` などの補助型（AUXILIARY）は、属性を付け加えるだけです。ログイン用のアカウントは通常、`account` か `inetOrgPerson` を基にします。
   run:
     setup: *running-server
     script: modify_as_admin -a -f "$LISTING"
@@ -798,7 +798,7 @@
       noteEn: That is given by `EQUALITY`, here a case-sensitive match.
       noteJa: それは `EQUALITY` で指定します。この例は大文字と小文字を区別します。
   explanationEn: Attribute types, object classes, syntaxes and matching rules each have an object identifier (OID). `SYNTAX` says what a value may look like, and `SINGLE-VALUE` allows only one value in an entry. Without that keyword an attribute can have many.
-  explanationJa: 属性型、オブジェクトクラス、構文、照合規則には、それぞれオブジェクト識別子（OID）があります。`SYNTAX` は値の形式を定め、`SINGLE-VALUE` は1つのエントリーが持てる値を1つに制限します。この指定がなければ、複数の値を持てます。
+  explanationJa: 属性型、オブジェクトクラス、構文、照合規則には、それぞれオブジェクト識別子（OID）があります。`SYNTAX` は値の形式を定め、`SINGLE-VALUE` は1つのエントリが持てる値を1つに制限します。この指定がなければ、複数の値を持てます。
 
 - id: 210.4-private-oid
   area: OIDs, attributes, object classes
@@ -828,7 +828,7 @@
 - id: 210.4-white-pages-class
   area: schema files, white pages
   en: You are building white pages in which mail clients look up employees' names, addresses in `mail`, and `mobile` numbers. Which object class is made for these entries?
-  ja: メールクライアントから従業員の氏名、`mail` のアドレス、`mobile` の番号を検索できるホワイトページを構築します。このエントリーに適したオブジェクトクラスはどれですか。
+  ja: メールクライアントから従業員の氏名、`mail` のアドレス、`mobile` の番号を検索できるホワイトページを構築します。このエントリに適したオブジェクトクラスはどれですか。
   options:
     - en: "`inetOrgPerson`"
       key: true

@@ -1,6 +1,6 @@
 ideas:
   - en: A directory is a tree of entries. Each is named by a DN, which is its RDN followed by its parent's DN, and the top entry is the suffix. Object classes say which attributes an entry must and may have. Schema files define both and identify them by OIDs.
-    ja: ディレクトリはエントリーのツリーです。各エントリーは、自分の RDN に親の DN を続けた DN で識別され、最上位はサフィックスと呼ばれます。必須の属性と任意の属性はオブジェクトクラスで決まります。クラスと属性はスキーマファイルで定義され、OID で識別されます。
+    ja: ディレクトリはエントリのツリーです。各エントリは、自分の RDN に親の DN を続けた DN で識別され、最上位はサフィックスと呼ばれます。必須の属性と任意の属性はオブジェクトクラスで決まります。クラスと属性はスキーマファイルで定義され、OID で識別されます。
   - en: "`slapd` keeps its settings in the `cn=config` tree, stored under `slapd.d/`, and you change them live with `ldapmodify`. The older `slapd.conf` has much the same settings without the `olc` prefix, and needs a restart."
     ja: "`slapd` の設定は `cn=config` のツリーとして `slapd.d/` に保存され、稼働中に `ldapmodify` で変更します。従来の `slapd.conf` では、ほぼ同じ設定を接頭辞 `olc` なしで書き、反映には再起動が必要です。"
   - en: The `slap*` tools work directly on the files in `/var/lib/ldap/`, with no bind and no access rules. Stop the daemon before those that write. The `ldap*` tools go through the running server.
@@ -59,4 +59,4 @@ traps:
   - en: "`replace` discards all the values of an attribute, not just one."
     ja: "`replace` は1つの値だけでなく、その属性のすべての値を置き換えます。"
   - en: "`posixAccount` is auxiliary: the entry also needs a structural class."
-    ja: "`posixAccount` は補助型です。エントリーには構造型のクラスも必要です。"
+    ja: "`posixAccount` は補助型です。エントリには構造型のクラスも必要です。"

@@ -55,7 +55,7 @@
     - cat data.ldif | «¦sudo» slapadd «¦-n 1¦-n1»
     - «¦sudo» /usr/sbin/slapadd «¦-n 1» -l data.ldif
   explanationEn: "`slapadd` writes entries directly into the database files. `-l` (LDIF file) names the input, and `-n` (number) the database, by default the first data one. Afterwards make sure that the daemon's user owns the files."
-  explanationJa: "`slapadd` は、エントリーをデータベースファイルに直接書き込みます。`-l`（LDIF file）で入力を、`-n`（number）でデータベースを指定し、省略時は最初のデータ用データベースが対象です。実行後は、ファイルの所有者がデーモンの実行ユーザーであることを確認します。"
+  explanationJa: "`slapadd` は、エントリをデータベースファイルに直接書き込みます。`-l`（LDIF file）で入力を、`-n`（number）でデータベースを指定し、省略時は最初のデータ用データベースが対象です。実行後は、ファイルの所有者がデーモンの実行ユーザーであることを確認します。"
   run:
     setup: |
       source /fixtures/install-directory.sh
@@ -99,7 +99,7 @@
     - «¦sudo¦sudo -u openldap¦sudo -u ldap» slapindex «any:«-v¦-q»¦-n 1» uid
     - «¦sudo» /usr/sbin/slapindex uid
   explanationEn: "`slapindex` regenerates indexes from the stored entries. Attribute names as operands limit it to those, and each must already have an index configured. With no operand it rebuilds them all."
-  explanationJa: "`slapindex` は、格納済みのエントリーからインデックスを作り直します。引数に属性名を指定するとその属性だけが対象になりますが、インデックスが設定済みである必要があります。引数がなければすべてを再構築します。"
+  explanationJa: "`slapindex` は、格納済みのエントリからインデックスを作り直します。引数に属性名を指定するとその属性だけが対象になりますが、インデックスが設定済みである必要があります。引数がなければすべてを再構築します。"
   run:
     setup: |
       source /fixtures/install-directory.sh
@@ -197,7 +197,7 @@
   area: schema files, white pages
   command: slapschema
   en: After changing a class definition, check offline that the entries already in the default database still comply with the schema.
-  ja: クラスの定義を変更しました。デフォルトのデータベースにある既存のエントリーがスキーマに適合しているかを、オフラインで検査してください。
+  ja: クラスの定義を変更しました。デフォルトのデータベースにある既存のエントリがスキーマに適合しているかを、オフラインで検査してください。
   answers:
     - slapschema «¦-v¦-c¦-n 1¦-n1»
   also:
@@ -207,7 +207,7 @@
     - /usr/sbin/slapschema
   sudo: true
   explanationEn: The server checks an entry only when it is written, so a schema change can leave old entries invalid. `slapschema` reads them all and reports each violation. `slaptest` checks the configuration but not the data.
-  explanationJa: サーバーがエントリーを検査するのは書き込み時だけなので、スキーマを変更すると既存のエントリーが不適合になることがあります。`slapschema` は全エントリーを読み、違反を報告します。`slaptest` が検査するのは設定で、データではありません。
+  explanationJa: サーバーがエントリを検査するのは書き込み時だけなので、スキーマを変更すると既存のエントリが不適合になることがあります。`slapschema` は全エントリを読み、違反を報告します。`slaptest` が検査するのは設定で、データではありません。
   run:
     setup: |
       source /fixtures/install-directory.sh
@@ -235,16 +235,16 @@
 - id: 210.4-olc-suffix
   area: directory tree concepts
   en: Which attribute of a database's `cn=config` entry gives the DN at the top of the tree that it stores, such as `dc=example,dc=com`? Give the attribute name only.
-  ja: "`cn=config` のデータベースのエントリーで、`dc=example,dc=com` のような、格納するツリーの最上位の DN を指定する属性は何ですか。属性名だけを答えてください。"
+  ja: "`cn=config` のデータベースのエントリで、`dc=example,dc=com` のような、格納するツリーの最上位の DN を指定する属性は何ですか。属性名だけを答えてください。"
   answers:
     - «olcSuffix¦olcsuffix¦OLCSUFFIX»
   explanationEn: The DN is called the suffix because every DN in the database ends with it. `olcSuffix` routes requests to the database but does not create the top entry. `olcRootDN`, despite its name, is the administrator.
-  explanationJa: データベース内のすべての DN の末尾に付くため、サフィックスと呼ばれます。`olcSuffix` は要求をそのデータベースに振り分けるだけで、最上位のエントリーは作成しません。`olcRootDN` は紛らわしい名前ですが、管理者の指定です。
+  explanationJa: データベース内のすべての DN の末尾に付くため、サフィックスと呼ばれます。`olcSuffix` は要求をそのデータベースに振り分けるだけで、最上位のエントリは作成しません。`olcRootDN` は紛らわしい名前ですが、管理者の指定です。
 
 - id: 210.4-ldif-delete-entry
   area: LDIF change records
   en: In an LDIF change record, which line follows the `dn:` line to remove the whole entry?
-  ja: LDIF の変更レコードで、エントリー全体を削除するために `dn:` の次に書く行を入力してください。
+  ja: LDIF の変更レコードで、エントリ全体を削除するために `dn:` の次に書く行を入力してください。
   answers:
     - "«changetype¦changeType»:« ¦»delete"
   explanationEn: "`changetype: delete` needs nothing after it. To remove only an attribute, use `changetype: modify` followed by `delete:` and the attribute's name."
@@ -259,7 +259,7 @@
   also:
     - by users read «stop¦by * none»
   explanationEn: A clause is `by`, who, and an access level. `users` means any authenticated client, `anonymous` an unauthenticated one, `self` the owner of the entry and `*` everyone. The implicit `by * none` denies the rest.
-  explanationJa: 句は `by`、対象者、アクセスレベルの順に書きます。`users` は認証済みのクライアント、`anonymous` は未認証のクライアント、`self` はエントリーの本人、`*` は全員です。それ以外は暗黙の `by * none` で拒否されます。
+  explanationJa: 句は `by`、対象者、アクセスレベルの順に書きます。`users` は認証済みのクライアント、`anonymous` は未認証のクライアント、`self` はエントリの本人、`*` は全員です。それ以外は暗黙の `by * none` で拒否されます。
 
 - id: 210.4-posix-group-class
   area: OIDs, attributes, object classes

@@ -45,7 +45,7 @@
     - en: The rule with more match options takes priority
       ja: 条件の多いルールのほうが優先されるため
       noteEn: Routing prefers the most specific entry; packet filtering goes by order.
-      noteJa: より限定的なエントリーを優先するのはルーティングで、フィルターは順序で決まります。
+      noteJa: より限定的なエントリを優先するのはルーティングで、フィルターは順序で決まります。
   explanationEn: Rules are tried from the top, and the first match with a terminating target such as `ACCEPT` or `DROP` decides. `-A` appends, so an exception to an existing rule has to be inserted ahead of it with `-I`.
   explanationJa: ルールは先頭から照合され、`ACCEPT` や `DROP` など処理を確定するターゲットに最初に一致した時点で結果が決まります。`-A` は末尾への追加なので、既存のルールに対する例外は `-I` でその前に挿入します。
 
@@ -519,7 +519,7 @@
       noteEn: A kernel-generated list of the legacy tables in use.
       noteJa: 使用中の従来型テーブルの名前をカーネルが示すファイルです。
   explanationEn: Rules exist only in kernel memory and are lost at shutdown. Each of these packages provides a boot service that passes a file in `iptables-save` format to `iptables-restore`, so save again after every change. Current RHEL uses firewalld by default.
-  explanationJa: ルールはカーネルのメモリー上にしかなく、シャットダウンで失われます。どちらのパッケージも、`iptables-save` 形式のファイルを起動時に `iptables-restore` へ渡すサービスを提供するので、変更のたびに保存し直します。現在の RHEL のデフォルトは firewalld です。
+  explanationJa: ルールはカーネルのメモリ上にしかなく、シャットダウンで失われます。どちらのパッケージも、`iptables-save` 形式のファイルを起動時に `iptables-restore` へ渡すサービスを提供するので、変更のたびに保存し直します。現在の RHEL のデフォルトは firewalld です。
 
 - id: 212.1-missing-return-route
   area: maintaining routes

@@ -148,7 +148,7 @@
       noteEn: A connection rate is limited in the firewall.
       noteJa: 接続の頻度はファイアウォールで制限します。
   explanationEn: After `ClientAliveInterval` seconds of silence, `sshd` sends a probe through the encrypted channel, and it gives up after `ClientAliveCountMax` unanswered ones. That clears dead sessions and keeps NAT entries alive, but it is not an idle timeout.
-  explanationJa: "`sshd` は、通信のない状態が `ClientAliveInterval` 秒続くと暗号化された経路で確認メッセージを送り、`ClientAliveCountMax` 回応答がなければ切断します。切れたセッションの回収や NAT のエントリーの維持に役立ちますが、無操作のタイムアウトではありません。"
+  explanationJa: "`sshd` は、通信のない状態が `ClientAliveInterval` 秒続くと暗号化された経路で確認メッセージを送り、`ClientAliveCountMax` 回応答がなければ切断します。切れたセッションの回収や NAT のエントリの維持に役立ちますが、無操作のタイムアウトではありません。"
   config: *sshd_checker
 
 - id: 212.3-sftp-chroot-ownership

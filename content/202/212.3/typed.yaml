@@ -55,7 +55,7 @@
   area: host and user keys
   command: ssh-keygen
   en: The host names in your default `known_hosts` file are hashed, so `grep` finds nothing. Print the entry for `db1`.
-  ja: デフォルトの `known_hosts` はホスト名がハッシュ化されており、`grep` では検索できません。`db1` のエントリーを表示してください。
+  ja: デフォルトの `known_hosts` はホスト名がハッシュ化されており、`grep` では検索できません。`db1` のエントリを表示してください。
   answers:
     - ssh-keygen «opts:-F=db1»
   also:
