@@ -1,6 +1,7 @@
 const path = require("node:path");
 
 const { MONO_FONT_FAMILY } = require("./constants/fonts");
+const { COLUMN_WIDTH } = require("./constants/layout");
 const { PALETTES } = require("./constants/palette");
 
 const SPACING_STEPS = [
@@ -43,7 +44,7 @@ module.exports = {
         caption: ["0.75rem", "1.125rem"],
       },
       borderRadius: { lg: "8px", xl: "12px", "2xl": "16px", "3xl": "24px" },
-      maxWidth: { column: "640px" },
+      maxWidth: { column: `${COLUMN_WIDTH}px` },
       minWidth: { table: "17.5rem" },
       flexBasis: { tile: "5.5rem" },
     },

@@ -2,19 +2,17 @@ import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ObjectiveRow } from "@/components/analytics/objective-row";
+import { SubtopicRow } from "@/components/analytics/subtopic-row";
 import { LockedScreen } from "@/components/app/fault-screens";
 import { ExamChips } from "@/components/practice/exam-chips";
-import { ScopeProgress } from "@/components/practice/scope-progress";
 import { ListGroup } from "@/components/ui/list";
 import { Screen, ScreenBody } from "@/components/ui/screen";
 import { StackHeader } from "@/components/ui/screen-header";
 import { Section } from "@/components/ui/section";
+import { Caption } from "@/components/ui/text";
 import { useStudyContext } from "@/hooks/use-study-context";
 import { groupBy } from "@/lib/group-by";
-import { formatRecall } from "@/lib/i18n/format";
 import { chooseExam } from "@/lib/study/context";
-import { summarizeProgress } from "@/lib/study/progress-summary";
 import { getExamReadiness } from "@/lib/study/readiness";
 
 export default function SubtopicAnalyticsScreen(): ReactElement {
@@ -33,22 +31,13 @@ export default function SubtopicAnalyticsScreen(): ReactElement {
       <StackHeader title={t("analytics.bySubtopic")} />
       <ScreenBody>
         <ExamChips selectedId={examId} onSelect={setPreferredExamId} />
+        <Caption>{t("analytics.subtopicHint")}</Caption>
         {[...objectivesByTopicId].map(([topicId, objectives]) => (
           <Section key={topicId} title={t("scope.topic", { id: topicId })}>
             <ListGroup>
-              {objectives.map((objective) => {
-                const entry = `subtopic:${objective.subtopic.id}` as const;
-                const caption = t("analytics.subtopicCaption", {
-                  choice: formatRecall(objective.recall.choice),
-                  typed: formatRecall(objective.recall.command),
-                  review: summarizeProgress(context, entry).review,
-                });
-                return (
-                  <ObjectiveRow key={entry} objective={objective} caption={caption}>
-                    <ScopeProgress entry={entry} />
-                  </ObjectiveRow>
-                );
-              })}
+              {objectives.map((objective) => (
+                <SubtopicRow key={objective.subtopic.id} objective={objective} />
+              ))}
             </ListGroup>
           </Section>
         ))}

@@ -11,6 +11,7 @@ import type { ProgressListener } from "@/lib/services/progress-store";
 import { getDayKey } from "@/lib/study/calendar";
 import { showToast } from "@/lib/toast";
 import { replaceProgress } from "@/store/slices/progressSlice";
+import { updateSettings } from "@/store/slices/settingsSlice";
 import { useAppDispatch, useAppStore } from "./redux";
 import { useConfirm } from "./use-confirm";
 import { useLanguage } from "./use-language";
@@ -51,7 +52,7 @@ export function useDataOperations(): DataOperations {
     const history = await progressStore.readHistory(showProgress(t("backup.saving")));
     const result = await backupFiles.saveFile(
       getBackupFileName(savedAt),
-      serializeBackup({ savedAt, history }),
+      serializeBackup({ savedAt, plan: store.getState().settings, history }),
     );
     if (result === "saved") showToast(t("backup.saved"));
   }
@@ -84,6 +85,7 @@ export function useDataOperations(): DataOperations {
       await dispatch(
         replaceProgress(result.backup.history, showProgress(t("backup.restoring"))),
       );
+      dispatch(updateSettings(result.backup.plan));
       showToast(t("backup.restored"));
     }
   }

@@ -5,7 +5,7 @@ import { MAX_DAILY_GOAL, MIN_DAILY_GOAL } from "@/constants/limits";
 import type { Settings } from "@/types/settings";
 
 // Each field falls back by itself, so one damaged value does not cost the others.
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   language: z.enum(["system", "en", "ja"]).catch("system"),
   theme: z.enum(["system", "light", "dark"]).catch("system"),
   dailyGoal: z.number().int().min(MIN_DAILY_GOAL).max(MAX_DAILY_GOAL).catch(20),

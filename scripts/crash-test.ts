@@ -9,7 +9,7 @@ import { isDeepStrictEqual, parseArgs } from "node:util";
 import type { Locator } from "@playwright/test";
 
 import { createSampleHistory } from "@/dev/sample-history";
-import { serializeBackup } from "@/lib/backup/backup-format";
+import { createBackupText } from "@/scripts/backup-text";
 import { AppDriver } from "./browser/app-driver";
 import { killBrowser } from "./browser/chromium";
 import { serveExport } from "./browser/serve-export";
@@ -76,9 +76,7 @@ const prepareRestore: PrepareWrite = async (app, storedIds) => {
     getTime: Date.now,
     createId: randomUUID,
   });
-  await app.chooseBackupFile(
-    Buffer.from(serializeBackup({ savedAt: Date.now(), history })),
-  );
+  await app.chooseBackupFile(Buffer.from(createBackupText(history)));
   return {
     trigger: app.getDialogButton("Replace progress"),
     confirmation: app.getText("Progress restored"),

@@ -87,5 +87,5 @@ export function TargetCard(): ReactElement | null {
   const exam = findTargetExam(context);
   if (exam && targetDay)
     return <PaceRow examId={exam.id} pace={getStudyPace(context, exam.id, targetDay)} />;
-  return isOfferDismissed ? null : <TargetOffer />;
+  return exam || isOfferDismissed ? null : <TargetOffer />;
 }

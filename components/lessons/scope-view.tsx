@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { LockedScreen, NotFoundScreen } from "@/components/app/fault-screens";
 import { PracticeOptionChips } from "@/components/practice/practice-option-chips";
+import { ResumeCard } from "@/components/practice/resume-card";
 import { ScopeProgress } from "@/components/practice/scope-progress";
 import { StartFooter } from "@/components/practice/start-footer";
 import { Screen, ScreenBody } from "@/components/ui/screen";
@@ -41,6 +42,7 @@ export function ScopeView({ kind, id, children }: ScopeViewProps): ReactElement 
           <Text variant="row">{getTitle(path[kind], language)}</Text>
           <ScopeProgress entry={entry} kind="choice" />
         </View>
+        <ResumeCard mode="lesson" />
         <PracticeOptionChips mode="lesson" />
         {children}
       </ScreenBody>

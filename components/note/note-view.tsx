@@ -11,6 +11,7 @@ import { Screen, ScreenBody } from "@/components/ui/screen";
 import { StackHeader } from "@/components/ui/screen-header";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
+import { UnbrokenCode } from "@/components/ui/unbroken-code";
 import { useAppSelector } from "@/hooks/redux";
 import { useLanguage } from "@/hooks/use-language";
 import { isExamLocked } from "@/lib/catalog/catalog";
@@ -43,7 +44,7 @@ export function NoteView({ subtopicId }: { subtopicId: string }): ReactElement {
             {note.table.map((row, index) => (
               <View key={index} className="gap-0.5 px-4 py-3">
                 <Text variant="code" tone="primary">
-                  {row.code}
+                  <UnbrokenCode code={row.code} />
                 </Text>
                 <RichText text={row[language]} />
               </View>

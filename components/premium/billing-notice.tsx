@@ -20,11 +20,13 @@ const TONES: Record<BillingOutcome, TintTone> = {
   unavailable: "destructive",
 };
 
-/** The outcome of the last Buy or Restore, until the screen is left. */
+/** The outcome of the last Buy or Restore, until the screen is left, or a pending purchase. */
 export function BillingNotice(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const outcome = useFocusedSelector((state) => state.premium.outcome);
+  const outcome = useFocusedSelector(
+    ({ premium }) => premium.outcome ?? (premium.isPurchasePending ? "pending" : null),
+  );
   useFocusEffect(useCallback(() => () => dispatch(clearBillingOutcome()), [dispatch]));
   return (
     outcome && <Notice tone={TONES[outcome]} message={t(`premium.outcome.${outcome}`)} />

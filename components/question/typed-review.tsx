@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
+import { UnbrokenCode } from "@/components/ui/unbroken-code";
 import { compareWithNearestAnswer } from "@/lib/study/answer-diff";
 import { gradeTypedAnswer } from "@/lib/study/command-match";
 import type { TypedQuestion } from "@/types/content";
@@ -60,7 +61,7 @@ export function TypedReview({
           nearestLine
         ) : (
           <Text variant="code" tone="primary">
-            {formToLearn}
+            <UnbrokenCode code={formToLearn} />
           </Text>
         )}
       </AnswerGroup>
@@ -68,7 +69,7 @@ export function TypedReview({
         <AnswerGroup label={t("drill.alsoAccepted")}>
           {alternatives.map((answer) => (
             <Text key={answer} variant="listing" className="py-0.5">
-              {answer}
+              <UnbrokenCode code={answer} />
             </Text>
           ))}
         </AnswerGroup>

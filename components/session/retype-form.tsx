@@ -10,6 +10,7 @@ import type { TerminalFieldHandle } from "@/components/question/terminal-field";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
+import { UnbrokenCode } from "@/components/ui/unbroken-code";
 import { gradeTypedAnswer } from "@/lib/study/command-match";
 import type { TypedVerdict } from "@/lib/study/command-match";
 import { showToast } from "@/lib/toast";
@@ -52,7 +53,7 @@ export function RetypeForm({
         <RefusalNotice refusal={verdict} />
       )}
       <Text variant="code" tone="primary">
-        {question.shownAnswers[0]}
+        <UnbrokenCode code={question.shownAnswers[0]} />
       </Text>
       <TerminalField
         ref={fieldRef}

@@ -18,6 +18,7 @@ export function PremiumSection(): ReactElement {
   const isBusy = useAppSelector((state) => state.premium.runningOperation !== null);
   return (
     <Section title={t("premium.title")}>
+      <BillingNotice />
       <ListGroup>
         <ListRow
           icon="star"
@@ -40,7 +41,6 @@ export function PremiumSection(): ReactElement {
           onPress={() => dispatch(runBillingOperation("restore"))}
         />
       </ListGroup>
-      <BillingNotice />
     </Section>
   );
 }

@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
-import { Text as NativeText, ScrollView, View } from "react-native";
+import { Text as NativeText, View } from "react-native";
 
 import { splitBlocks, splitInlineCode } from "@/lib/catalog/markup";
+import { CodeBlock } from "./code-block";
 import { Text } from "./text";
 import type { TextProps } from "./text";
+import { UnbrokenCode } from "./unbroken-code";
 
 type RichTextProps = Omit<TextProps, "children"> & { text: string };
 
@@ -17,31 +19,13 @@ export function InlineText({ text, ...props }: RichTextProps): ReactElement {
       {spans.map((span, index) =>
         span.isCode ? (
           <NativeText key={index} className={codeClasses}>
-            {span.text}
+            <UnbrokenCode code={span.text} />{" "}
           </NativeText>
         ) : (
           span.text
         ),
       )}
     </Text>
-  );
-}
-
-/** Long lines scroll sideways, since wrapping would break the columns of real output. */
-function CodeBlock({ code }: { code: string }): ReactElement {
-  return (
-    <ScrollView
-      horizontal
-      persistentScrollbar
-      indicatorStyle="white"
-      tabIndex={0}
-      className="grow-0 rounded-xl bg-terminal"
-      contentContainerClassName="p-3"
-    >
-      <Text variant="listing" tone="terminal-foreground">
-        {code}
-      </Text>
-    </ScrollView>
   );
 }
 

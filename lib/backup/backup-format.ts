@@ -2,6 +2,7 @@
 import { lightFormat } from "date-fns/lightFormat";
 
 import type { Attempt, ProgressHistory, Session } from "@/types/progress";
+import type { Settings } from "@/types/settings";
 
 export const BACKUP_FORMAT = "suburi-backup";
 export const BACKUP_VERSION = 1;
@@ -42,6 +43,7 @@ export const SESSION_COLUMNS = [
 
 export interface Backup {
   savedAt: number;
+  plan: Pick<Settings, "dailyGoal" | "targetExamId" | "targetDay">;
   history: ProgressHistory;
 }
 
@@ -50,11 +52,14 @@ export type BackupFault =
 
 export type BackupReadResult = { backup: Backup } | { fault: BackupFault };
 
-export function serializeBackup({ savedAt, history }: Backup): string {
+export function serializeBackup({ savedAt, plan, history }: Backup): string {
+  // Named one by one, so that no other setting, least of all Premium, can reach the file.
+  const { dailyGoal, targetExamId, targetDay } = plan;
   return JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     savedAt,
+    plan: { dailyGoal, targetExamId, targetDay },
     bookmarks: history.bookmarks,
     mockScores: history.mockScores,
     answerSheets: history.answerSheets,

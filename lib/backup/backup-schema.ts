@@ -1,6 +1,7 @@
 import { z } from "zod/v3";
 
 import { OPTION_COUNT, SESSION_FILTERS } from "@/constants/study";
+import { settingsSchema } from "@/lib/settings";
 import type { ScopeEntry } from "@/types/progress";
 import { ATTEMPT_COLUMNS, BACKUP_FORMAT, SESSION_COLUMNS } from "./backup-format";
 
@@ -75,6 +76,11 @@ export const backupHeaderSchema = z.object({
 export const backupSchema = z.object({
   version: z.literal(1),
   savedAt: instant,
+  plan: z.object({
+    dailyGoal: settingsSchema.shape.dailyGoal.removeCatch(),
+    targetExamId: id.nullable(),
+    targetDay: day.nullable(),
+  }),
   bookmarks: z.array(id),
   mockScores: z.array(
     z.object({
@@ -82,7 +88,7 @@ export const backupSchema = z.object({
       examId: id,
       day,
       correctCount: count,
-      questionCount: count,
+      questionCount: count.positive(),
     }),
   ),
   answerSheets: z.array(

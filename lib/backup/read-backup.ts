@@ -25,9 +25,9 @@ export function parseBackup(fileText: string): BackupReadResult {
 
   const body = backupSchema.safeParse(json);
   if (!body.success) return { fault: "damaged" };
-  const { version: _version, savedAt, ...history } = body.data;
+  const { version: _version, savedAt, plan, ...history } = body.data;
   return isHistoryConsistent(history)
-    ? { backup: { savedAt, history } }
+    ? { backup: { savedAt, plan, history } }
     : { fault: "damaged" };
 }
 

@@ -10,6 +10,7 @@ const ABSENT_STORE_BILLING: Billing = {
   buy: async () => "unavailable",
   restore: async () => "unavailable",
   isEntitled: async () => null,
+  hasPendingPurchase: async () => false,
   addChangeListener: () => () => {},
 };
 
@@ -97,6 +98,7 @@ function bindStoreModule(
     buy: () => buyPremium().catch(() => "unavailable"),
     restore: () => restorePremium().catch(() => "unavailable"),
     isEntitled,
+    hasPendingPurchase: async () => (await queryOwnership()) === "pending",
     addChangeListener(listener) {
       const subscription = store.addListener("onPurchasesChanged", listener);
       return () => subscription.remove();

@@ -125,6 +125,8 @@ export const en = {
     rightAnswer: "Right answer",
     yourAnswer: "Your answer",
     explanation: "Explanation",
+    wrapLines: "Wrap long lines",
+    scrollLines: "Scroll sideways",
     bookmark: "Bookmark",
     saveFailed: "Your answer could not be saved. Check your free storage, then retry.",
   },
@@ -236,7 +238,9 @@ export const en = {
     locked: "Locked",
     bySubtopic: "By subtopic",
     bySubtopicCaption: "Progress and recall for every objective",
-    subtopicCaption: "Recall: choice {{choice}}, typed {{typed}} · {{review}} to review",
+    subtopicCaption: "Weight {{weight}} · {{review}} to review",
+    subtopicHint:
+      "Choice and Typed show predicted recall. Tap a subtopic to practise it.",
     studyDays: "Study days",
     studied: "Studied",
     studiedDays_one: "{{count}} day in the last {{weeks}} weeks",
@@ -319,7 +323,7 @@ export const en = {
     restoreFailed: "The backup could not be restored. Your progress is unchanged.",
     confirmTitle: "Restore this backup?",
     confirmMessage:
-      "Saved: {{date}}\nAnswers: {{attemptCount, number}}\nMock exams: {{mockCount, number}}\nBookmarks: {{bookmarkCount, number}}\n\nIt replaces all progress on this device (answers: {{currentCount, number}}). Settings and Premium stay as they are.",
+      "Saved: {{date}}\nAnswers: {{attemptCount, number}}\nMock exams: {{mockCount, number}}\nBookmarks: {{bookmarkCount, number}}\n\nIt replaces all progress on this device (answers: {{currentCount, number}}). Your daily goal and target exam are replaced too.",
     confirm: "Replace progress",
     fault: {
       "too-large":

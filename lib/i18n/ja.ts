@@ -28,12 +28,12 @@ export const ja: Translations = {
   },
   mode: { lesson: "レッスン", command: "コマンド演習", mock: "模擬試験" },
   kind: { choice: "選択式", command: "入力式" },
-  level: { new: "未学習", learning: "学習中", recalled: "習得", instant: "即答" },
+  level: { new: "未学習", learning: "学習中", recalled: "正解済み", instant: "即答" },
   filter: {
     all: "すべて",
     unanswered: "未解答",
     review: "要復習",
-    streak: "連続正解 ≥ {{min}}",
+    streak: "連続正解{{min}}回以上",
     due: "復習時期",
     bookmarked: "ブックマーク",
   },
@@ -96,7 +96,7 @@ export const ja: Translations = {
   commands: {
     allTopics: "未選択なら{{id}}試験の全範囲から出題します。",
     speedRound: "スピードラウンド",
-    speedRoundCaption_other: "「習得」から「即答」を目指す問題が{{count}}問あります",
+    speedRoundCaption_other: "「正解済み」から「即答」を目指す問題が{{count}}問あります",
     speedRoundEmpty: "正解した問題が、即答できるようになるまでここに入ります。",
     board: "コマンド一覧",
     boardHint:
@@ -120,6 +120,8 @@ export const ja: Translations = {
     rightAnswer: "正しい答え",
     yourAnswer: "あなたの解答",
     explanation: "解説",
+    wrapLines: "長い行を折り返す",
+    scrollLines: "横スクロールに戻す",
     bookmark: "ブックマーク",
     saveFailed: "解答を保存できませんでした。空き容量を確認して、再試行してください。",
   },
@@ -135,7 +137,7 @@ export const ja: Translations = {
     },
     youTyped: "あなたの入力",
     nearest: "最も近い正解",
-    formToLearn: "覚えたい答え",
+    formToLearn: "模範解答",
     alsoAccepted: "別解",
     moreSpellings_other: "ほかの書き方を表示（{{count}}件）",
     fewerSpellings: "折りたたむ",
@@ -149,7 +151,7 @@ export const ja: Translations = {
     retypeCorrect: "そのとおりです。この入力は記録されません。",
     retypeIncorrect: "少し違います。答えと見比べてみましょう。",
     quickTime: "速い · {{time}}",
-    stepUp: { recalled: "習得にアップ", instant: "即答にアップ" },
+    stepUp: { recalled: "正解済みにアップ", instant: "即答にアップ" },
   },
   mock: {
     summary: "{{questions}}問・{{minutes}}分。本番と同じ重要度の配分で出題",
@@ -167,7 +169,7 @@ export const ja: Translations = {
       "解答済み：{{total}}問中{{answered}}問\nあとで見直す：{{flagged}}問\n未解答は不正解として採点されます。提出後は変更できません。",
     onTarget: "練習の目標{{target}}%を達成しました",
     belowTarget: "練習の目標{{target}}%に届きませんでした",
-    targetNote: "LPIの合格点（800点中500点）は、決まった正答率には対応しません。",
+    targetNote: "LPIの合格点（800点中500点）は、正答率に換算できません。",
     history: "模擬試験",
     historyFor: "{{id}}試験の模擬試験",
     historyEmpty: "まだ受けていません。レッスンの各試験から始められます。",
@@ -189,7 +191,7 @@ export const ja: Translations = {
     lockedQuestion: "プレミアムの問題",
     reviewWrong: "間違えた問題を今すぐ復習",
     reviewWrongTyped_other: "間違えた入力式{{count}}問を復習",
-    upNext: "次は：{{title}}",
+    upNext: "次のおすすめ：{{title}}",
   },
   note: {
     title: "学習ノート",
@@ -226,7 +228,9 @@ export const ja: Translations = {
     locked: "ロック中",
     bySubtopic: "サブトピック別",
     bySubtopicCaption: "出題範囲ごとの進み具合と定着度",
-    subtopicCaption: "定着度：選択式 {{choice}}、入力式 {{typed}} · 要復習 {{review}}問",
+    subtopicCaption: "重要度 {{weight}} · 要復習 {{review}}問",
+    subtopicHint:
+      "選択式・入力式の数値は定着度の予測です。タップするとその範囲を練習できます。",
     studyDays: "学習した日",
     studied: "学習あり",
     studiedDays_other: "過去{{weeks}}週間で{{count}}日",
@@ -234,14 +238,14 @@ export const ja: Translations = {
   readiness: {
     title: "受験の準備度",
     ready: "準備OK",
-    notReady: "準備中",
+    notReady: "要学習",
     readyAt: "目安 {{percent}}",
     method:
       "今日思い出せると予測される割合を本番と同じ重要度で平均したもので、未解答の問題と直近で間違えた問題は0として数えます。",
     priorities: "伸びしろの大きい範囲",
     gain: {
-      choice: "60問中あと{{points}}問分 · 選択式を練習",
-      command: "60問中あと{{points}}問分 · 入力式を練習",
+      choice: "最大{{points}}問分アップ · 選択式を練習",
+      command: "最大{{points}}問分アップ · 入力式を練習",
     },
   },
   target: {
@@ -305,7 +309,7 @@ export const ja: Translations = {
     restoreFailed: "復元できませんでした。学習記録は変更されていません。",
     confirmTitle: "このバックアップを復元しますか？",
     confirmMessage:
-      "保存日：{{date}}\n解答：{{attemptCount, number}}件\n模擬試験：{{mockCount, number}}回\nブックマーク：{{bookmarkCount, number}}件\n\nこの端末の学習記録（解答{{currentCount, number}}件）はすべて置き換えられます。設定とプレミアムは変わりません。",
+      "保存日：{{date}}\n解答：{{attemptCount, number}}件\n模擬試験：{{mockCount, number}}回\nブックマーク：{{bookmarkCount, number}}件\n\nこの端末の学習記録（解答{{currentCount, number}}件）はすべて置き換えられます。1日の目標と目標の試験も置き換わります。",
     confirm: "置き換える",
     fault: {
       "too-large":
@@ -324,7 +328,7 @@ export const ja: Translations = {
     title: "プレミアム",
     name: "Suburi プレミアム",
     see: "プレミアムを見る",
-    status: "ご利用プラン",
+    status: "購入状況",
     active: "購入済み",
     free: "無料プラン",
     oneTime: "買い切り。月額料金はかかりません",

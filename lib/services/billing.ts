@@ -11,6 +11,8 @@ export interface Billing {
   restore(): Promise<RestoreOutcome>;
   /** False only on a definite answer from a reachable store; null when unknown. */
   isEntitled(): Promise<boolean | null>;
+  /** Whether a purchase is waiting for a payment or an approval. */
+  hasPendingPurchase(): Promise<boolean>;
   /** Reports late approvals, refunds and purchases made elsewhere. Returns the unsubscriber. */
   addChangeListener(listener: () => void): () => void;
 }

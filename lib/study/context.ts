@@ -37,10 +37,21 @@ export function findTargetExam(context: StudyContext): Exam | undefined {
   return listUnlockedExams(context).find(({ id }) => id === context.targetExamId);
 }
 
-/** The preferred exam if it is unlocked, else the target, else the first. */
+/** The preferred exam if it is unlocked, else the target, else the one studied last. */
 export function chooseExam(context: StudyContext, preferredId?: string): Exam {
-  const exams = listUnlockedExams(context);
-  return (
-    exams.find(({ id }) => id === preferredId) ?? findTargetExam(context) ?? exams[0]
+  const chosen =
+    listUnlockedExams(context).find(({ id }) => id === preferredId) ??
+    findTargetExam(context);
+  if (chosen) return chosen;
+  const lastSeen = listUnlockedQuestions(context).reduce((latest, question) =>
+    getLastAnsweredAt(context, question) > getLastAnsweredAt(context, latest)
+      ? question
+      : latest,
   );
+  return lastSeen.path.exam;
+}
+
+/** Negative for an unanswered question, so that it sorts before every answered one. */
+export function getLastAnsweredAt({ states }: StudyContext, { id }: QuestionRef): number {
+  return states.get(id)?.lastAnsweredAt ?? -1;
 }

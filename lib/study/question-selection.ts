@@ -6,7 +6,7 @@ import type {
   SessionFilter,
   SessionLength,
 } from "@/types/progress";
-import { listUnlockedQuestions } from "./context";
+import { getLastAnsweredAt, listUnlockedQuestions } from "./context";
 import type { StudyContext } from "./context";
 import { shuffleItems } from "./shuffle";
 import { isDue } from "./spaced-review";
@@ -73,7 +73,7 @@ export function sortByLeastRecent(
   return shuffleItems(questions, getRandom)
     .map((question) => ({
       question,
-      lastAnsweredAt: context.states.get(question.id)?.lastAnsweredAt ?? -1,
+      lastAnsweredAt: getLastAnsweredAt(context, question),
     }))
     .sort((a, b) => a.lastAnsweredAt - b.lastAnsweredAt)
     .map(({ question }) => question);

@@ -1,7 +1,7 @@
 import { QUICK_SESSION_LENGTH, REVIEW_RECOMMENDATION_COUNT } from "@/constants/study";
 import type { QuestionRef, SyllabusPath } from "@/lib/catalog/catalog";
 import type { Session, SessionFilter } from "@/types/progress";
-import { findTargetExam, listUnlockedQuestions } from "./context";
+import { findTargetExam, getLastAnsweredAt, listUnlockedQuestions } from "./context";
 import type { StudyContext } from "./context";
 import { matchesFilter } from "./question-selection";
 import type { PracticeRequest } from "./question-selection";
@@ -70,10 +70,10 @@ function findUnansweredBacklog(context: StudyContext): UnansweredBacklog | null 
 
 /** The target exam, or else the exam that holds the longest unseen question. */
 function chooseMockExamId(context: StudyContext): string {
-  const getLastSeen = ({ id }: QuestionRef): number =>
-    context.states.get(id)?.lastAnsweredAt ?? 0;
   const longestUnseen = listUnlockedQuestions(context).reduce((oldest, question) =>
-    getLastSeen(question) < getLastSeen(oldest) ? question : oldest,
+    getLastAnsweredAt(context, question) < getLastAnsweredAt(context, oldest)
+      ? question
+      : oldest,
   );
   return (findTargetExam(context) ?? longestUnseen.path.exam).id;
 }

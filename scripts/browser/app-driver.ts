@@ -1,13 +1,13 @@
 import { readFile } from "node:fs/promises";
 import type { Locator, Page } from "@playwright/test";
 
-import { serializeBackup } from "@/lib/backup/backup-format";
 import { parseBackup } from "@/lib/backup/read-backup";
 import { getOptions, getPrompt } from "@/lib/catalog/localize";
 import { stripMarkup } from "@/lib/catalog/markup";
 import { en } from "@/lib/i18n/en";
 import type { Translations } from "@/lib/i18n/en";
 import { ja } from "@/lib/i18n/ja";
+import { createBackupText } from "@/scripts/backup-text";
 import { questions } from "@/scripts/content/built-content";
 import type { Language, Question } from "@/types/content";
 import type { ProgressHistory } from "@/types/progress";
@@ -218,9 +218,7 @@ export class AppDriver {
   }
 
   async restoreHistory(history: ProgressHistory): Promise<void> {
-    await this.chooseBackupFile(
-      Buffer.from(serializeBackup({ savedAt: Date.now(), history })),
-    );
+    await this.chooseBackupFile(Buffer.from(createBackupText(history)));
     await this.getDialogButton(this.labels.backup.confirm).click();
     await this.getText(this.labels.backup.restored).waitFor();
   }

@@ -11,6 +11,7 @@ export type BillingOutcome = PurchaseOutcome | RestoreOutcome;
 export interface PremiumState {
   runningOperation: BillingOperation | null;
   outcome: BillingOutcome | null;
+  isPurchasePending: boolean;
   /** Tells an entitlement check that Premium was granted while it waited for the store. */
   grantCount: number;
 }
@@ -20,6 +21,7 @@ const UNLOCKING_OUTCOMES: BillingOutcome[] = ["purchased", "already-owned", "res
 const initialState: PremiumState = {
   runningOperation: null,
   outcome: null,
+  isPurchasePending: false,
   grantCount: 0,
 };
 
@@ -34,17 +36,23 @@ const premiumSlice = createSlice({
     endOperation(state, action: PayloadAction<BillingOutcome>) {
       state.runningOperation = null;
       state.outcome = action.payload;
+      if (action.payload === "pending") state.isPurchasePending = true;
+    },
+    setPurchasePending(state, action: PayloadAction<boolean>) {
+      state.isPurchasePending = action.payload;
     },
     clearBillingOutcome(state) {
       state.outcome = null;
     },
-    countGrant(state) {
+    recordGrant(state) {
       state.grantCount += 1;
+      state.isPurchasePending = false;
     },
   },
 });
 
-const { beginOperation, endOperation, countGrant } = premiumSlice.actions;
+const { beginOperation, endOperation, recordGrant, setPurchasePending } =
+  premiumSlice.actions;
 export const { clearBillingOutcome } = premiumSlice.actions;
 export default premiumSlice.reducer;
 
@@ -52,7 +60,7 @@ function storeEntitlement(isPremium: boolean): AppThunk {
   return (dispatch, getState, { environment }) => {
     // A message such as "pending" is out of date once the entitlement changes.
     if (isPremium !== getState().settings.isPremium) dispatch(clearBillingOutcome());
-    if (isPremium) dispatch(countGrant());
+    if (isPremium) dispatch(recordGrant());
     dispatch(updateSettings({ isPremium, lastEntitlementCheck: environment.getTime() }));
   };
 }
@@ -63,6 +71,8 @@ export function checkEntitlement(): AppThunk<Promise<void>> {
     const isEntitled = await billing.isEntitled();
     const isOutdatedRefusal = !isEntitled && getState().premium.grantCount !== grantCount;
     if (isEntitled !== null && !isOutdatedRefusal) dispatch(storeEntitlement(isEntitled));
+    if (isEntitled === false)
+      dispatch(setPurchasePending(await billing.hasPendingPurchase()));
   };
 }
 

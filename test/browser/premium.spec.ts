@@ -15,6 +15,15 @@ for (const [outcome, message] of [
   });
 }
 
+test("a pending purchase is still shown after a restart", async ({ app }) => {
+  await setDevOption(app, "Billing outcome", "pending");
+  await app.openExam("201");
+  await app.pressButton("Buy");
+  await app.getText(/^Your purchase is pending/).waitFor();
+  await app.page.reload();
+  await expect(app.getText(/^Your purchase is pending/)).toBeVisible();
+});
+
 test("a slow store shows a spinner and times out", async ({ app }) => {
   await app.page.clock.install();
   await setDevOption(app, "Billing outcome", "slow");

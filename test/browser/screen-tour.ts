@@ -64,7 +64,12 @@ export async function tourScreens(app, serverUrl, visitScreen) {
     await app.pressButton(labels.common.done);
   }
 
-  await visitAfter("exam", app.getChip(labels.practice.filter, /≥/).click());
+  await visitAfter(
+    "exam",
+    app
+      .getChip(labels.practice.filter, labels.filter.streak.replace("{{min}}", "1"))
+      .click(),
+  );
   await app.getChip(labels.practice.filter, labels.filter.all).click();
   await visitAfter("topic", app.pressButton(/(Topic |トピック)103/));
   await visitAfter("subtopic", app.pressButton(/103\.4/));

@@ -59,7 +59,7 @@ test("a backup saved again by an editor shows what it holds and restores whole",
     "Answers: 14 Mock exams: 1 Bookmarks: 1",
   );
   await app.getDialogButton("Replace progress").click();
-  await expect(app.getText("Progress restored")).toBeVisible();
+  await expect(app.getText("Exam 102 · Mar 1, 2027")).toBeVisible();
   expect(await app.readHistory()).toEqual(parseBackup(fixtureText).backup.history);
 });
 

@@ -8,6 +8,7 @@ import {
   SESSION_COLUMNS,
 } from "@/lib/backup/backup-format";
 import { parseBackup, readBackupFile } from "@/lib/backup/read-backup";
+import { createBackupText } from "@/scripts/backup-text";
 import { questions } from "../support/bank";
 import { createEnvironment, NOON } from "../support/environment";
 
@@ -39,6 +40,7 @@ test("any history survives saving and reading", () => {
     fc.property(fc.nat(), fc.array(fc.nat(25), { maxLength: 5 }), (seed, dailyCounts) => {
       const backup = {
         savedAt: NOON,
+        plan: { dailyGoal: 35, targetExamId: "102", targetDay: "2027-03-01" },
         history: createSampleHistory(questions, dailyCounts, createEnvironment(seed)),
       };
       expect(parseBackup(serializeBackup(backup))).toEqual({ backup });
@@ -60,6 +62,11 @@ test.each([
   ["an added Premium flag", editFixture((json) => (json.isPremium = true))],
 ])("a file saved again with %s reads the same", (_name, text) => {
   expect(parseBackup(text)).toEqual(fixture);
+});
+
+test("a backup never carries Premium", () => {
+  const plan = { ...fixture.backup.plan, isPremium: true };
+  expect(serializeBackup({ ...fixture.backup, plan })).toBe(fixtureText);
 });
 
 test("a file cut off anywhere after its header is named as cut off", () => {
@@ -108,7 +115,7 @@ test("a file over 200 MB is refused without being read", async () => {
 
 test("200,000 attempts stay under 200 MB when re-indented by eight with CRLF", () => {
   const history = createSampleHistory(questions, [2000], createEnvironment());
-  const json = JSON.parse(serializeBackup({ savedAt: NOON, history }));
+  const json = JSON.parse(createBackupText(history));
   const sampleBytes = Buffer.byteLength(
     JSON.stringify(json, null, 8).replaceAll("\n", "\r\n"),
   );

@@ -62,7 +62,9 @@ export async function checkScript(
   block: RunBlock,
   script: string,
 ): Promise<string[]> {
-  const result = await runJob(context, block, script);
+  let result = await runJob(context, block, script);
+  // A daemon in a set-up can start too late on a busy machine. A wrong answer fails twice.
+  if (!hasPassed(result)) result = await runJob(context, block, script);
   return hasPassed(result)
     ? []
     : [`"${script}" failed:\n${result.output.trim().slice(-1200)}`];

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ScopeChildren } from "@/components/lessons/scope-children";
 import { ScopeView } from "@/components/lessons/scope-view";
+import { ResumeCard } from "@/components/practice/resume-card";
 import { ListGroup, ListRow } from "@/components/ui/list";
 import { MOCK_DURATION_MINUTES, MOCK_QUESTION_COUNT } from "@/constants/study";
 import { useAppSelector } from "@/hooks/redux";
@@ -16,6 +17,7 @@ export default function ExamScreen(): ReactElement {
   const { launchSession } = useSessionLauncher();
   return (
     <ScopeView kind="exam" id={id}>
+      <ResumeCard mode="mock" />
       <ListGroup>
         <ListRow
           icon="timer"

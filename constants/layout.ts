@@ -1,0 +1,2 @@
+/** The widest that the app draws; a wider window centres it. */
+export const COLUMN_WIDTH = 640;
