@@ -25,12 +25,12 @@
   answers:
     - tail «opts:-f,-F,--follow¦app.log»
   also:
-    - tail «-f¦-F» ./app.log
-    - tail --follow=«name¦descriptor» app.log
-    - tail «any:«-f¦--follow=name»¦--retry» app.log
-    - tail «opts:-f,-F¦-n=10» app.log
-    - tail -10f app.log
-    - tail -f < app.log
+    - tail «opts:-f,-F,--follow¦./app.log»
+    - tail «any:--follow=«name¦descriptor»¦«¦./»app.log»
+    - tail «any:«-f¦--follow¦--follow=name»¦--retry» «¦./»app.log
+    - tail «opts:-f,-F¦-n=10» «¦./»app.log
+    - tail -10f «¦./»app.log
+    - tail -f < «¦./»app.log
   explanationEn: "`tail -f` (follow) keeps the file open and prints what is added until you press Ctrl+C. `-F` also reopens the file after log rotation."
   explanationJa: "`tail -f`（follow）はファイルを開いたままにし、Ctrl+Cを押すまで追記された内容を表示します。`-F` なら、ログのローテーション後もファイルを開き直します。"
   run:

@@ -32,7 +32,7 @@
 
 - id: 105.1-profile-drop-in-name
   area: variables in startup files
-  en: On Debian 12, `/etc/profile` ends with these lines. In which file do you export a proxy variable so that they load it at every user's login?
+  en: On Debian 12, `/etc/profile` ends with these lines. In which file do you export a proxy variable so that this loop loads it at every user's login?
   ja: Debian 12 の `/etc/profile` の末尾は次のとおりです。全ユーザーのログイン時にこの処理で読み込まれるようにするには、プロキシの変数をどのファイルでエクスポートしますか。
   listing: |
     if [ -d /etc/profile.d ]; then

@@ -240,7 +240,7 @@
       noteEn: Both spellings name the same locale, which is absent.
       noteJa: どちらの表記も同じロケールを指し、そのロケールがありません。
     - en: Setting `LC_ALL` instead
-      ja: "`LC_ALL` に設定する"
+      ja: 代わりに `LC_ALL` を設定する
       noteEn: A variable of higher priority cannot supply missing data.
       noteJa: 優先順位の高い変数を使っても、存在しないデータは補えません。
     - en: Changing the zone to `Europe/Berlin`

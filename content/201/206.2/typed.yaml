@@ -178,7 +178,7 @@
     - rsync «any:«-a¦-av¦-va¦-az¦-avz¦-avh¦-avP¦-aP¦-aH¦-aHAX¦-aAX¦-a -v¦--archive»¦--delete» /srv/www/ /backup/www«¦/»
     - rsync «-a¦-av¦-avz¦-avh¦--archive» /srv/www/ /backup/www«¦/» --delete
     - rsync «any:«-a¦-av¦--archive»¦--delete» /srv/www /backup«¦/»
-    - rsync «-a¦-av» /srv/www /backup«¦/» --delete
+    - rsync «-a¦-av¦--archive» /srv/www /backup«¦/» --delete
     - rsync «-a¦-av» «--del¦--delete-after¦--delete-before¦--delete-during» /srv/www/ /backup/www«¦/»
     - rsync «-a¦-av» --delete /srv/www/. /backup/www«¦/»
   sudo: true
@@ -197,20 +197,19 @@
 - id: 206.2-rsync-exclude
   area: what to back up
   command: rsync
-  en: With `rsync` in archive mode, copy the directory `/home` itself into `/backup`, leaving out everything that matches `*.iso`. No other options are needed.
-  ja: "`rsync` のアーカイブモードで、`/home` をディレクトリごと `/backup` の中にコピーしてください。`*.iso` に一致するものは除外します。ほかのオプションは不要です。"
+  en: With `rsync` in archive mode, copy the directory `/home` itself into `/backup`, leaving out everything that matches `*.iso`. Use `/backup` as the destination path. No other options are needed.
+  ja: "`rsync` のアーカイブモードで、`/home` をディレクトリごと `/backup` の中にコピーしてください。`*.iso` に一致するものは除外します。コピー先のパスには `/backup` を指定します。ほかのオプションは不要です。"
   answers:
     - rsync -a --exclude='*.iso' /home /backup
   also:
-    - rsync «-a¦-av» --exclude«=¦ »«quote?:*.iso» «/home /backup¦/home/ /backup/home»«¦/»
-    - rsync «--archive¦-avz¦-avh¦-avP» --exclude«=¦ »«quote:*.iso» /home /backup«¦/»
-    - rsync «-a¦-av» /home /backup«¦/» --exclude«=¦ »«quote?:*.iso»
+    - rsync «-a¦-av¦--archive» --exclude«=¦ »«quote?:*.iso» /home /backup«¦/»
+    - rsync «-avz¦-avh¦-avP» --exclude«=¦ »«quote:*.iso» /home /backup«¦/»
+    - rsync «-a¦-av¦--archive» /home /backup«¦/» --exclude«=¦ »«quote?:*.iso»
     - rsync --exclude«=¦ »«quote?:*.iso» «-a¦-av» /home /backup«¦/»
-    - rsync «-a --exclude=\*.iso¦-a --exclude \*.iso¦--archive --exclude=*.iso» /home /backup«¦/»
-    - sudo rsync «-a¦-av» --exclude«=¦ »«quote?:*.iso» /home /backup«¦/»
-    - sudo rsync «-a¦-av» /home /backup«¦/» --exclude«=¦ »«quote:*.iso»
-    - sudo rsync «-a¦-av» --exclude=«quote:*.iso» /home/ /backup/home«¦/»
-    - sudo rsync --archive --exclude«=¦ »«quote:*.iso» /home /backup«¦/»
+    - rsync -a --exclude«=¦ »\*.iso /home /backup«¦/»
+    - sudo rsync «-a¦-av¦--archive» --exclude«=¦ »«quote?:*.iso» /home /backup«¦/»
+    - sudo rsync «-a¦-av» /home /backup«¦/» --exclude«=¦ »«quote?:*.iso»
+    - sudo rsync --archive /home /backup«¦/» --exclude«=¦ »«quote:*.iso»
     - sudo rsync --exclude«=¦ »«quote:*.iso» -a /home /backup«¦/»
   explanationEn: "`--exclude` skips names that match the pattern at any depth, and the quotes keep the shell from expanding it. `-a` (archive) preserves attributes. With no trailing slash on `/home`, the copy becomes `/backup/home`."
   explanationJa: "`--exclude` は、階層に関係なくパターンに一致する名前を除外します。引用符は、シェルによる展開を防ぐためのものです。`-a`（archive）は属性を保持します。`/home` の末尾にスラッシュを付けないので、コピー先は `/backup/home` になります。"
@@ -223,8 +222,8 @@
 - id: 206.2-rsync-remote-compressed
   area: selective, hand-run backups
   command: rsync
-  en: With `rsync` in archive mode and with compression in transit, copy the directory `/etc` itself into `/backup` on the host `vault` over SSH. Give no user name. No other options are needed.
-  ja: "`rsync` のアーカイブモードで転送データを圧縮し、`/etc` をディレクトリごと、SSH 経由でホスト `vault` の `/backup` の中にコピーしてください。ユーザー名は指定しません。ほかのオプションは不要です。"
+  en: With `rsync` in archive mode and with compression in transit, copy the directory `/etc` itself into `/backup` on the host `vault` over SSH. Use `/backup` as the remote path, and give no user name. No other options are needed.
+  ja: "`rsync` のアーカイブモードで転送データを圧縮し、`/etc` をディレクトリごと、SSH 経由でホスト `vault` の `/backup` の中にコピーしてください。リモート側のパスには `/backup` を指定し、ユーザー名は付けません。ほかのオプションは不要です。"
   answers:
     - rsync -az /etc vault:/backup
   also:
@@ -232,10 +231,9 @@
     - rsync «--compress --archive¦--archive -z¦--compress -a¦--archive --compress --rsh=ssh» /etc vault:/backup«¦/»
     - rsync «-aze¦-avze» ssh /etc vault:/backup«¦/»
     - rsync «-az¦-avz» «-e «quote:ssh»¦--rsh=ssh» /etc vault:/backup«¦/»
-    - rsync -e ssh «-az¦-avz» /etc vault:/backup«¦/»
+    - rsync -e ssh «-az¦-avz¦--archive --compress» /etc vault:/backup«¦/»
     - rsync «-az¦-avz» /etc vault:/backup«¦/» -e ssh
-    - rsync /etc vault:/backup«¦/» «-az¦-avz»
-    - rsync «-az¦-avz» «¦-e ssh »/etc/ vault:/backup/etc«¦/»
+    - rsync /etc vault:/backup«¦/» «-az¦-avz¦--archive --compress»
   sudo: true
   explanationEn: "`-a` (archive) preserves attributes, and `-z` (`--compress`) compresses only the transfer, not the stored files. `host:path` with one colon uses a remote shell, which is `ssh` by default. Two colons would address an `rsync` daemon."
   explanationJa: "`-a`（archive）は属性を保持します。`-z`（`--compress`）が圧縮するのは転送データだけで、保存されるファイルは圧縮されません。コロンが1つの `host:path` はリモートシェル（既定は `ssh`）を使い、コロンが2つなら `rsync` デーモンに接続します。"
