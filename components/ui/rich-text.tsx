@@ -19,7 +19,7 @@ export function InlineText({ text, ...props }: RichTextProps): ReactElement {
       {spans.map((span, index) =>
         span.isCode ? (
           <NativeText key={index} className={codeClasses}>
-            <UnbrokenCode code={span.text} />{" "}
+            <UnbrokenCode code={span.text} />
           </NativeText>
         ) : (
           span.text

@@ -24,6 +24,7 @@ const TOKEN_PATTERN = /[a-z0-9ａ-ｚ０-９]+|\s+|./gisu;
 
 /** The words to drop from `longer` to get `shorter`, or null when that is not all that differs. */
 function findSurplusWords(longer: string, shorter: string): string[] | null {
+  if (longer.length <= shorter.length) return null;
   const [longerProgram, ...longerWords] = longer.split(" ");
   const [shorterProgram, ...remainingWords] = shorter.split(" ");
   if (longerProgram !== shorterProgram) return null;

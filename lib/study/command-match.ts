@@ -42,10 +42,8 @@ export function foldKeyboardInput(text: string): string {
 
 /** Collapses spaces and strips trailing semicolons, except one escaped as in `find … \;`. */
 function normalizeCommand(text: string): string {
-  return text
-    .replace(/\s+/g, " ")
-    .replace(/(\\;)?[; ]*$/, "$1")
-    .trim();
+  const command = text.replace(/\s{2,}|[^\S ]/g, " ").trim();
+  return command.endsWith(";") ? command.replace(/(\\;)?[; ]*$/, "$1") : command;
 }
 
 export function normalizeTypedInput(input: string): string {

@@ -15,8 +15,9 @@ import { launchProfile } from "./chromium";
 
 type Name = string | RegExp;
 
-function removeSpaces(text: string): string {
-  return text.replace(/\s/g, "");
+/** Drops white space and icon glyphs, which depend on how the prompt is drawn. */
+function normalizePrompt(text: string): string {
+  return text.replace(/[\s\p{Private_Use}]/gu, "");
 }
 
 /** Uses the app as a candidate does, by role and visible text. */
@@ -147,14 +148,16 @@ export class AppDriver {
 
   /** Identifies the unanswered question on screen by its text. */
   async readQuestion(): Promise<Question> {
-    const prompt = removeSpaces(
-      await this.getByRole("group", this.labels.session.question).innerText(),
-    );
+    const promptText = await this.getByRole(
+      "group",
+      this.labels.session.question,
+    ).innerText();
+    const prompt = normalizePrompt(promptText.replace(this.labels.session.wrapLines, ""));
     const optionTexts =
       (await this.getOptions().count()) > 0 ? await this.readOptionTexts() : [];
     const question = questions.find(
       (candidate) =>
-        removeSpaces(stripMarkup(getPrompt(candidate, this.language))) === prompt &&
+        normalizePrompt(stripMarkup(getPrompt(candidate, this.language))) === prompt &&
         (candidate.kind === "command" ||
           getOptions(candidate, this.language).every((option) =>
             optionTexts.includes(stripMarkup(option)),
