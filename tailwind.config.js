@@ -35,7 +35,7 @@ module.exports = {
       fontSize: {
         hero: ["2.375rem", "2.875rem"],
         "tab-title": ["28px", "36px"],
-        question: ["1rem", "1.625rem"],
+        question: ["1rem", "1.5rem"],
         // No line height: it pushes the text of an iOS field off centre.
         input: "1rem",
         option: ["0.9375rem", "1.4375rem"],

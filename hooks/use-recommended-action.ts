@@ -14,6 +14,8 @@ export interface RecommendedAction {
   caption: string;
   buttonLabel: string;
   start(): void;
+  /** Present for a saved session, which holds the recommendation until it ends. */
+  endSession?(): void;
 }
 
 export function useRecommendedAction(
@@ -33,6 +35,7 @@ export function useRecommendedAction(
       caption: summary ? t("practice.sessionSummary", { ...summary }) : "",
       buttonLabel: t("recommendation.continue"),
       start: () => launcher.resumeSession(recommendation.session.id),
+      endSession: () => launcher.endSession(recommendation.session),
     };
   }
 

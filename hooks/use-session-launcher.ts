@@ -4,14 +4,15 @@ import { useTranslation } from "react-i18next";
 
 import type { SessionRequest } from "@/lib/study/session";
 import { showToast } from "@/lib/toast";
-import { saveSession, startSession } from "@/store/slices/sessionThunks";
-import type { SessionMode } from "@/types/progress";
+import { abandonSession, saveSession, startSession } from "@/store/slices/sessionThunks";
+import type { Session, SessionMode } from "@/types/progress";
 import { useAppDispatch, useAppStore } from "./redux";
 import { useConfirm } from "./use-confirm";
 
 export interface SessionLauncher {
   launchSession(request: SessionRequest): void;
   resumeSession(sessionId: string): void;
+  endSession(session: Session): void;
 }
 
 export function useSessionLauncher(
@@ -24,15 +25,23 @@ export function useSessionLauncher(
   const requestConfirmation = useConfirm();
   const isOpening = useRef(false);
 
-  async function confirmReplacement(mode: SessionMode): Promise<boolean> {
-    if (!store.getState().sessions.active.some(({ session }) => session.mode === mode))
-      return true;
+  async function confirmAbandoning(
+    mode: SessionMode,
+    action: "replace" | "end",
+  ): Promise<boolean> {
+    const { active } = store.getState().sessions;
+    if (!active.some(({ session }) => session.mode === mode)) return true;
     return requestConfirmation({
-      title: t("practice.replaceTitle"),
-      message: t(`practice.replaceMessage.${mode}`),
-      confirmLabel: t("practice.replaceConfirm"),
+      title: t(`practice.${action}Title`),
+      message: t(`practice.abandonMessage.${mode}`),
+      confirmLabel: t(`practice.${action}Confirm`),
       isDestructive: mode === "mock",
     });
+  }
+
+  async function endSession({ id, mode }: Session): Promise<void> {
+    if (!(await confirmAbandoning(mode, "end"))) return;
+    await dispatch(abandonSession(id)).catch(() => showToast(t("common.saveFailed")));
   }
 
   /** Ignores the second half of a double tap, which would open two screens. */
@@ -54,9 +63,10 @@ export function useSessionLauncher(
   }
 
   return {
+    endSession,
     launchSession: (request) =>
       openSession(async () => {
-        if (!(await confirmReplacement(request.mode))) return null;
+        if (!(await confirmAbandoning(request.mode, "replace"))) return null;
         const sessionId = await dispatch(startSession(request));
         if (!sessionId) showToast(t("practice.noMatches"));
         return sessionId;

@@ -41,6 +41,7 @@ export interface QuestionState {
   streak: number;
   needsReview: boolean;
   lastAnsweredAt: number;
+  firstDay: DayKey;
   lastDay: DayKey;
   stability: number;
   difficulty: number;

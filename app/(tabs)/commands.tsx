@@ -27,7 +27,7 @@ export default function CommandsScreen(): ReactElement {
         />
         <PracticeOptionChips mode="command" />
         <SpeedRoundCard />
-        <CommandBoard />
+        <CommandBoard examId={examId} />
       </ScreenBody>
       <StartFooter
         mode="command"

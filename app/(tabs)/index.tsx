@@ -8,7 +8,7 @@ import { RecommendationCard } from "@/components/home/recommendation-card";
 import { StudyRunRow } from "@/components/home/study-run-row";
 import { TargetCard } from "@/components/home/target-card";
 import { TodayCard } from "@/components/home/today-card";
-import { ListGroup, ListRow } from "@/components/ui/list";
+import { DueCard } from "@/components/practice/due-card";
 import { Screen, ScreenBody } from "@/components/ui/screen";
 import { TabHeader } from "@/components/ui/screen-header";
 import { useAppSelector } from "@/hooks/redux";
@@ -24,7 +24,7 @@ export default function HomeScreen(): ReactElement {
   const launcher = useSessionLauncher();
   const { steps, recommendation } = useNextSteps();
   const action = useRecommendedAction(recommendation, launcher);
-  const { due } = steps;
+  const { due, unanswered } = steps;
   return (
     <Screen>
       <TabHeader title={t("common.appName")} />
@@ -34,16 +34,11 @@ export default function HomeScreen(): ReactElement {
           <QuickActions steps={steps} launcher={launcher} />
           <TodayCard />
           {due && recommendation.kind !== "due" && (
-            <ListGroup>
-              <ListRow
-                icon="time"
-                title={t("recommendation.due")}
-                caption={t("recommendation.dueCaption", { count: due.count })}
-                onPress={() => launcher.launchSession(due.request)}
-              />
-            </ListGroup>
+            <DueCard due={due} launcher={launcher} />
           )}
-          <TargetCard />
+          <TargetCard
+            onStartNew={unanswered && (() => launcher.launchSession(unanswered.request))}
+          />
           <StudyRunRow />
         </View>
       </ScreenBody>

@@ -15,6 +15,7 @@ import { READY_RECALL } from "@/constants/study";
 import { useStudyContext } from "@/hooks/use-study-context";
 import { formatRecall } from "@/lib/i18n/format";
 import { chooseExam } from "@/lib/study/context";
+import { summarizeProgress } from "@/lib/study/progress-summary";
 import { getExamReadiness } from "@/lib/study/readiness";
 import type { QuestionKind } from "@/types/content";
 import { ObjectiveRow } from "./objective-row";
@@ -62,6 +63,9 @@ export function ReadinessSection(): ReactElement {
           </SplitRow>
           <RecallMeter kind="choice" recall={recall.choice} />
           <RecallMeter kind="command" recall={recall.command} />
+          <Text>
+            {t("readiness.coverage", { ...summarizeProgress(context, `exam:${examId}`) })}
+          </Text>
           <Caption>{t("readiness.method")}</Caption>
         </Card>
       </Section>

@@ -59,13 +59,18 @@ function CommandRow({
   );
 }
 
-export function CommandBoard(): ReactElement {
+/** Lists the commands of one exam, and searches those of every unlocked exam. */
+export function CommandBoard({ examId }: { examId: string }): ReactElement {
   const { t } = useTranslation();
   const context = useStudyContext();
   const { launchSession } = useSessionLauncher();
   const [query, setQuery] = useState("");
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
-  const standings = searchCommandBoard(buildCommandBoard(context), query);
+  const board = buildCommandBoard(context);
+  const standings =
+    query === ""
+      ? board.filter(({ examIds }) => examIds.includes(examId))
+      : searchCommandBoard(board, query);
   return (
     <Section title={t("commands.board")}>
       <Caption>{t("commands.boardHint")}</Caption>

@@ -24,7 +24,22 @@ export function RecommendationCard({
         </Text>
         <Text tone="muted-foreground">{action.caption}</Text>
       </View>
-      <Button label={action.buttonLabel} icon="play" onPress={action.start} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label={action.buttonLabel}
+          icon="play"
+          onPress={action.start}
+          className="grow"
+        />
+        {action.endSession && (
+          <Button
+            isCompact
+            variant="plain"
+            label={t("practice.endConfirm")}
+            onPress={action.endSession}
+          />
+        )}
+      </View>
     </HeroCard>
   );
 }

@@ -6,7 +6,8 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ListGroup, ListRow } from "@/components/ui/list";
-import { Text } from "@/components/ui/text";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Caption, Text } from "@/components/ui/text";
 import { useAppDispatch, useAppSelector } from "@/hooks/redux";
 import { useStudyContext } from "@/hooks/use-study-context";
 import { findTargetExam } from "@/lib/study/context";
@@ -42,50 +43,66 @@ function TargetOffer(): ReactElement {
   );
 }
 
+interface TargetCardProps {
+  /** Null when nothing is unanswered. */
+  onStartNew: (() => void) | null;
+}
+
 function PaceRow({
   examId,
-  pace: { daysLeft, newQuestionsPerDay },
-}: {
-  examId: string;
-  pace: StudyPace;
-}): ReactElement {
+  pace,
+  onStartNew,
+}: TargetCardProps & { examId: string; pace: StudyPace }): ReactElement {
   const { t } = useTranslation();
-
-  function getTexts(): { title: string; caption: string } {
-    if (daysLeft < 0)
-      return {
-        title: t("target.passed", { id: examId }),
-        caption: t("target.passedCaption"),
-      };
-    if (daysLeft === 0)
-      return {
-        title: t("target.today", { id: examId }),
-        caption: t("target.todayCaption"),
-      };
-    return {
-      title: t("target.daysLeft", { id: examId, count: daysLeft }),
-      caption:
-        newQuestionsPerDay > 0
-          ? t("target.pace", { count: newQuestionsPerDay })
-          : t("target.allSeen"),
-    };
+  const { daysLeft, newQuestionsPerDay, newQuestionsToday } = pace;
+  if (daysLeft <= 0) {
+    const state = daysLeft === 0 ? "today" : "passed";
+    return (
+      <ListRow
+        icon="calendar"
+        title={t(`target.${state}`, { id: examId })}
+        caption={t(`target.${state}Caption`)}
+        onPress={openTargetSettings}
+      />
+    );
   }
-
+  const title = t("target.daysLeft", { id: examId, count: daysLeft });
+  if (newQuestionsPerDay === 0 || !onStartNew)
+    return <ListRow icon="calendar" title={title} caption={t("target.allSeen")} />;
   return (
-    <ListGroup>
-      <ListRow icon="calendar" {...getTexts()} onPress={openTargetSettings} />
-    </ListGroup>
+    <ListRow
+      icon="calendar"
+      title={title}
+      caption={t("target.pace", { count: newQuestionsPerDay })}
+      onPress={onStartNew}
+    >
+      <View className="gap-1 pt-1">
+        <ProgressBar fraction={newQuestionsToday / newQuestionsPerDay} />
+        <Caption>
+          {t("target.newToday", { done: newQuestionsToday, total: newQuestionsPerDay })}
+        </Caption>
+      </View>
+    </ListRow>
   );
 }
 
-export function TargetCard(): ReactElement | null {
+export function TargetCard({ onStartNew }: TargetCardProps): ReactElement | null {
   const context = useStudyContext();
   const targetDay = useAppSelector((state) => state.settings.targetDay);
   const isOfferDismissed = useAppSelector(
     (state) => state.settings.isTargetOfferDismissed,
   );
   const exam = findTargetExam(context);
-  if (exam && targetDay)
-    return <PaceRow examId={exam.id} pace={getStudyPace(context, exam.id, targetDay)} />;
+  if (exam && targetDay) {
+    return (
+      <ListGroup>
+        <PaceRow
+          examId={exam.id}
+          pace={getStudyPace(context, exam.id, targetDay)}
+          onStartNew={onStartNew}
+        />
+      </ListGroup>
+    );
+  }
   return exam || isOfferDismissed ? null : <TargetOffer />;
 }

@@ -49,6 +49,9 @@ export function MockExam({
   }));
   const currentIndex = entries.findIndex((entry) => entry.position === position);
   const answeredCount = entries.filter(({ isAnswered }) => isAnswered).length;
+  const openEntries = entries.filter(
+    ({ isAnswered, isFlagged }) => !isAnswered || isFlagged,
+  );
   const isLast = currentIndex === entries.length - 1;
   const { given, flagged } = drafts[position];
 
@@ -60,6 +63,13 @@ export function MockExam({
   function handleNext(): void {
     if (isLast) setIsConfirming(true);
     else moveToPosition(entries[currentIndex + 1].position);
+  }
+
+  function moveToOpenQuestion(): void {
+    setIsConfirming(false);
+    moveToPosition(
+      (openEntries.find((entry) => entry.position > position) ?? openEntries[0]).position,
+    );
   }
 
   function handleConfirmation(isConfirmed: boolean): void {
@@ -130,6 +140,7 @@ export function MockExam({
           <Button
             isCompact
             label={t(isLast ? "mock.finish" : "session.next")}
+            guardsDoubleTap
             onPress={handleNext}
             className="grow"
           />
@@ -145,7 +156,16 @@ export function MockExam({
           })}
           confirmLabel={t("mock.handIn")}
           onClose={handleConfirmation}
-        />
+        >
+          {openEntries.length > 0 && (
+            <Button
+              variant="secondary"
+              guardsDoubleTap
+              label={t("mock.nextOpen")}
+              onPress={moveToOpenQuestion}
+            />
+          )}
+        </ConfirmSheet>
       )}
     </KeyboardScreen>
   );

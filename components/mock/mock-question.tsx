@@ -60,7 +60,7 @@ export function MockQuestion({
             onSubmit={onNext}
           />
           {children}
-          <SymbolKeys onInsert={(symbol) => fieldRef.current?.insertText(symbol)} />
+          <SymbolKeys fieldRef={fieldRef} />
         </ScreenFooter>
       )}
     </>

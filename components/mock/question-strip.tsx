@@ -1,6 +1,6 @@
-import { memo, useEffect, useRef } from "react";
+import { memo, useEffect, useRef, useState } from "react";
 import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { FlatList, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -45,7 +45,7 @@ const StripCell = memo(function StripCell({
       aria-selected={isCurrent}
       aria-label={t("mock.cell", { questionNumber, states: states.join(", ") })}
       onPress={() => onSelect(position)}
-      className={`w-11 items-center justify-center rounded-xl border ${isCurrent ? "border-primary bg-primary" : fillClasses}`}
+      className={`mr-1.5 w-11 items-center justify-center rounded-xl border ${isCurrent ? "border-primary bg-primary" : fillClasses}`}
     >
       <Text
         variant="label"
@@ -75,41 +75,44 @@ export function QuestionStrip({
   onSelect,
 }: QuestionStripProps): ReactElement {
   const { t } = useTranslation();
-  const scrollRef = useRef<ScrollView>(null);
+  const listRef = useRef<FlatList<StripEntry>>(null);
   const isMotionReduced = useReducedMotion();
-  const offset = Math.max(0, currentIndex - CELLS_BEFORE_CURRENT) * CELL_PITCH;
+  const firstVisibleIndex = Math.max(0, currentIndex - CELLS_BEFORE_CURRENT);
+  const [initialIndex] = useState(firstVisibleIndex);
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: offset, animated: !isMotionReduced });
-  }, [offset, isMotionReduced]);
+    listRef.current?.scrollToOffset({
+      offset: firstVisibleIndex * CELL_PITCH,
+      animated: !isMotionReduced,
+    });
+  }, [firstVisibleIndex, isMotionReduced]);
 
   return (
-    <ScrollView
-      ref={scrollRef}
+    <FlatList
+      ref={listRef}
       horizontal
+      role="tablist"
+      aria-label={t("result.questions")}
+      data={entries}
+      keyExtractor={({ position }) => String(position)}
+      getItemLayout={(_, index) => ({
+        index,
+        length: CELL_PITCH,
+        offset: index * CELL_PITCH,
+      })}
+      initialScrollIndex={initialIndex}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      // On a phone the first scroll has no effect until the content has been measured.
-      onContentSizeChange={() =>
-        scrollRef.current?.scrollTo({ x: offset, animated: false })
-      }
       className="shrink-0 grow-0"
-    >
-      <View
-        role="tablist"
-        aria-label={t("result.questions")}
-        className="flex-row gap-1.5 px-4 py-1.5"
-      >
-        {entries.map((entry, index) => (
-          <StripCell
-            key={entry.position}
-            {...entry}
-            questionNumber={index + 1}
-            isCurrent={index === currentIndex}
-            onSelect={onSelect}
-          />
-        ))}
-      </View>
-    </ScrollView>
+      contentContainerClassName="px-4 py-1.5"
+      renderItem={({ item, index }) => (
+        <StripCell
+          {...item}
+          questionNumber={index + 1}
+          isCurrent={index === currentIndex}
+          onSelect={onSelect}
+        />
+      )}
+    />
   );
 }

@@ -16,6 +16,8 @@ interface OptionListProps {
   selection: number[];
   /** Without it the list is read-only and reveals the keys and notes. */
   onChange?(selection: number[]): void;
+  /** Reports where, within the list, the last option that was picked or is a key ends. */
+  onLastMarkLayout?(bottom: number): void;
 }
 
 export function OptionList({
@@ -23,6 +25,7 @@ export function OptionList({
   optionOrder,
   selection,
   onChange,
+  onLastMarkLayout,
 }: OptionListProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -32,6 +35,10 @@ export function OptionList({
     ? decodeOptionOrder(optionOrder)
     : [...options.keys()];
   const keyCount = question.correctIdx.length;
+
+  const lastMarkedIndex = optionIndexes.findLast(
+    (index) => selection.includes(index) || question.correctIdx.includes(index),
+  );
 
   function pickOption(optionIndex: number | undefined): void {
     if (optionIndex !== undefined)
@@ -62,6 +69,10 @@ export function OptionList({
                 }
           }
           onPress={() => pickOption(optionIndex)}
+          onLayout={({ nativeEvent: { layout } }) => {
+            if (optionIndex === lastMarkedIndex)
+              onLastMarkLayout?.(layout.y + layout.height);
+          }}
         />
       ))}
     </View>

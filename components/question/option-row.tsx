@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import type { LayoutChangeEvent } from "react-native";
 import { useTranslation } from "react-i18next";
 
 import { Icon } from "@/components/ui/icon";
@@ -30,6 +31,7 @@ interface OptionRowProps {
   /** Present once the answer is revealed. */
   review?: { isKey: boolean; note: string };
   onPress(): void;
+  onLayout(event: LayoutChangeEvent): void;
 }
 
 function getStyleName({ isSelected, review }: OptionRowProps): keyof typeof STYLES {
@@ -40,7 +42,8 @@ function getStyleName({ isSelected, review }: OptionRowProps): keyof typeof STYL
 
 export function OptionRow(props: OptionRowProps): ReactElement {
   const { t } = useTranslation();
-  const { displayNumber, text, isMultiple, isSelected, review, onPress } = props;
+  const { displayNumber, text, isMultiple, isSelected, review, onPress, onLayout } =
+    props;
   const style = STYLES[getStyleName(props)];
   const reviewLabels = [
     review?.isKey && t("session.rightAnswer"),
@@ -52,6 +55,7 @@ export function OptionRow(props: OptionRowProps): ReactElement {
       aria-checked={isSelected}
       disabled={review !== undefined}
       onPress={onPress}
+      onLayout={onLayout}
       className={`flex-row gap-3 rounded-2xl border px-3.5 py-3 ${style.row}`}
     >
       <View

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useTranslation } from "react-i18next";
 
+import { DueCard } from "@/components/practice/due-card";
 import { Button } from "@/components/ui/button";
 import { ListGroup, ListRow } from "@/components/ui/list";
 import { useNextSteps } from "@/hooks/use-next-steps";
@@ -18,7 +19,8 @@ export function ResultActions({ items }: { items: ResultItem[] }): ReactElement 
   // A session holds one kind, so a mock's Result stays underneath for the second review.
   const hasBothKinds = wrongChoiceIds.length > 0 && wrongTypedIds.length > 0;
   const launcher = useSessionLauncher(hasBothKinds ? "push" : "replace");
-  const nextAction = useRecommendedAction(useNextSteps().recommendation, launcher);
+  const { steps, recommendation } = useNextSteps();
+  const nextAction = useRecommendedAction(recommendation, launcher);
   const reviewChoice = (): void =>
     launcher.launchSession(createListRequest("lesson", wrongChoiceIds));
   const reviewTyped = (): void =>
@@ -49,6 +51,9 @@ export function ResultActions({ items }: { items: ResultItem[] }): ReactElement 
           onPress={nextAction.start}
         />
       </ListGroup>
+      {steps.due && recommendation.kind !== "due" && (
+        <DueCard due={steps.due} launcher={launcher} />
+      )}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { ScreenFooter } from "@/components/ui/screen";
 import { useHardwareKeys } from "@/hooks/use-hardware-keys";
+import { useMistakeScroll } from "@/hooks/use-mistake-scroll";
 import { decodeSelection, encodeSelection } from "@/lib/study/choice-answer";
 import type { ChoiceQuestion } from "@/types/content";
 import { QuizBody } from "./quiz-layout";
@@ -28,6 +29,7 @@ export function ChoiceStep({
   onNext,
 }: ChoiceStepProps): ReactElement {
   const { t } = useTranslation();
+  const [scrollRef, recordLayout] = useMistakeScroll(attempt?.correct === false);
   const [selection, setSelection] = useState<number[]>([]);
   const [isUnsure, setIsUnsure] = useState(false);
   const canSubmit = !attempt && selection.length === question.correctIdx.length;
@@ -40,14 +42,24 @@ export function ChoiceStep({
 
   return (
     <>
-      <QuizBody>
+      <QuizBody
+        ref={scrollRef}
+        onLayout={({ nativeEvent }) =>
+          recordLayout({ viewportHeight: nativeEvent.layout.height })
+        }
+      >
         <QuestionPrompt question={question} />
-        <OptionList
-          question={question}
-          optionOrder={optionOrder}
-          selection={attempt ? decodeSelection(attempt.given) : selection}
-          onChange={attempt ? undefined : setSelection}
-        />
+        <View
+          onLayout={({ nativeEvent }) => recordLayout({ listTop: nativeEvent.layout.y })}
+        >
+          <OptionList
+            question={question}
+            optionOrder={optionOrder}
+            selection={attempt ? decodeSelection(attempt.given) : selection}
+            onChange={attempt ? undefined : setSelection}
+            onLastMarkLayout={(markBottom) => recordLayout({ markBottom })}
+          />
+        </View>
         {attempt && <Explanation question={question} />}
       </QuizBody>
       {attempt ? (

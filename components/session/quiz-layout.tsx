@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import type { ComponentPropsWithRef, PropsWithChildren, ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useTranslation } from "react-i18next";
 
@@ -34,14 +34,13 @@ export function QuizHeader({
   );
 }
 
-export function QuizBody({ children }: PropsWithChildren): ReactElement {
+export function QuizBody(props: ComponentPropsWithRef<typeof ScrollView>): ReactElement {
   return (
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-4 px-4 pb-4 pt-2"
-    >
-      {children}
-    </ScrollView>
+      contentContainerClassName="grow gap-4 px-4 pb-4 pt-2"
+      {...props}
+    />
   );
 }

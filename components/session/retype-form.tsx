@@ -77,7 +77,7 @@ export function RetypeForm({
           className="grow"
         />
       </View>
-      <SymbolKeys onInsert={(symbol) => fieldRef.current?.insertText(symbol)} />
+      <SymbolKeys fieldRef={fieldRef} />
     </>
   );
 }

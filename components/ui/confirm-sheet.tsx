@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Modal, Pressable, ScrollView, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,6 +10,8 @@ import { Text } from "./text";
 
 interface ConfirmSheetProps extends Confirmation {
   onClose(isConfirmed: boolean): void;
+  /** Further buttons, shown between the two. */
+  children?: ReactNode;
 }
 
 export function ConfirmSheet({
@@ -18,6 +20,7 @@ export function ConfirmSheet({
   confirmLabel,
   isDestructive,
   onClose,
+  children,
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -54,6 +57,7 @@ export function ConfirmSheet({
                 guardsDoubleTap
                 onPress={handleCancel}
               />
+              {children}
               <Button
                 label={confirmLabel}
                 variant={isDestructive ? "destructive" : "primary"}

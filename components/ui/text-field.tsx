@@ -27,7 +27,7 @@ export function TextField({
       autoCorrect={false}
 
       cursorColor={palette.primary}
-      className={`min-h-12 rounded-xl border border-outline bg-card py-2 text-input text-foreground placeholder:text-muted-foreground ${className}`}
+      className={`min-h-12 rounded-xl border border-outline bg-card py-2 text-input text-foreground placeholder:text-muted-foreground web:placeholder-shown:text-foreground ${className}`}
       {...props}
     />
   );

@@ -79,12 +79,14 @@ export const en = {
     sessionSummary: "{{name}} · {{answered}}/{{total}} answered",
     resumeLocked: "Waiting for Premium",
     replaceTitle: "Start a new session?",
-    replaceMessage: {
+    abandonMessage: {
       lesson: "Your unfinished lesson will end. The answers you gave are kept.",
       command: "Your unfinished drill will end. The answers you gave are kept.",
       mock: "Your unfinished mock exam will be discarded without a score.",
     },
     replaceConfirm: "Start new",
+    endTitle: "End this session?",
+    endConfirm: "End session",
   },
   lessons: {
     edition: "{{code}} · Version {{version}}",
@@ -171,6 +173,7 @@ export const en = {
     previous: "Previous",
     finish: "Finish",
     handIn: "Hand in",
+    nextOpen: "Go to a blank or flagged one",
     handInTitle: "Hand in your exam?",
     handInMessage:
       "Answered: {{answered}} of {{total}}\nFlagged: {{flagged}}\nBlanks score as wrong, and answers cannot be changed afterwards.",
@@ -253,6 +256,7 @@ export const en = {
     readyAt: "Ready at {{percent}}",
     method:
       "This is how much you are predicted to recall today, weighted by objective as the exam is, with unseen and last-missed questions counted as zero.",
+    coverage: "You have tried {{answered}} of its {{total}} questions.",
     priorities: "Most points to gain",
     gain: {
       choice: "{{points}} of 60 points to gain · Practise questions",
@@ -277,6 +281,7 @@ export const en = {
     daysLeft_other: "{{count}} days left to exam {{id}}",
     pace_one: "{{count}} new question a day finishes it in time",
     pace_other: "{{count}} new questions a day finish it in time",
+    newToday: "New today: {{done}} / {{total}}",
     allSeen: "You have seen every question. Keep reviewing.",
     today: "Exam {{id}} is today",
     todayCaption: "Good luck!",

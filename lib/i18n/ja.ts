@@ -75,12 +75,14 @@ export const ja: Translations = {
     sessionSummary: "{{name}} · 解答済み {{answered}}/{{total}}",
     resumeLocked: "再開にはプレミアムが必要です",
     replaceTitle: "新しく始めますか？",
-    replaceMessage: {
+    abandonMessage: {
       lesson: "途中のレッスンは終了します。これまでの解答は記録に残ります。",
       command: "途中のコマンド演習は終了します。これまでの解答は記録に残ります。",
       mock: "途中の模擬試験は、採点せずに破棄されます。",
     },
     replaceConfirm: "新しく始める",
+    endTitle: "このセッションを終了しますか？",
+    endConfirm: "終了する",
   },
   lessons: {
     edition: "{{code}} · バージョン{{version}}",
@@ -164,6 +166,7 @@ export const ja: Translations = {
     previous: "前へ",
     finish: "終了",
     handIn: "提出",
+    nextOpen: "未解答・見直しの問題へ",
     handInTitle: "答案を提出しますか？",
     handInMessage:
       "解答済み：{{total}}問中{{answered}}問\nあとで見直す：{{flagged}}問\n未解答は不正解として採点されます。提出後は変更できません。",
@@ -242,6 +245,7 @@ export const ja: Translations = {
     readyAt: "目安 {{percent}}",
     method:
       "今日思い出せると予測される割合を本番と同じ重要度で平均したもので、未解答の問題と直近で間違えた問題は0として数えます。",
+    coverage: "全{{total}}問のうち{{answered}}問に解答しました。",
     priorities: "伸びしろの大きい範囲",
     gain: {
       choice: "最大{{points}}問分アップ · 選択式を練習",
@@ -263,6 +267,7 @@ export const ja: Translations = {
     datePassed: "過去の日付です。",
     daysLeft_other: "{{id}}試験まであと{{count}}日",
     pace_other: "新しい問題を1日{{count}}問解けば間に合います",
+    newToday: "今日の新しい問題 {{done}} / {{total}}",
     allSeen: "全問に解答しました。復習を続けましょう。",
     today: "今日は{{id}}試験の日です",
     todayCaption: "健闘を祈ります！",

@@ -1,3 +1,4 @@
+import type { QuestionRef } from "@/lib/catalog/catalog";
 import { groupBy } from "@/lib/group-by";
 import { foldKeyboardInput } from "./command-match";
 import { listUnlockedQuestions } from "./context";
@@ -11,30 +12,32 @@ export interface CommandStanding {
   level: RecallLevel;
   levelCounts: Record<RecallLevel, number>;
   questionIds: string[];
+  examIds: string[];
 }
 
 function getStanding(
   { states }: StudyContext,
   command: string,
-  questionIds: string[],
+  drills: QuestionRef[],
 ): CommandStanding {
+  const questionIds = drills.map(({ id }) => id);
   const levelCounts = { learning: 0, new: 0, recalled: 0, instant: 0 };
   for (const id of questionIds) levelCounts[getRecallLevel(states.get(id))] += 1;
   const level = RECALL_LEVELS.find((candidate) => levelCounts[candidate] > 0) ?? "new";
-  return { command, level, levelCounts, questionIds };
+  return {
+    command,
+    level,
+    levelCounts,
+    questionIds,
+    examIds: drills.map(({ path }) => path.exam.id),
+  };
 }
 
 /** Weakest first; within a level, the command with more drills at that level first. */
 export function buildCommandBoard(context: StudyContext): CommandStanding[] {
   return [...groupBy(listUnlockedQuestions(context), ({ command }) => command)]
     .flatMap(([command, drills]) =>
-      command
-        ? getStanding(
-            context,
-            command,
-            drills.map(({ id }) => id),
-          )
-        : [],
+      command ? getStanding(context, command, drills) : [],
     )
     .sort(
       (a, b) =>

@@ -15,6 +15,7 @@ export function applyAttempt(
     streak,
     needsReview: !attempt.correct || (wasFlagged && streak < REVIEW_CLEARING_STREAK),
     lastAnsweredAt: attempt.answeredAt,
+    firstDay: previous?.firstDay ?? attempt.day,
     lastDay: attempt.day,
     ...getNextSchedule(previous, attempt),
     ...getNextSpeedRecord(previous, attempt),

@@ -1,24 +1,28 @@
 import type { DayKey } from "@/types/progress";
 import { countDaysBetween } from "./calendar";
 import type { StudyContext } from "./context";
-import { summarizeProgress } from "./progress-summary";
 
 export interface StudyPace {
   /** Zero on the day of the exam and negative after it. */
   daysLeft: number;
-  /** Finishes the exam's unanswered questions by the day before it. */
+  /** Finishes the exam's unanswered questions by the day before it. It holds all day. */
   newQuestionsPerDay: number;
+  newQuestionsToday: number;
 }
 
 export function getStudyPace(
-  context: StudyContext,
+  { catalog, states, today }: StudyContext,
   examId: string,
   examDay: DayKey,
 ): StudyPace {
-  const { total, answered } = summarizeProgress(context, `exam:${examId}`);
-  const daysLeft = countDaysBetween(context.today, examDay);
-  return {
-    daysLeft,
-    newQuestionsPerDay: Math.ceil((total - answered) / Math.max(1, daysLeft)),
-  };
+  const firstDays = catalog.questions
+    .filter(({ path }) => path.exam.id === examId)
+    .map(({ id }) => states.get(id)?.firstDay);
+  const unansweredCount = firstDays.filter((day) => day === undefined).length;
+  const newQuestionsToday = firstDays.filter((day) => day === today).length;
+  const daysLeft = countDaysBetween(today, examDay);
+  const newQuestionsPerDay = Math.ceil(
+    (unansweredCount + newQuestionsToday) / Math.max(1, daysLeft),
+  );
+  return { daysLeft, newQuestionsPerDay, newQuestionsToday };
 }

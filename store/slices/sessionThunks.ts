@@ -9,7 +9,7 @@ import { addAttempts } from "@/store/actions";
 import type { MockDraft, Session } from "@/types/progress";
 import { selectLibrary } from "./librarySlice";
 import { selectStudyContext } from "./progressSlice";
-import { selectActiveRecord, setActiveRecord } from "./sessionsSlice";
+import { removeActiveRecord, selectActiveRecord, setActiveRecord } from "./sessionsSlice";
 
 /** Resolves to the new session's id, or to null when no question matches. */
 export function startSession(request: SessionRequest): AppThunk<Promise<string | null>> {
@@ -19,6 +19,18 @@ export function startSession(request: SessionRequest): AppThunk<Promise<string |
     await progressStore.startSession(record.session, record.drafts);
     dispatch(setActiveRecord(record));
     return record.session.id;
+  };
+}
+
+export function abandonSession(sessionId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { progressStore }) => {
+    const record = selectActiveRecord(getState(), sessionId);
+    if (!record) return;
+    await progressStore.updateSession(
+      { ...record.session, status: "abandoned" },
+      record.drafts,
+    );
+    dispatch(removeActiveRecord(sessionId));
   };
 }
 

@@ -18,6 +18,9 @@ const sessionsSlice = createSlice({
   name: "sessions",
   initialState,
   reducers: {
+    removeActiveRecord(state, { payload: sessionId }: PayloadAction<string>) {
+      state.active = state.active.filter(({ session }) => session.id !== sessionId);
+    },
     setActiveRecord(state, { payload }: PayloadAction<SessionRecord>) {
       state.active = [
         ...state.active.filter(({ session }) => session.mode !== payload.session.mode),
@@ -46,7 +49,7 @@ const sessionsSlice = createSlice({
       }),
 });
 
-export const { setActiveRecord } = sessionsSlice.actions;
+export const { removeActiveRecord, setActiveRecord } = sessionsSlice.actions;
 export default sessionsSlice.reducer;
 
 export function selectActiveRecord(

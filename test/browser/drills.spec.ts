@@ -1,4 +1,13 @@
-import { expect, setPageVisibility, startDiskDrill, test } from "./fixtures";
+import { getPrompt } from "@/lib/catalog/localize";
+import { stripMarkup } from "@/lib/catalog/markup";
+import { library, listIds } from "../support/bank";
+import {
+  expect,
+  setPageVisibility,
+  startBookmarked,
+  startDiskDrill,
+  test,
+} from "./fixtures";
 
 test("a 10-drill session needs no mouse", async ({ app }) => {
   const { keyboard } = app.page;
@@ -74,20 +83,31 @@ test("typing it once more records nothing", async ({ app }) => {
   ]);
 });
 
-test("the task, field and Submit fit above the keyboard of a 360×640 phone", async ({
-  app,
-}) => {
-  await startDiskDrill(app);
-  await app.page.setViewportSize({ width: 360, height: 340 });
-  for (const part of [
-    app.getByRole("group", "Question"),
-    app.getField(),
-    app.getButton("Submit"),
-    app.getButton("Insert -"),
-  ]) {
-    await expect(part).toBeInViewport({ ratio: 1 });
-  }
-});
+for (const language of ["en", "ja"]) {
+  test.describe(`in ${language}`, () => {
+    test.use({ locale: language });
+
+    test("the longest task, the field and Submit fit above the keyboard of a 360×640 phone", async ({
+      app,
+    }) => {
+      const getPromptLength = (id) =>
+        stripMarkup(getPrompt(library.getQuestion(id), language)).length;
+      const [longestId] = listIds("exam:101", "command").sort(
+        (a, b) => getPromptLength(b) - getPromptLength(a),
+      );
+      app.language = language;
+      await startBookmarked(app, longestId, "commands");
+      await app.page.setViewportSize({ width: 360, height: 340 });
+      for (const part of [
+        app.getByRole("group", app.labels.session.question),
+        app.getField(),
+        app.getButton(app.labels.session.submit),
+      ]) {
+        await expect(part).toBeInViewport({ ratio: 1 });
+      }
+    });
+  });
+}
 
 test.describe("with a controlled clock", () => {
   test.use({ startTime: "2027-02-01T09:00:00" });

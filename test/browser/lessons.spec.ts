@@ -2,18 +2,42 @@ import { stripMarkup } from "@/lib/catalog/markup";
 import { questions } from "../support/bank";
 import { expect, startBookmarked, test } from "./fixtures";
 
+/** Timed inside the page, so that a busy test runner cannot stretch the gap. */
+function pressTwice(control, gapMs) {
+  return control.evaluate(async (button, delayMs) => {
+    const { x, y, width, height } = button.getBoundingClientRect();
+    button.click();
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    document.elementFromPoint(x + width / 2, y + height / 2).click();
+  }, gapMs);
+}
+
+test("a double tap on Done does not press the tab beneath it", async ({ app }) => {
+  await app.startLesson(1);
+  await app.answerQuestions([true]);
+  await app.getButton("Done").click({ trial: true });
+  await pressTwice(app.getButton("Done"), 150);
+  await expect(app.getByRole("heading", "Exam 101")).toBeVisible();
+});
+
+test("a saved session can be ended from Home, and its answers are kept", async ({
+  app,
+}) => {
+  await app.getStartButton().click();
+  await app.answerQuestions([false]);
+  await app.pressButton("Quit");
+  await app.pressButton("End session");
+  await app.getDialogButton("End session").click();
+  await expect(app.getButton("Resume –")).toBeDisabled();
+  await expect(app.getButton("Review 1")).toBeVisible();
+});
+
 test("two Submit taps 50 ms apart make one attempt and keep the feedback", async ({
   app,
 }) => {
   await app.startLesson(3);
   await app.enterAnswer(true);
-  // Timed inside the page, so that a busy test runner cannot stretch the gap.
-  await app.getButton("Submit").evaluate(async (button) => {
-    const { x, y, width, height } = button.getBoundingClientRect();
-    button.click();
-    await new Promise((resolve) => setTimeout(resolve, 50));
-    document.elementFromPoint(x + width / 2, y + height / 2).click();
-  });
+  await pressTwice(app.getButton("Submit"), 50);
   await expect(app.getButton("Next")).toBeEnabled();
   await expect(app.getByRole("heading", "1 / 3")).toBeVisible();
   await app.pressButton("Quit");
@@ -85,6 +109,14 @@ test("feedback has a note under each option", async ({ app }) => {
   const question = await app.submitAnswer(false);
   for (const note of question.optionNotesEn)
     await expect(app.getText(stripMarkup(note)).first()).toBeVisible();
+});
+
+test("on a short screen, feedback scrolls to the last marked option", async ({ app }) => {
+  await app.startLesson(1);
+  await app.enterAnswer(false);
+  await app.page.setViewportSize({ width: 360, height: 420 });
+  await app.pressButton("Submit");
+  await expect(app.getText(/^(Right|Your) answer$/).last()).toBeInViewport();
 });
 
 test("the study note opens from feedback and returns to it", async ({ app }) => {

@@ -111,12 +111,16 @@ test("locked and removed questions are not counted", () => {
   });
 });
 
-test("the pace spreads the unanswered questions over the days left", () => {
+test("the pace spreads what was unanswered this morning over the days left", () => {
   const context = createContext({
-    attempts: createAttempts(listIds("exam:102").slice(43)),
+    attempts: [
+      ...createAttempts(listIds("exam:102").slice(43), { day: "2027-01-01" }),
+      ...createAttempts(listIds("exam:102").slice(40)),
+    ],
   });
   expect(getStudyPace(context, "102", "2027-01-29")).toEqual({
     daysLeft: 21,
     newQuestionsPerDay: 3,
+    newQuestionsToday: 3,
   });
 });

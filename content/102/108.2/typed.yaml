@@ -269,7 +269,7 @@
   answers:
     - logger «opts:-t,--tag=backup¦«quote?:finished»»
   also:
-    - logger «-t ¦--tag ¦--tag=»«"backup" «finished¦"finished"»¦'backup' «finished¦'finished'»»
+    - logger «-t ¦--tag ¦--tag=»«quote:backup» «quote?:finished»
     - logger -t backup -- finished
     - echo «quote?:finished» | logger -t backup
     - echo finished | logger --tag« ¦=»backup

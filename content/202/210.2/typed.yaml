@@ -124,6 +124,7 @@
     - sssctl cache-expire «-E¦--everything»
   also:
     - /usr/sbin/sss_cache -E
+  undocumented: [cache-expire]
   sudo: true
   explanationEn: "`sss_cache` invalidates cached records, so that SSSD fetches them again at the next lookup. `-E` (everything) covers all kinds, while `-u` (user) and `-g` (group) take a single name."
   explanationJa: "`sss_cache` はキャッシュされたレコードを無効にし、次回の検索時に SSSD が取得し直すようにします。`-E`（everything）はすべての種類が対象で、`-u`（user）と `-g`（group）は名前を1つ指定します。"

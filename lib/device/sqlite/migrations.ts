@@ -46,6 +46,7 @@ export const MIGRATIONS: readonly string[] = [
     streak INTEGER NOT NULL,
     needsReview INTEGER NOT NULL,
     lastAnsweredAt INTEGER NOT NULL,
+    firstDay TEXT NOT NULL,
     lastDay TEXT NOT NULL,
     stability REAL NOT NULL,
     difficulty REAL NOT NULL,

@@ -47,6 +47,7 @@ export const stateTable = defineTable<QuestionState>("questionStates", {
   streak: "scalar",
   needsReview: "boolean",
   lastAnsweredAt: "scalar",
+  firstDay: "scalar",
   lastDay: "scalar",
   stability: "scalar",
   difficulty: "scalar",

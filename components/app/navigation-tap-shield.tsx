@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { usePathname } from "expo-router";
+
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
+
+function TapShield(): ReactElement | null {
+  const isGuarding = useDoubleTapGuard(true);
+  return isGuarding ? (
+    <View aria-hidden collapsable={false} className="absolute inset-0" />
+  ) : null;
+}
+
+/** Keeps the second half of a double tap from landing on the screen that the first half opened. */
+export function NavigationTapShield(): ReactElement {
+  return <TapShield key={usePathname()} />;
+}
