@@ -1,7 +1,9 @@
-import { useTranslation } from "react-i18next";
+import { createContext, use } from "react";
 
 import type { Language } from "@/types/content";
 
+export const LanguageContext = createContext<Language>("en");
+
 export function useLanguage(): Language {
-  return useTranslation().i18n.language === "ja" ? "ja" : "en";
+  return use(LanguageContext);
 }

@@ -3,6 +3,7 @@ import { Tabs } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { FreezeWhenHidden } from "@/components/app/freeze-when-hidden";
 import { Icon } from "@/components/ui/icon";
 import { usePalette } from "@/hooks/use-palette";
 
@@ -22,7 +23,9 @@ export default function TabsLayout(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Tabs
+      screenLayout={({ children }) => <FreezeWhenHidden>{children}</FreezeWhenHidden>}
       screenOptions={{
+        freezeOnBlur: true,
         headerShown: false,
         tabBarInactiveTintColor: palette["muted-foreground"],
         tabBarLabelPosition: "below-icon",

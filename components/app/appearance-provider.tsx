@@ -9,6 +9,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 
 import { PALETTES } from "@/constants/palette";
 import { useAppSelector } from "@/hooks/redux";
+import { LanguageContext } from "@/hooks/use-language";
 import { PaletteContext } from "@/hooks/use-palette";
 import { usePlatformAppearance } from "@/hooks/use-platform-appearance";
 import { i18n, resolveLanguage } from "@/lib/i18n";
@@ -53,7 +54,7 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactElemen
   return (
     <PaletteContext value={palette}>
       <ThemeProvider value={createNavigationTheme(resolvedScheme)}>
-        {children}
+        <LanguageContext value={language}>{children}</LanguageContext>
       </ThemeProvider>
       <StatusBar style={resolvedScheme === "dark" ? "light" : "dark"} />
     </PaletteContext>
