@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { findRefusal } from "@/lib/study/command-match";
 import type { TypedRefusal } from "@/lib/study/command-match";
-import { showToast } from "@/lib/toast";
+import { hideToast, showToast } from "@/lib/toast";
 import type { AnswerSubmission } from "./use-answer-submission";
 import { useLanguage } from "./use-language";
 import { useStopwatch } from "./use-stopwatch";
@@ -48,6 +48,7 @@ export function useDrillInput(
 
   function handleChangeText(): void {
     if (firstKeyMs.current === null) firstKeyMs.current = getElapsedMs();
+    if (refusal === "empty") hideToast();
     if (refusal) setRefusal(null);
   }
 

@@ -1,5 +1,4 @@
 import { useEffect, useLayoutEffect } from "react";
-import { colorScheme } from "nativewind";
 
 import type { PlatformAppearance } from "./use-platform-appearance";
 
@@ -15,8 +14,10 @@ export function usePlatformAppearance({
   resolvedScheme,
   language,
 }: PlatformAppearance): void {
-  // In a browser NativeWind draws "system" as light, so it gets the resolved scheme.
-  useLayoutEffect(() => colorScheme.set(resolvedScheme), [resolvedScheme]);
+  // The dev server injects the style sheet late, and until then `colorScheme.set` does nothing.
+  useLayoutEffect(() => {
+    document.documentElement.classList.toggle("dark", resolvedScheme === "dark");
+  }, [resolvedScheme]);
 
   useLayoutEffect(() => {
     document.documentElement.lang = language;

@@ -4,6 +4,7 @@ import { Platform, TextInput, useWindowDimensions, View } from "react-native";
 import { useTranslation } from "react-i18next";
 
 import { Text } from "@/components/ui/text";
+import { UnbrokenCode } from "@/components/ui/unbroken-code";
 import { COLUMN_WIDTH } from "@/constants/layout";
 import { usePalette } from "@/hooks/use-palette";
 import type { TypedQuestion } from "@/types/content";
@@ -94,7 +95,7 @@ export function TerminalField({
           numberOfLines={3}
           className="pr-3 pt-2"
         >
-          {text}
+          <UnbrokenCode code={text} />
         </Text>
       )}
       <View className="flex-row items-center gap-2">

@@ -1,5 +1,5 @@
 import { diffArrays } from "diff/lib/diff/array.js";
-import { closest } from "fastest-levenshtein";
+import { closest, distance } from "fastest-levenshtein";
 
 import { splitInlineCode } from "@/lib/catalog/markup";
 import type { TypedQuestion } from "@/types/content";
@@ -58,7 +58,11 @@ function findNearestAnswer(
     const answers = acceptedAnswers.filter(matchesSlip);
     if (answers.length > 0) return { answer: closest(command, answers), slip };
   }
-  return { answer: closest(command, acceptedAnswers), slip: null };
+  const nearest = closest(command, acceptedAnswers);
+  // Input that resembles no spelling is compared with the form to learn, not with a rare one.
+  const isUnrelated =
+    distance(command, nearest) > Math.max(command.length, nearest.length) / 2;
+  return { answer: isUnrelated ? acceptedAnswers[0] : nearest, slip: null };
 }
 
 /** Compares a wrong input with the accepted answer that is nearest to it. */

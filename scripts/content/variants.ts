@@ -3,7 +3,7 @@ import { spellOperators } from "./operator-variants";
 import { getCartesianProduct, getPermutations, spellOptions } from "./option-variants";
 import type { TypedItem } from "./schema";
 
-export const MAX_VARIANT_COUNT = 200;
+const MAX_VARIANT_COUNT = 200;
 
 /** Splits at the separators that are outside every nested group. */
 function splitEntries(body: string): string[] {

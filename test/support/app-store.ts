@@ -5,7 +5,7 @@ import { selectSessionRecord } from "@/store/slices/sessionsSlice";
 import { saveSession, startSession, submitAnswer } from "@/store/slices/sessionThunks";
 import { getGiven } from "./bank";
 
-export function flushTimers() {
+function flushTimers() {
   return new Promise((resolve) => setTimeout(resolve));
 }
 

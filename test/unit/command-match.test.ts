@@ -134,6 +134,11 @@ describe("comparison with the nearest answer", () => {
     ]);
   });
 
+  test("compares unrelated input with the form to learn", () => {
+    const { nearest } = compareWithNearestAnswer("no idea about this table", drill);
+    expect(nearest.map(({ text }) => text).join("")).toBe("df -h /var");
+  });
+
   test("does not mark stray spaces or full-width forms", () => {
     expect(
       listDifferences(compareWithNearestAnswer(" ｄｆ  ーｉ /var ", drill).typed),

@@ -30,7 +30,7 @@ export interface Sandbox {
   close(): void;
 }
 
-export function findMissingRequirements(): string[] {
+function findMissingRequirements(): string[] {
   const missing: string[] = [];
   if (process.platform !== "linux" || process.getuid?.() !== 0) {
     missing.push("root on Linux, to map the sandbox to unprivileged ids");
