@@ -1,13 +1,5 @@
 # Records three boots with the real systemd-journald, for the journalctl checks.
 
-wait_until() {
-  for _ in $(seq 400); do
-    "$@" >/dev/null 2>&1 && return
-    sleep 0.05
-  done
-  fail_assertion "timeout waiting for: $*"
-}
-
 has_journal_message() { journalctl --merge --output=cat | grep -qx "$1"; }
 
 record_boot() {

@@ -177,13 +177,8 @@
   explanationJa: "`wall`（write to all）は、引数または標準入力の内容を、送信者を示す見出し付きで全員に送ります。`mesg n` で受信を拒否しているユーザーに届けられるのは root だけです。"
   run:
     setup: |
-      wait_until() {
-        for _ in $(seq 60); do
-          "$@" && return
-          sleep 0.05
-        done
-        fail_assertion "timeout waiting for: $*"
-      }
+      # The run with no answer waits for the whole timeout.
+      WAIT_TIMEOUT_SECONDS=5
       mkfifo terminal_name
       script -qfc 'tty > terminal_name; exec sleep infinity' terminal.log > /dev/null 2>&1 &
       read -r terminal < terminal_name

@@ -644,7 +644,7 @@
   run:
     setup: |
       source /fixtures/helpers.sh
-      configure_mail_host
+      write_postfix_config
       mkdir /srv/volume
       mount -t tmpfs -o size=640k tmpfs /srv/volume
       head -c 576K /dev/zero >/srv/volume/data

@@ -5,12 +5,8 @@ create_script() {
   chmod +x "$1"
 }
 
-configure_mail_host() {
+write_postfix_config() {
   echo 'myhostname = mail.example.com' >/etc/postfix/main.cf
-  # Postfix commands wait for a configuration file whose modification time is too recent.
-  touch -d '1 hour ago' /etc/postfix/main.cf
+  backdate_postfix_config
 }
-
-# While Postfix is stopped, submitted messages stay in the maildrop directory.
-print_submitted_messages() { find /var/spool/postfix/maildrop -type f -exec postcat {} +; }
 HELPERS

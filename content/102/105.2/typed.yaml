@@ -138,7 +138,7 @@
   run:
     setup: |
       source /fixtures/helpers.sh
-      configure_mail_host
+      write_postfix_config
       create_script backup 'echo started; exit 1'
       echo 'disk full' >err.log
     assert: |

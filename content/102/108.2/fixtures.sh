@@ -1,14 +1,6 @@
 # Records a journal of three boots with the real systemd-journald.
 
 cat >/fixtures/helpers.sh <<'HELPERS'
-wait_until() {
-  local deadline=$((SECONDS + 30))
-  until "$@"; do
-    ((SECONDS < deadline)) || fail_assertion "timeout after 30 s: $*"
-    sleep 0.02
-  done
-}
-
 set_machine_id() { echo 5f1c0de2a7b94c3e8d6a41b07e92c358 >/etc/machine-id; }
 
 # Arguments are NAME=VALUE environment variables for the daemon. Sets journald_pid.

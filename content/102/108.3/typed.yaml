@@ -102,7 +102,7 @@
       configure_mail_host
       # A deferred transport delivers only when the queue is flushed.
       postconf -e defer_transports=local
-      touch -d '1 hour ago' /etc/postfix/main.cf
+      backdate_postfix_config
       start_postfix
       send_test_message alice
     assert: |

@@ -213,7 +213,8 @@
   run:
     assert: |
       expect_match '^[0-9:]+ +all +[0-9]'
-      expect_match '^[0-9:]+ +0 +[0-9]'
+      cpu_ids=$(grep -oP '^cpu\K[0-9]+' /proc/stat)
+      for cpu_id in $cpu_ids; do expect_match "^[0-9:]+ +$cpu_id +[0-9]"; done
       expect_no_match intr/s
 
 - id: 200.1-top-threads-of-process

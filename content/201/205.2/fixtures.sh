@@ -3,7 +3,6 @@ cat > /fixtures/network.sh <<'SCRIPT'
 echo 'hosts: files' > /etc/nsswitch.conf
 # nmap skips its own DNS query, and the timeout, for addresses in /etc/hosts.
 printf '192.168.1.%s peer\n' 1 20 21 22 23 >> /etc/hosts
-run_on_peer() { nsenter --net=/run/netns/peer "$@"; }
 ip -batch - <<'BATCH'
 netns add peer
 link add eth0 type veth peer name peer0 netns peer
@@ -30,14 +29,6 @@ link set eth0 up
 link set eth1 up
 route add default via 192.168.1.1
 BATCH
-
-wait_until() {
-  for _ in {1..500}; do
-    if "$@"; then return 0; fi
-    sleep 0.02
-  done
-  return 1
-}
 SCRIPT
 
 # Opens a TCP connection to port 22 of each address in the arguments, or the listener without any.

@@ -1,23 +1,7 @@
 # Connects eth0 to a peer namespace that owns every address the checks send to.
 cat > /fixtures/network.sh <<'SCRIPT'
 echo 'hosts: files' > /etc/nsswitch.conf
-run_on_peer() { nsenter --net=/run/netns/peer "$@"; }
-ip netns add peer
-ip link add eth0 type veth peer name peer0 netns peer
-run_on_peer ip -batch - <<'BATCH'
-address add 192.168.1.1/24 dev peer0
-address add 192.168.1.254/24 dev peer0
-address add 192.0.2.80/32 dev peer0
-address add 2001:db8::1/64 dev peer0 nodad
-link set lo up
-link set peer0 up
-BATCH
-ip -batch - <<'BATCH'
-address add 192.168.1.10/24 dev eth0
-address add 2001:db8::10/64 dev eth0 nodad
-link set eth0 up
-route add default via 192.168.1.1
-BATCH
+create_peer_network
 SCRIPT
 
 # Leaves one established connection to port 8080 of loopback, and one that the client has closed.

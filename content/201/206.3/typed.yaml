@@ -16,13 +16,8 @@
   explanationJa: util-linux の `wall` では、`-g`（group）で送信先を特定のグループのメンバーに限定します。メッセージは、引数、ファイル、標準入力のいずれでも渡せます。
   run:
     setup: |
-      wait_until() {
-        for _ in $(seq 100); do
-          "$@" && return
-          sleep 0.05
-        done
-        fail_assertion "timeout waiting for: $*"
-      }
+      # The run with no answer waits for the whole timeout.
+      WAIT_TIMEOUT_SECONDS=7
       open_session() {
         local user=$1 terminal
         mkfifo "$user.fifo"

@@ -180,7 +180,7 @@
     script: rndc status
     assert: |
       expect_match 'connection to remote host closed' "$ERR"
-      wait_for_log 'bad auth'
+      wait_for_log 'bad auth' "$NAMED_LOG"
 
 - id: 207.1-failed-reload-state
   area: applying changes by reload
@@ -574,7 +574,7 @@
       rndc freeze
       sed -i 's/2025031001/2025031002/' /var/named/dyn.example.com.zone
       rndc thaw
-    assert: wait_for_log 'dyn.example.com/IN. loaded serial 2025031002'
+    assert: wait_for_log 'dyn.example.com/IN. loaded serial 2025031002' "$NAMED_LOG"
 
 - id: 207.1-stop-and-save-updates
   area: BIND 9 setup, tools

@@ -21,28 +21,9 @@ CONFIG
 rndc-confgen -a -c /fixtures/rndc.key
 
 cat > /fixtures/named.sh <<'SCRIPT'
-NAMED_LOG=/var/named/named.log
-
-install -d -o bind /var/named /run/named
-install -o bind -m 600 /fixtures/rndc.key /etc/bind/
-cp /fixtures/named.conf /etc/bind/
+install_named_config
 cp /fixtures/example.com.zone /var/named/
 ln -s bind/named.conf /etc/named.conf
-
-# Polls NAMED_LOG for pattern, with a timeout of about 20 seconds.
-wait_for_log() {
-  local pattern=$1
-  for _ in {1..1000}; do
-    if grep -qs -- "$pattern" "$NAMED_LOG"; then return; fi
-    sleep 0.02
-  done
-  fail_assertion "timeout waiting for $NAMED_LOG to match: $pattern"
-}
-
-start_named() {
-  named -u bind -n 1 -L "$NAMED_LOG"
-  wait_for_log 'running$'
-}
 
 # Declares zone_name with the file zone_name.zone, a copy of the example.com data.
 add_zone() {

@@ -56,7 +56,7 @@
       touch -d '+1 minute' /var/named/example.com.zone
     assert: |
       expect_output 'zone reload queued'
-      wait_for_log 'loaded serial 2025031002'
+      wait_for_log 'loaded serial 2025031002' "$NAMED_LOG"
 
 - id: 207.1-rndc-reconfig
   area: applying changes by reload
@@ -77,7 +77,7 @@
       add_zone example.org
     assert: |
       expect_match 'scheduled loading new zones' "$NAMED_LOG"
-      wait_for_log 'example.org/IN. loaded serial'
+      wait_for_log 'example.org/IN. loaded serial' "$NAMED_LOG"
 
 - id: 207.1-rndc-status
   area: BIND 9 setup, tools
@@ -147,7 +147,7 @@
     setup: *start_named
     assert: |
       test -f /var/named/named_dump.db
-      wait_for_log 'dumpdb complete'
+      wait_for_log 'dumpdb complete' "$NAMED_LOG"
       expect_match 'Cache dump' /var/named/named_dump.db
       expect_no_match 'Zone dump' /var/named/named_dump.db
 

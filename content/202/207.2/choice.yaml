@@ -25,7 +25,7 @@
     setup: |
       source /fixtures/named.sh
       echo "$KEY" >> /var/named/db.example
-      start_named
+      start_named -4
     script: host -t mx example.com 127.0.0.1
     assert: expect_match 'handled by 10 mail.example.com.example.com.$'
 
@@ -92,7 +92,7 @@
   run:
     setup: |
       source /fixtures/named.sh
-      start_named
+      start_named -4
     script: dig @127.0.0.1 +noall +authority shop.example.com
     assert: expect_match '^example.com.\s+300\s+IN\s+SOA'
 
@@ -332,7 +332,7 @@
       source /fixtures/named.sh
       cp "$LISTING" /var/named/db.rev
       echo 'zone "2.0.192.in-addr.arpa" { type master; file "db.rev"; };' >> /etc/bind/named.conf
-      start_named
+      start_named -4
     script: dig @127.0.0.1 +short -x 192.0.2.25
 
 - id: 207.2-ipv6-forward-and-reverse
@@ -426,7 +426,7 @@
     setup: |
       source /fixtures/named.sh
       printf 'lab IN NS ns1.lab\nns1.lab IN A 192.0.2.54\n' >> /var/named/db.example
-      start_named
+      start_named -4
     script: dig @127.0.0.1 +norecurse pc1.lab.example.com
     assert: |
       expect_match 'flags: qr; QUERY: 1, ANSWER: 0, AUTHORITY: 1, ADDITIONAL: 2'

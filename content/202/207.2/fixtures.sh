@@ -30,42 +30,12 @@ zone "example.com" { type master; file "db.example"; };
 CONFIG
 
 cat > /fixtures/named.sh <<'SCRIPT'
-NAMED_LOG=/var/named/named.log
-
-install -d -o bind /var/named /run/named
-install -o bind -m 600 /fixtures/rndc.key /etc/bind/
-cp /fixtures/named.conf /etc/bind/
+install_named_config
 cp /fixtures/db.example /var/named/
-
-# Polls NAMED_LOG for pattern, with a timeout of about 20 seconds.
-wait_for_log() {
-  local pattern=$1
-  for _ in {1..1000}; do
-    if grep -qs -- "$pattern" "$NAMED_LOG"; then return; fi
-    sleep 0.02
-  done
-  fail_assertion "timeout waiting for $NAMED_LOG to match: $pattern"
-}
-
-# Assigns the addresses of ns1 and ns2 to a veth link inside the sandbox.
-assign_server_addresses() {
-  ip -batch - <<'COMMANDS'
-link add eth0 type veth peer name peer0
-address add 192.0.2.53/32 dev eth0
-address add 192.0.2.54/32 dev eth0
-link set peer0 up
-link set eth0 up
-COMMANDS
-}
-
-start_named() {
-  named -4 -u bind -n 1 -L "$NAMED_LOG"
-  wait_for_log 'running$'
-}
 
 # Appends the item's listing to the example.com zone and serves it.
 serve_listing() {
   cat "$LISTING" >> /var/named/db.example
-  start_named
+  start_named -4
 }
 SCRIPT

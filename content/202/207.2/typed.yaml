@@ -76,8 +76,8 @@
   run:
     setup: &start_named_on_veth |
       source /fixtures/named.sh
-      assign_server_addresses
-      start_named
+      add_veth_addresses 192.0.2.53 192.0.2.54
+      start_named -4
     assert: |
       expect_match 'XFR size: 6 records'
       expect_match 'SERVER: 192.0.2.53#53'
@@ -159,7 +159,7 @@
   run:
     setup: |
       source /fixtures/named.sh
-      start_named
+      start_named -4
     assert: |
       expect_match '^files: db.example'
       expect_match '^serial: 2025031001'

@@ -40,16 +40,4 @@ install_server_files() {
   install -m 644 /fixtures/{named.conf,xfer.key} "$root_directory/etc/bind/"
   install -m 644 /fixtures/db.example.signed "$root_directory/var/named/"
 }
-
-# Starts named and polls its log until the zone is served, with a timeout of about 20 seconds.
-start_named() {
-  local log_file=/var/named/named.log
-  install_server_files
-  named -u bind -n 1 -L "$log_file"
-  for _ in {1..1000}; do
-    if grep -qs 'running$' "$log_file"; then return; fi
-    sleep 0.02
-  done
-  fail_assertion "timeout waiting for $log_file to match: running"
-}
 SCRIPT

@@ -95,6 +95,7 @@
   run:
     setup: |
       source /fixtures/named.sh
+      install_server_files
       start_named
     assert: |
       expect_match '^www.example.com.\s+3600\s+IN\s+A\s'
@@ -118,6 +119,7 @@
   run:
     setup: |
       source /fixtures/named.sh
+      install_server_files
       start_named
       cp /fixtures/xfer.key .
     assert: expect_match 'XFR size'

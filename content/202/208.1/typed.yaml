@@ -30,11 +30,12 @@
     setup: &start_and_suspend_apache |
       source /fixtures/apache.sh
       start_apache
-      suspend_apache
+      apache_pid=$(</run/apache2/apache2.pid)
+      suspend_process "$apache_pid"
     assert: |
-      expect_pending_signal
-      resume_apache
-      wait_for_log 'Doing graceful restart'
+      expect_pending_signal "$apache_pid"
+      resume_process "$apache_pid"
+      wait_for_log 'Doing graceful restart' "$APACHE_LOG"
 
 - id: 208.1-apachectl-graceful-stop
   area: Apache 2.4 setup, tools
@@ -51,9 +52,9 @@
   run:
     setup: *start_and_suspend_apache
     assert: |
-      expect_pending_signal
-      resume_apache
-      wait_for_log 'shutting down gracefully'
+      expect_pending_signal "$apache_pid"
+      resume_process "$apache_pid"
+      wait_for_log 'shutting down gracefully' "$APACHE_LOG"
 
 - id: 208.1-apachectl-dump-virtual-hosts
   area: name-based, IP-based virtual hosts

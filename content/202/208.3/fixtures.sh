@@ -1,4 +1,6 @@
 cat > /fixtures/squid.sh <<'SCRIPT'
+SQUID_LOG=/var/log/squid/cache.log
+
 # Squid creates its shared memory segments as the user proxy.
 chmod 1777 /dev/shm
 
@@ -10,43 +12,20 @@ pinger_enable off
 max_filedescriptors 1024
 CONFIG
 
-# Polls cache.log for pattern, with a timeout of about 20 seconds.
-wait_for_log() {
-  local pattern=$1
-  for _ in {1..1000}; do
-    if grep -qs -- "$pattern" /var/log/squid/cache.log; then return; fi
-    sleep 0.02
-  done
-  fail_assertion "timeout waiting for cache.log to match: $pattern"
-}
-
 start_squid() {
   squid -N &
   squid_pid=$!
-  wait_for_log 'Accepting HTTP'
+  wait_for_log 'Accepting HTTP' "$SQUID_LOG"
 }
-
-# A stopped process keeps signals pending, so a missing signal fails without a timeout.
-suspend_squid() {
-  kill -STOP "$squid_pid"
-  until grep -q stopped "/proc/$squid_pid/status"; do sleep 0.01; done
-}
-
-expect_pending_signal() { expect_no_match '^ShdPnd:\s+0+$' "/proc/$squid_pid/status"; }
-
-resume_squid() { kill -CONT "$squid_pid"; }
 
 install_listing() { cat "$LISTING" >> /etc/squid/squid.conf; }
 
 # Starts a web server and maps the given host names to the loopback address.
 start_origin_server() {
   echo "127.0.0.1 $*" >> /etc/hosts
+  # Debian's default, auto, starts one worker for each core.
+  sed -i 's/^worker_processes .*/worker_processes 1;/' /etc/nginx/nginx.conf
   nginx
-}
-
-add_veth_addresses() {
-  ip link add eth0 up type veth peer name eth1
-  for address in "$@"; do ip address add "$address/32" dev eth0; done
 }
 
 get_status() { curl --silent --proxy 127.0.0.1:3128 --output /dev/null --write-out '%{http_code}' "$@"; }

@@ -32,11 +32,11 @@
     setup: &start_and_suspend_squid |
       source /fixtures/squid.sh
       start_squid
-      suspend_squid
+      suspend_process "$squid_pid"
     assert: |
-      expect_pending_signal
-      resume_squid
-      wait_for_log 'Reconfiguring Squid Cache'
+      expect_pending_signal "$squid_pid"
+      resume_process "$squid_pid"
+      wait_for_log 'Reconfiguring Squid Cache' "$SQUID_LOG"
 
 - id: 208.3-squid-rotate
   area: Squid 3 setup, tools
@@ -55,9 +55,9 @@
   run:
     setup: *start_and_suspend_squid
     assert: |
-      expect_pending_signal
-      resume_squid
-      wait_for_log logfileRotate
+      expect_pending_signal "$squid_pid"
+      resume_process "$squid_pid"
+      wait_for_log logfileRotate "$SQUID_LOG"
 
 - id: 208.3-squid-create-cache-directories
   area: Squid 3 setup, tools

@@ -214,7 +214,7 @@
       echo 'server { root /srv/www; }' > /etc/nginx/conf.d/site.conf
       start_nginx
       expect_failure curl -sf http://127.0.0.1/files/
-      wait_for_log 'directory index of "/srv/www/files/" is forbidden'
+      wait_for_log 'directory index of "/srv/www/files/" is forbidden' "$NGINX_LOG"
       create_files /srv/www/files/index.html
     script: curl -sf http://127.0.0.1/files/
     assert: expect_output /srv/www/files/index.html

@@ -1,4 +1,6 @@
 cat > /fixtures/nginx.sh <<'SCRIPT'
+NGINX_LOG=/var/log/nginx/error.log
+
 cat > /etc/nginx/nginx.conf <<'CONFIG'
 user www-data;
 pid /run/nginx.pid;
@@ -7,19 +9,9 @@ events {}
 http { include /etc/nginx/conf.d/*.conf; }
 CONFIG
 
-# Polls error.log for pattern, with a timeout of about 20 seconds.
-wait_for_log() {
-  local pattern=$1
-  for _ in {1..1000}; do
-    if grep -qs -- "$pattern" /var/log/nginx/error.log; then return; fi
-    sleep 0.02
-  done
-  fail_assertion "timeout waiting for error.log to match: $pattern"
-}
-
 start_nginx() {
   nginx
-  wait_for_log 'start worker process '
+  wait_for_log 'start worker process ' "$NGINX_LOG"
 }
 
 install_listing() { cp "$LISTING" /etc/nginx/conf.d/site.conf; }

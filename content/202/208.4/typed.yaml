@@ -52,7 +52,7 @@
       start_nginx
     assert: |
       expect_match 'signal process started' "$ERR"
-      wait_for_log reconfiguring
+      wait_for_log reconfiguring "$NGINX_LOG"
 
 - id: 208.4-nginx-quit
   area: Nginx configuration structure
@@ -71,7 +71,7 @@
     setup: *start_nginx
     assert: |
       expect_match 'signal process started' "$ERR"
-      wait_for_log 'gracefully shutting down'
+      wait_for_log 'gracefully shutting down' "$NGINX_LOG"
 
 - id: 208.4-nginx-reopen-logs
   area: Nginx configuration structure
@@ -90,7 +90,7 @@
     setup: *start_nginx
     assert: |
       expect_match 'signal process started' "$ERR"
-      wait_for_log 'reopening logs'
+      wait_for_log 'reopening logs' "$NGINX_LOG"
 
 - id: 208.4-nginx-build-options
   area: Nginx configuration structure

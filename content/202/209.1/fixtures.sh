@@ -26,19 +26,17 @@ mkdir -m 777 /srv/docs
 echo draft > /srv/docs/plan.txt
 echo upload > upload.txt
 
-wait_until() {
-  timeout 20 sh -c "until $1; do sleep 0.02; done" &> /dev/null
-}
+is_smbd_listening() { ss -ltn | grep -q :445; }
 
 start_smbd() {
   smbd -D
-  wait_until 'ss -ltn | grep :445'
+  wait_until is_smbd_listening
 }
 
 # Keeps a session of aya connected to docs, with plan.txt open.
 open_client_session() {
   smbclient //fs1/docs -U aya%secret -c 'open plan.txt; mkdir ready; notify ready' &> /dev/null &
-  wait_until 'test -d /srv/docs/ready'
+  wait_until test -d /srv/docs/ready
 }
 
 upload_file() {

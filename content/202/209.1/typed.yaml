@@ -243,7 +243,7 @@
       ip address add 192.168.1.30/32 dev eth0
       ip link set eth0 up
       nmbd -D --option=interfaces=192.168.1.30/32
-      wait_until 'nmblookup -U 192.168.1.30 OFFICE'
+      wait_until nmblookup -U 192.168.1.30 OFFICE
     assert: expect_match 'OFFICE +<00> - <GROUP>'
 
 - id: 209.1-nmblookup-master-browser

@@ -1,14 +1,7 @@
-cat > /fixtures/slapd.conf <<'CONFIG'
-include /etc/ldap/schema/core.schema
-include /etc/ldap/schema/cosine.schema
-include /etc/ldap/schema/inetorgperson.schema
-modulepath /usr/lib/ldap
-moduleload back_mdb
-database mdb
-suffix dc=example,dc=com
+write_slapd_config /fixtures/slapd.conf
+cat >> /fixtures/slapd.conf <<'CONFIG'
 rootdn cn=admin,dc=example,dc=com
 rootpw secret
-directory /var/lib/ldap
 access to attrs=userPassword by self write by anonymous auth
 access to * by * read
 CONFIG

@@ -217,7 +217,7 @@
     setup: *running-server
     script: |
       printf 'dn: cn=config\nchangetype: modify\nreplace: olcLogLevel\nolcLogLevel: stats\n' |
-        modify_as_admin
+        modify_entries_as_admin
     assert: expect_equal "$STATUS" 50
 
 - id: 210.4-root-dn-powers
@@ -256,7 +256,7 @@
     setup: *running-server
     script: |
       grep '^olcAccess' "$LISTING" | replace_access_rules
-      printf 'dn: ou=staff,dc=example,dc=com\nobjectClass: organizationalUnit\n' | modify_as_admin -a
+      printf 'dn: ou=staff,dc=example,dc=com\nobjectClass: organizationalUnit\n' | modify_entries_as_admin -a
     assert: |
       ldapsearch -x -b ou=staff,dc=example,dc=com
       expect_failure ldapsearch -x -b cn=admin,dc=example,dc=com
@@ -526,7 +526,7 @@
       printf 'dn: %s,dc=example,dc=com\nobjectClass: %s\n\n' \
         ou=staff organizationalUnit \
         ou=tokyo,ou=staff organizationalUnit \
-        uid=rin,ou=tokyo,ou=staff account | modify_as_admin -a
+        uid=rin,ou=tokyo,ou=staff account | modify_entries_as_admin -a
     assert: expect_equal "$STATUS" 0
 
 - id: 210.4-root-dse
@@ -590,7 +590,7 @@
   run:
     setup: *running-server
     script: |
-      modify_as_admin -f "$LISTING" > /dev/null
+      modify_entries_as_admin -f "$LISTING" > /dev/null
       ldapsearch -x -LLL uid=aya | grep -c '^mail:'
 
 - id: 210.4-missing-separator
@@ -626,10 +626,10 @@
   explanationJa: LDIF では、レコードどうしを空行で、1つの変更レコード内の操作どうしをハイフンだけの行で区切ります。同じレコード内の操作はまとめて適用され、すべて成功するか、すべて失敗するかのどちらかです。
   run:
     setup: *running-server
-    script: modify_as_admin -f "$LISTING"
+    script: modify_entries_as_admin -f "$LISTING"
     assert: |
       expect_match 'wrong attributeType at line 5' "$ERR"
-      sed '5i -' "$LISTING" | modify_as_admin
+      sed '5i -' "$LISTING" | modify_entries_as_admin
 
 - id: 210.4-modrdn-keep-old
   area: LDIF change records
@@ -663,7 +663,7 @@
   run:
     setup: *running-server
     script: |
-      modify_as_admin -f "$LISTING" > /dev/null
+      modify_entries_as_admin -f "$LISTING" > /dev/null
       ldapsearch -x -LLL sn=Mori uid
     assert: |
       expect_output $'dn: uid=kmori,ou=people,dc=example,dc=com\nuid: ken\nuid: kmori'
@@ -765,10 +765,10 @@
   explanationJa: どのエントリにも、それが何であるかを表す構造型（STRUCTURAL）のクラスが1つ必要です。`posixAccount` などの補助型（AUXILIARY）は、属性を付け加えるだけです。ログイン用のアカウントは通常、`account` か `inetOrgPerson` を基にします。
   run:
     setup: *running-server
-    script: modify_as_admin -a -f "$LISTING"
+    script: modify_entries_as_admin -a -f "$LISTING"
     assert: |
       expect_match 'no structural object class provided' "$ERR"
-      { cat "$LISTING"; echo "$KEY"; } | modify_as_admin -a
+      { cat "$LISTING"; echo "$KEY"; } | modify_entries_as_admin -a
 
 - id: 210.4-read-attribute-type
   area: OIDs, attributes, object classes

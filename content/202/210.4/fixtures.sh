@@ -27,16 +27,7 @@ LDIF
 slapadd -l /fixtures/data.ldif
 cp -r /etc/ldap/slapd.d /var/lib/ldap/data.mdb /fixtures/
 
-cat > /fixtures/slapd.conf <<'CONFIG'
-include /etc/ldap/schema/core.schema
-include /etc/ldap/schema/cosine.schema
-include /etc/ldap/schema/inetorgperson.schema
-modulepath /usr/lib/ldap
-moduleload back_mdb
-database mdb
-suffix dc=example,dc=com
-directory /var/lib/ldap
-CONFIG
+write_slapd_config /fixtures/slapd.conf
 
 # slapd.conf defines no index, so only the entry added through cn=config is indexed.
 rm /var/lib/ldap/*
@@ -57,13 +48,9 @@ cp -r /fixtures/slapd.d /etc/ldap/
 cp /fixtures/data.mdb /var/lib/ldap/
 export LDAPURI=ldapi:/// LDAPBASE=dc=example,dc=com
 
-wait_for_slapd() {
-  timeout 5 sh -c 'until ldapwhoami -x -H ldapi:///; do sleep 0.01; done' &> /dev/null
-}
-
 start_slapd() {
   slapd -h ldapi:///
-  wait_for_slapd
+  wait_until ldapwhoami -x -H ldapi:/// &> /dev/null
 }
 
 # Gives the files to the daemon's account, which is openldap on Debian and ldap on Red Hat systems.
@@ -72,7 +59,7 @@ prepare_daemon_accounts() {
   getent passwd openldap | sed 's/^openldap:x/ldap:*/' >> /etc/passwd
 }
 
-modify_as_admin() {
+modify_entries_as_admin() {
   ldapmodify -x -D cn=admin,dc=example,dc=com -w secret "$@"
 }
 

@@ -188,7 +188,7 @@
       source /fixtures/helpers.sh
       configure_mail_host
       cat "$LISTING" >>/etc/postfix/master.cf
-      backdate_config
+      backdate_postfix_config
     script: postconf -P '*/inet/smtpd_tls_security_level'
     assert: expect_output 'submission/inet/smtpd_tls_security_level = encrypt'
 
@@ -501,7 +501,7 @@
       configure_mail_host
       postconf -e virtual_alias_domains=example.org virtual_alias_maps=texthash:/etc/postfix/virtual
       cp "$LISTING" /etc/postfix/virtual
-      backdate_config
+      backdate_postfix_config
       start_postfix
     script: echo "test body" | sendmail info@example.org
     assert: |

@@ -1,30 +1,15 @@
 # Prepares a Postfix that listens on loopback, delivers locally and defers all remote mail.
 
 cat >/fixtures/helpers.sh <<'HELPERS'
-wait_until() {
-  local deadline=$((SECONDS + 30))
-  until "$@"; do
-    ((SECONDS < deadline)) || fail_assertion "timeout after 30 s: $*"
-    sleep 0.02
-  done
-}
-
-configure_mail_host() { tar -xpf /fixtures/mail-host.tar -C /; }
-
-# Postfix commands wait for a file whose modification time is too recent.
-backdate_config() { find /etc/postfix -maxdepth 1 -type f -exec touch -d '1 hour ago' {} +; }
-
 append_main_cf() {
   cat "$1" >>/etc/postfix/main.cf
-  backdate_config
+  backdate_postfix_config
 }
 
 get_parameter() {
-  backdate_config
+  backdate_postfix_config
   postconf -h "$1"
 }
-
-start_postfix() { /usr/lib/postfix/sbin/master -w; }
 
 # Installs 4F2A1C and 7B3D9E in the deferred queue and 9C5E2B in the hold queue.
 populate_queue() {
@@ -58,9 +43,9 @@ smtpd_tls_cert_file = /etc/ssl/certs/ssl-cert-snakeoil.pem
 smtpd_tls_key_file = /etc/ssl/private/ssl-cert-snakeoil.key
 CONFIG
 echo 'info@example.org aya' >/etc/postfix/virtual
-backdate_config
+backdate_postfix_config
 postconf -F '*/*/chroot=n'
-backdate_config
+backdate_postfix_config
 newaliases
 tar -cf /fixtures/mail-host.tar -C / etc/passwd etc/group etc/nsswitch.conf etc/aliases.db \
   etc/postfix/main.cf etc/postfix/master.cf etc/postfix/virtual

@@ -40,7 +40,7 @@
       source /fixtures/helpers.sh
       configure_mail_host
       postconf -e message_size_limit=30000000
-      backdate_config
+      backdate_postfix_config
     assert: |
       expect_match '^(message_size_limit = )?10240000$'
       expect_equal "$(wc -l <"$OUT")" 1

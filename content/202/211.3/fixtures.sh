@@ -21,14 +21,6 @@ tar -cf /fixtures/dovecot-host.tar -C / home/aya etc/passwd etc/group etc/doveco
   etc/dovecot/dovecot.conf
 
 cat >/fixtures/helpers.sh <<'HELPERS'
-wait_until() {
-  local deadline=$((SECONDS + 30))
-  until "$@"; do
-    ((SECONDS < deadline)) || fail_assertion "timeout after 30 s: $*"
-    sleep 0.02
-  done
-}
-
 configure_dovecot() { tar -xpf /fixtures/dovecot-host.tar -C /; }
 
 start_dovecot() {

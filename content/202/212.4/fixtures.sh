@@ -1,12 +1,7 @@
 # Assigns the scan target web1 to a veth link of the sandbox.
 # The hosts entry spares nmap a reverse DNS timeout.
 cat > /fixtures/create-target.sh <<'SCRIPT'
-ip -batch - <<'COMMANDS'
-link add eth0 type veth peer name eth1
-link set eth0 up
-link set eth1 up
-address add 192.0.2.10/32 dev eth0
-COMMANDS
+add_veth_addresses 192.0.2.10
 echo '192.0.2.10 web1' >> /etc/hosts
 echo 'hosts: files' > /etc/nsswitch.conf
 
