@@ -12,3 +12,4 @@ jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
   useReducedMotion: () => false,
 }));
+jest.mock("expo-navigation-bar", () => ({ setStyle: jest.fn() }));
