@@ -221,7 +221,11 @@ export class AppDriver {
   }
 
   async restoreHistory(history: ProgressHistory): Promise<void> {
-    await this.chooseBackupFile(Buffer.from(createBackupText(history)));
+    await this.restoreBackup(Buffer.from(createBackupText(history)));
+  }
+
+  async restoreBackup(file: string | Buffer): Promise<void> {
+    await this.chooseBackupFile(file);
     await this.getDialogButton(this.labels.backup.confirm).click();
     await this.getText(this.labels.backup.restored).waitFor();
   }

@@ -70,7 +70,14 @@ export function createSqliteProgressStore(
       enqueueTransaction((database) => setBookmark(database, questionId, isBookmarked)),
     readHistory: (onProgress) =>
       enqueueTask((database) => readHistory(database, onProgress)),
-    replaceHistory: (history, onProgress) =>
-      enqueueTransaction((database) => replaceHistory(database, history, onProgress)),
+    async replaceHistory(history, onProgress) {
+      await enqueueTransaction((database) =>
+        replaceHistory(database, history, onProgress),
+      );
+      // The next launch would read the whole log again. The history is stored even if this fails.
+      await Promise.allSettled([
+        enqueueTask((database) => database.execAsync("PRAGMA wal_checkpoint(TRUNCATE)")),
+      ]);
+    },
   };
 }
