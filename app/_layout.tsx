@@ -12,7 +12,7 @@ import { AppearanceProvider } from "@/components/app/appearance-provider";
 import { ConfirmProvider } from "@/components/app/confirm-provider";
 import { RenderErrorScreen } from "@/components/app/fault-screens";
 import { LaunchGate } from "@/components/app/launch-gate";
-import { NavigationTapShield } from "@/components/app/navigation-tap-shield";
+import { NavigationTapBlocker } from "@/components/app/navigation-tap-blocker";
 import { ToastHost } from "@/components/app/toast-host";
 
 void preventAutoHideAsync();
@@ -39,7 +39,7 @@ export default function RootLayout(): ReactElement {
                 />
               </LaunchGate>
             </View>
-            <NavigationTapShield />
+            <NavigationTapBlocker />
             <ToastHost />
           </View>
         </ConfirmProvider>

@@ -15,7 +15,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useSessionLauncher } from "@/hooks/use-session-launcher";
 import { useStudyContext } from "@/hooks/use-study-context";
 import { buildCommandBoard, searchCommandBoard } from "@/lib/study/command-board";
-import type { CommandStanding } from "@/lib/study/command-board";
+import type { CommandSummary } from "@/lib/study/command-board";
 import { createListRequest } from "@/lib/study/question-selection";
 import type { RecallLevel } from "@/lib/study/recall-speed";
 import { LEVEL_STYLES, LevelPill } from "./recall-level";
@@ -25,14 +25,14 @@ const PAGE_SIZE = 30;
 const BAR_ORDER: RecallLevel[] = ["instant", "recalled", "learning", "new"];
 
 function CommandRow({
-  standing,
+  summary,
   onPress,
 }: {
-  standing: CommandStanding;
+  summary: CommandSummary;
   onPress(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { command, level, levelCounts, questionIds } = standing;
+  const { command, level, levelCounts, questionIds } = summary;
   const breakdown = BAR_ORDER.filter((name) => levelCounts[name] > 0).map(
     (name) => `${t(`level.${name}`)} ${levelCounts[name]}`,
   );
@@ -67,7 +67,7 @@ export function CommandBoard({ examId }: { examId: string }): ReactElement {
   const [query, setQuery] = useState("");
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
   const board = buildCommandBoard(context);
-  const standings =
+  const summaries =
     query === ""
       ? board.filter(({ examIds }) => examIds.includes(examId))
       : searchCommandBoard(board, query);
@@ -83,28 +83,28 @@ export function CommandBoard({ examId }: { examId: string }): ReactElement {
       />
       {/* The minimum height keeps the field from jumping as the results shrink. */}
       <View className="min-h-96 gap-2">
-        {standings.length === 0 ? (
+        {summaries.length === 0 ? (
           <Text tone="muted-foreground" className="py-6 text-center">
             {t("commands.noCommands")}
           </Text>
         ) : (
           <ListGroup>
-            {standings.slice(0, visibleCount).map((standing) => (
+            {summaries.slice(0, visibleCount).map((summary) => (
               <CommandRow
-                key={standing.command}
-                standing={standing}
+                key={summary.command}
+                summary={summary}
                 onPress={() =>
-                  launchSession(createListRequest("command", standing.questionIds))
+                  launchSession(createListRequest("command", summary.questionIds))
                 }
               />
             ))}
           </ListGroup>
         )}
-        {standings.length > visibleCount && (
+        {summaries.length > visibleCount && (
           <Button
             variant="secondary"
             isCompact
-            label={t("commands.showMore", { remaining: standings.length - visibleCount })}
+            label={t("commands.showMore", { remaining: summaries.length - visibleCount })}
             onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
           />
         )}

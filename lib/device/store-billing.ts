@@ -46,7 +46,7 @@ function bindStoreModule(
     if (!isFinished) void callWithTimeout(() => store.finishPurchase(token));
   }
 
-  function settlePurchases(purchases: StorePurchase[]): Ownership {
+  function processPurchases(purchases: StorePurchase[]): Ownership {
     purchases
       .filter(({ state }) => state === "purchased" || state === "revoked")
       .forEach(finishPurchase);
@@ -58,7 +58,7 @@ function bindStoreModule(
 
   async function queryOwnership(): Promise<Ownership> {
     const result = await callWithTimeout(() => store.queryPurchases(PREMIUM_PRODUCT_ID));
-    return result?.status === "ok" ? settlePurchases(result.purchases) : "unknown";
+    return result?.status === "ok" ? processPurchases(result.purchases) : "unknown";
   }
 
   async function buyPremium(): Promise<PurchaseOutcome> {
@@ -67,7 +67,9 @@ function bindStoreModule(
     if (result.status === "cancelled" || result.status === "unavailable")
       return result.status;
     const ownership =
-      result.status === "ok" ? settlePurchases(result.purchases) : await queryOwnership();
+      result.status === "ok"
+        ? processPurchases(result.purchases)
+        : await queryOwnership();
     if (ownership === "owned")
       return result.status === "ok" ? "purchased" : "already-owned";
     return ownership === "pending" ? "pending" : "unavailable";

@@ -6,7 +6,7 @@ import type { StudyContext } from "./context";
 import { getRecallLevel, RECALL_LEVELS } from "./recall-speed";
 import type { RecallLevel } from "./recall-speed";
 
-export interface CommandStanding {
+export interface CommandSummary {
   command: string;
   /** The level of its weakest drill. */
   level: RecallLevel;
@@ -15,11 +15,11 @@ export interface CommandStanding {
   examIds: string[];
 }
 
-function getStanding(
+function summarizeCommand(
   { states }: StudyContext,
   command: string,
   drills: QuestionRef[],
-): CommandStanding {
+): CommandSummary {
   const questionIds = drills.map(({ id }) => id);
   const levelCounts = { learning: 0, new: 0, recalled: 0, instant: 0 };
   for (const id of questionIds) levelCounts[getRecallLevel(states.get(id))] += 1;
@@ -34,10 +34,10 @@ function getStanding(
 }
 
 /** Weakest first; within a level, the command with more drills at that level first. */
-export function buildCommandBoard(context: StudyContext): CommandStanding[] {
+export function buildCommandBoard(context: StudyContext): CommandSummary[] {
   return [...groupBy(listUnlockedQuestions(context), ({ command }) => command)]
     .flatMap(([command, drills]) =>
-      command ? getStanding(context, command, drills) : [],
+      command ? summarizeCommand(context, command, drills) : [],
     )
     .sort(
       (a, b) =>
@@ -48,9 +48,9 @@ export function buildCommandBoard(context: StudyContext): CommandStanding[] {
 
 /** An exact name comes first, so that `ls` is not buried under `lsblk` and `lsof`. */
 export function searchCommandBoard(
-  board: CommandStanding[],
+  board: CommandSummary[],
   query: string,
-): CommandStanding[] {
+): CommandSummary[] {
   const name = foldKeyboardInput(query).trim().toLowerCase();
   const matches = board.filter(({ command }) => command.toLowerCase().includes(name));
   return matches.sort((a, b) => Number(b.command === name) - Number(a.command === name));

@@ -1,7 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
 import { expect, test } from "./fixtures";
-import { tourScreens } from "./screen-tour";
+import { visitAllScreens } from "./visit-screens";
 
 /** Runs in the page. Lists targets under 44 points, and text that leaves its box or the screen. */
 function findLayoutFaults() {
@@ -68,7 +68,7 @@ for (const [width, language, colorScheme, textScale] of [
       test.slow();
       app.language = language;
       const faults = [];
-      await tourScreens(app, serverUrl, async (name) => {
+      await visitAllScreens(app, serverUrl, async (name) => {
         await page.evaluate(
           (scale) => (document.documentElement.style.fontSize = `${scale * 100}%`),
           textScale,

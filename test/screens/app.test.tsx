@@ -9,7 +9,7 @@ import {
   pressControl,
   readActiveSession,
   renderApp,
-  settleScreen,
+  flushUpdates,
 } from "../support/render-app";
 import { createPurchaseList, createScriptedStore } from "../support/scripted-store";
 import { createServices } from "../support/services";
@@ -49,7 +49,7 @@ test("a drill is graded and its verdict announced", async () => {
     getGiven((await readActiveSession(services)).questionIds[0], true),
   );
   fireEvent(field, "submitEditing");
-  await settleScreen();
+  await flushUpdates();
   expect(screen.getByText("Now Recalled")).toBeOnTheScreen();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Correct");
 });
@@ -86,7 +86,7 @@ test("a failed hand-in keeps the mock open, and Retry scores it", async () => {
   await pressControl(/^Mock exam/);
   await pressControl("Hand in");
   fireEvent.press(screen.getAllByRole("button", { name: "Hand in" }).at(-1));
-  await settleScreen();
+  await flushUpdates();
   await pressControl("Retry");
   expect(screen.getByLabelText("Score 0 / 60")).toBeOnTheScreen();
 });
@@ -129,7 +129,7 @@ test("a pending purchase unlocks when the store later confirms it", async () => 
 
   store.queryPurchases.mockResolvedValue(createPurchaseList("purchased"));
   act(store.emitChange);
-  await settleScreen();
+  await flushUpdates();
   expect(screen.getByText(/^Everything is unlocked/)).toBeOnTheScreen();
   expect(screen.queryByText(/^Your purchase is pending/)).toBeNull();
 });

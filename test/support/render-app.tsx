@@ -5,7 +5,7 @@ import { decodeOptionOrder } from "@/lib/study/choice-answer";
 import { getGiven } from "./bank";
 
 /** Lets pending writes land and the double-tap guard expire. */
-export async function settleScreen() {
+export async function flushUpdates() {
   for (let pass = 0; pass < 2; pass += 1)
     await act(() => jest.advanceTimersByTimeAsync(300));
 }
@@ -17,12 +17,12 @@ export async function renderApp(services, initialUrl = "/") {
       <ServicesProvider services={services}>{children}</ServicesProvider>
     ),
   });
-  await settleScreen();
+  await flushUpdates();
 }
 
 export async function pressControl(name, role = "button") {
   fireEvent.press(screen.getByRole(role, { name }));
-  await settleScreen();
+  await flushUpdates();
 }
 
 export async function readActiveSession({ progressStore }) {

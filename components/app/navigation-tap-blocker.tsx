@@ -4,7 +4,7 @@ import { usePathname } from "expo-router";
 
 import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 
-function TapShield(): ReactElement | null {
+function TapBlocker(): ReactElement | null {
   const isGuarding = useDoubleTapGuard(true);
   return isGuarding ? (
     <View aria-hidden collapsable={false} className="absolute inset-0" />
@@ -12,6 +12,6 @@ function TapShield(): ReactElement | null {
 }
 
 /** Keeps the second half of a double tap from landing on the screen that the first half opened. */
-export function NavigationTapShield(): ReactElement {
-  return <TapShield key={usePathname()} />;
+export function NavigationTapBlocker(): ReactElement {
+  return <TapBlocker key={usePathname()} />;
 }

@@ -2,7 +2,7 @@ import { SAMPLE_DAILY_COUNTS } from "@/dev/sample-history";
 import { buyPremium, createHistory } from "./fixtures";
 
 /** Walks through every screen and its main states, calling `visitScreen(name)` at each. */
-export async function tourScreens(app, serverUrl, visitScreen) {
+export async function visitAllScreens(app, serverUrl, visitScreen) {
   const { labels } = app;
 
   async function visitAfter(name, step) {
