@@ -1,4 +1,3 @@
-import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,18 +9,17 @@ import { Screen, ScreenBody } from "@/components/ui/screen";
 import { StackHeader } from "@/components/ui/screen-header";
 import { Section } from "@/components/ui/section";
 import { Caption } from "@/components/ui/text";
+import { useChosenExam } from "@/hooks/use-chosen-exam";
 import { useStudyContext } from "@/hooks/use-study-context";
 import { groupBy } from "@/lib/group-by";
-import { chooseExam } from "@/lib/study/context";
 import { getExamReadiness } from "@/lib/study/readiness";
 
 export default function SubtopicAnalyticsScreen(): ReactElement {
   const { t } = useTranslation();
   const context = useStudyContext();
-  const [preferredExamId, setPreferredExamId] = useState<string>();
+  const [examId, selectExam] = useChosenExam();
   if (!context.isPremium) return <LockedScreen />;
 
-  const examId = chooseExam(context, preferredExamId).id;
   const objectivesByTopicId = groupBy(
     getExamReadiness(context, examId).objectives,
     ({ subtopic }) => subtopic.topicId,
@@ -30,7 +28,7 @@ export default function SubtopicAnalyticsScreen(): ReactElement {
     <Screen>
       <StackHeader title={t("analytics.bySubtopic")} />
       <ScreenBody>
-        <ExamChips selectedId={examId} onSelect={setPreferredExamId} />
+        <ExamChips selectedId={examId} onSelect={selectExam} />
         <Caption>{t("analytics.subtopicHint")}</Caption>
         {[...objectivesByTopicId].map(([topicId, objectives]) => (
           <Section key={topicId} title={t("scope.topic", { id: topicId })}>

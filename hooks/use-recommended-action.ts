@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { MOCK_DURATION_MINUTES, MOCK_QUESTION_COUNT } from "@/constants/study";
 import { getTitle } from "@/lib/catalog/localize";
-import { findMatchingQuestions, limitCount } from "@/lib/study/question-selection";
+import { countSessionQuestions } from "@/lib/study/question-selection";
 import type { Recommendation } from "@/lib/study/recommendation";
 import { useLanguage } from "./use-language";
 import type { SessionLauncher } from "./use-session-launcher";
@@ -53,10 +53,7 @@ export function useRecommendedAction(
   }
 
   const { request } = recommendation;
-  const count = limitCount(
-    findMatchingQuestions(context, request).length,
-    request.length,
-  );
+  const count = countSessionQuestions(context, request);
   const action = {
     buttonLabel: t(
       request.mode === "lesson" ? "practice.startCount" : "practice.startDrills",

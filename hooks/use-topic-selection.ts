@@ -1,7 +1,6 @@
-import { useState } from "react";
-
-import { chooseExam, listUnlockedExams } from "@/lib/study/context";
+import { listUnlockedExams } from "@/lib/study/context";
 import type { ScopeEntry } from "@/types/progress";
+import { useChosenExam } from "./use-chosen-exam";
 import { useStudyContext } from "./use-study-context";
 import { useToggledIds } from "./use-toggled-ids";
 
@@ -16,7 +15,7 @@ export interface TopicSelection {
 
 export function useTopicSelection(): TopicSelection {
   const context = useStudyContext();
-  const [preferredExamId, setPreferredExamId] = useState<string>();
+  const [examId, selectExam] = useChosenExam();
   const [checkedIds, toggleTopic] = useToggledIds();
   const unlockedExamIds = listUnlockedExams(context).map(({ id }) => id);
   const topicIds = context.catalog.topics
@@ -25,10 +24,10 @@ export function useTopicSelection(): TopicSelection {
     )
     .map(({ id }) => id);
   return {
-    examId: chooseExam(context, preferredExamId).id,
+    examId,
     topicIds,
     topicScope: topicIds.map((id) => `topic:${id}` as const),
-    selectExam: setPreferredExamId,
+    selectExam,
     toggleTopic,
   };
 }

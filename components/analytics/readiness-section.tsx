@@ -1,4 +1,3 @@
-import { useState } from "react";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useTranslation } from "react-i18next";
@@ -12,9 +11,9 @@ import { Section } from "@/components/ui/section";
 import { SplitRow } from "@/components/ui/split-row";
 import { Caption, Text } from "@/components/ui/text";
 import { READY_RECALL } from "@/constants/study";
+import { useChosenExam } from "@/hooks/use-chosen-exam";
 import { useStudyContext } from "@/hooks/use-study-context";
 import { formatRecall } from "@/lib/i18n/format";
-import { chooseExam } from "@/lib/study/context";
 import { summarizeProgress } from "@/lib/study/progress-summary";
 import { getExamReadiness } from "@/lib/study/readiness";
 import type { QuestionKind } from "@/types/content";
@@ -45,13 +44,12 @@ function RecallMeter({
 export function ReadinessSection(): ReactElement {
   const { t } = useTranslation();
   const context = useStudyContext();
-  const [preferredExamId, setPreferredExamId] = useState<string>();
-  const examId = chooseExam(context, preferredExamId).id;
+  const [examId, selectExam] = useChosenExam();
   const { recall, isReady, priorities } = getExamReadiness(context, examId);
   return (
     <>
       <Section title={t("readiness.title")}>
-        <ExamChips selectedId={examId} onSelect={setPreferredExamId} />
+        <ExamChips selectedId={examId} onSelect={selectExam} />
         <Card>
           <SplitRow>
             <Text variant="cardTitle">{t("scope.exam", { id: examId })}</Text>

@@ -7,7 +7,7 @@ import { Caption } from "@/components/ui/text";
 import { useAppSelector } from "@/hooks/redux";
 import { useSessionLauncher } from "@/hooks/use-session-launcher";
 import { useStudyContext } from "@/hooks/use-study-context";
-import { findMatchingQuestions, limitCount } from "@/lib/study/question-selection";
+import { countSessionQuestions } from "@/lib/study/question-selection";
 import type { PracticeMode, ScopeEntry } from "@/types/progress";
 
 export function StartFooter({
@@ -22,10 +22,7 @@ export function StartFooter({
   const options = useAppSelector((state) => state.practiceOptions[mode]);
   const { launchSession } = useSessionLauncher();
   const request = { mode, scope, ...options };
-  const count = limitCount(
-    findMatchingQuestions(context, request).length,
-    options.length,
-  );
+  const count = countSessionQuestions(context, request);
   return (
     <ScreenFooter>
       {count === 0 && (

@@ -12,7 +12,7 @@ import { useStudyContext } from "@/hooks/use-study-context";
 import { useToggledIds } from "@/hooks/use-toggled-ids";
 import { searchContent } from "@/lib/catalog/search";
 import type { SearchResult } from "@/lib/catalog/search";
-import { listUnlockedQuestions } from "@/lib/study/context";
+import { listFilterMatches } from "@/lib/study/question-selection";
 import { selectLibrary } from "@/store/slices/librarySlice";
 import { SearchResultRow } from "./search-result-row";
 
@@ -45,9 +45,10 @@ export function SearchResults({ query }: { query: string }): ReactElement {
   const hasQuery = query.trim() !== "";
   const results: SearchResult[] = hasQuery
     ? searchContent(library.getSearchIndex(language), query, context.isPremium)
-    : listUnlockedQuestions(context)
-        .filter(({ id }) => context.bookmarks.has(id))
-        .map(({ id, path }) => ({ questionId: id, path }));
+    : listFilterMatches(context, "bookmarked").map(({ id, path }) => ({
+        questionId: id,
+        path,
+      }));
 
   if (results.length === 0) {
     const state = hasQuery ? "noResults" : "start";

@@ -22,7 +22,7 @@ export interface PracticeRequest {
   questionIds?: string[];
 }
 
-export function matchesFilter(
+function matchesFilter(
   context: StudyContext,
   questionId: string,
   filter: SessionFilter,
@@ -45,6 +45,16 @@ export function matchesFilter(
   }
 }
 
+/** Unlocked questions of both kinds. */
+export function listFilterMatches(
+  context: StudyContext,
+  filter: SessionFilter,
+): QuestionRef[] {
+  return listUnlockedQuestions(context).filter(({ id }) =>
+    matchesFilter(context, id, filter),
+  );
+}
+
 export function findMatchingQuestions(
   context: StudyContext,
   request: PracticeRequest,
@@ -60,8 +70,15 @@ export function findMatchingQuestions(
   );
 }
 
-export function limitCount(matchCount: number, length: SessionLength): number {
+function limitCount(matchCount: number, length: SessionLength): number {
   return length === "all" ? matchCount : Math.min(matchCount, length);
+}
+
+export function countSessionQuestions(
+  context: StudyContext,
+  request: PracticeRequest,
+): number {
+  return limitCount(findMatchingQuestions(context, request).length, request.length);
 }
 
 /** Unanswered first, then the longest unseen. Ties break at random. */

@@ -1,9 +1,9 @@
 import { QUICK_SESSION_LENGTH, REVIEW_RECOMMENDATION_COUNT } from "@/constants/study";
-import type { QuestionRef, SyllabusPath } from "@/lib/catalog/catalog";
-import type { Session, SessionFilter } from "@/types/progress";
+import type { SyllabusPath } from "@/lib/catalog/catalog";
+import type { Session } from "@/types/progress";
 import { findTargetExam, getLastAnsweredAt, listUnlockedQuestions } from "./context";
 import type { StudyContext } from "./context";
-import { matchesFilter } from "./question-selection";
+import { listFilterMatches } from "./question-selection";
 import type { PracticeRequest } from "./question-selection";
 import { isSessionLocked } from "./session";
 
@@ -28,15 +28,9 @@ export interface NextSteps {
   due: Backlog | null;
 }
 
-function listMatches(context: StudyContext, filter: SessionFilter): QuestionRef[] {
-  return listUnlockedQuestions(context).filter(({ id }) =>
-    matchesFilter(context, id, filter),
-  );
-}
-
 /** A session holds one kind: the one with more matches, and choice on a tie. */
 function findBacklog(context: StudyContext, filter: "review" | "due"): Backlog | null {
-  const matches = listMatches(context, filter);
+  const matches = listFilterMatches(context, filter);
   if (matches.length === 0) return null;
   const choiceCount = matches.filter(({ kind }) => kind === "choice").length;
   const mode = choiceCount >= matches.length - choiceCount ? "lesson" : "command";
@@ -48,7 +42,7 @@ function findBacklog(context: StudyContext, filter: "review" | "due"): Backlog |
 
 /** The lowest unfinished subtopic from the target exam on: its choice questions, then its drills. */
 function findUnansweredBacklog(context: StudyContext): UnansweredBacklog | null {
-  const matches = listMatches(context, "unanswered");
+  const matches = listFilterMatches(context, "unanswered");
   if (matches.length === 0) return null;
   const firstExamOrder = findTargetExam(context)?.order ?? 0;
   const { path } =
